@@ -1,0 +1,92 @@
+"""The `/live` WebSocket. A client sends `{accessToken}` first, then `{topics: [...]}`."""
+
+import asyncio
+import re
+from typing import Any
+
+import orjson
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from rest_framework.exceptions import AuthenticationFailed
+
+from accounts.authentication import DeviceTokenAuthentication
+from accounts.models import User
+from live.events import get_user_topic
+
+AUTHENTICATION_TIMEOUT_S = 10
+MAX_TOPIC_COUNT = 200
+PUBLIC_TOPIC_PATTERN = re.compile(r"(campground|traffic)\.[A-Za-z0-9_.-]{1,64}")
+CLOSE_CODE_BAD_MESSAGE = 4400
+CLOSE_CODE_UNAUTHENTICATED = 4401
+
+
+@database_sync_to_async
+def find_token_user(access_token: str) -> User | None:
+    authentication = DeviceTokenAuthentication()
+    try:
+        return authentication.get_user(authentication.get_validated_token(access_token.encode()))
+    except AuthenticationFailed:
+        return None
+
+
+def is_valid_topic_list(topics: object) -> bool:
+    return (
+        isinstance(topics, list)
+        and len(topics) <= MAX_TOPIC_COUNT
+        and all(
+            isinstance(topic, str) and PUBLIC_TOPIC_PATTERN.fullmatch(topic) for topic in topics
+        )
+    )
+
+
+class LiveConsumer(AsyncJsonWebsocketConsumer):
+    async def connect(self) -> None:
+        self.user_topic: str | None = None
+        self.topics: set[str] = set()
+        self.authentication_timeout = asyncio.create_task(self.close_after_timeout())
+        await self.accept()
+
+    async def close_after_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_S)
+        await self.close(CLOSE_CODE_UNAUTHENTICATED)
+
+    async def receive(
+        self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
+    ) -> None:
+        try:
+            message = orjson.loads(text_data or "")
+        except orjson.JSONDecodeError:
+            message = None
+        if not isinstance(message, dict):
+            await self.close(CLOSE_CODE_BAD_MESSAGE)
+        elif self.user_topic is None:
+            await self.authenticate_user(str(message.get("accessToken")))
+        elif is_valid_topic_list(message.get("topics")):
+            await self.replace_topics({self.user_topic, *message["topics"]})
+            await self.send_json({"type": "subscribed"})
+        else:
+            await self.close(CLOSE_CODE_BAD_MESSAGE)
+
+    async def authenticate_user(self, access_token: str) -> None:
+        self.authentication_timeout.cancel()
+        user = await find_token_user(access_token)
+        if user is None:
+            await self.close(CLOSE_CODE_UNAUTHENTICATED)
+            return
+        self.user_topic = get_user_topic(user.id)
+        await self.replace_topics({self.user_topic})
+        await self.send_json({"type": "authenticated"})
+
+    async def replace_topics(self, topics: set[str]) -> None:
+        for topic in topics - self.topics:
+            await self.channel_layer.group_add(topic, self.channel_name)
+        for topic in self.topics - topics:
+            await self.channel_layer.group_discard(topic, self.channel_name)
+        self.topics = topics
+
+    async def disconnect(self, code: int) -> None:
+        self.authentication_timeout.cancel()
+        await self.replace_topics(set())
+
+    async def forward_event(self, message: dict[str, Any]) -> None:
+        await self.send_json(message["event"])

@@ -1,0 +1,1 @@
+ENUM_NAMES = {"RvType": "vehicles.models.RvType"}
