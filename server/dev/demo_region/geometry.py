@@ -49,6 +49,10 @@ def get_offset_point(line: LineString, distance_m: float, right_offset_m: float)
     return Point(center.x + (ahead.y - behind.y) * scale, center.y - (ahead.x - behind.x) * scale)
 
 
+def build_parallel_line(line: LineString, right_offset_m: float) -> LineString:
+    return LineString(line.offset_curve(-right_offset_m).coords)
+
+
 def build_curve(
     points: Sequence[Point], random: Random, amplitude_m: float, spacing_m: float = 700
 ) -> LineString:

@@ -4,7 +4,12 @@ from typing import Any
 
 from shapely import LineString, Point
 
-from dev.demo_region.geometry import get_offset_point, parse_kilometre_point, smooth_line
+from dev.demo_region.geometry import (
+    build_parallel_line,
+    get_offset_point,
+    parse_kilometre_point,
+    smooth_line,
+)
 from dev.demo_region.osm_document import OsmDocument, Tags
 from dev.demo_region.road_network import BRIDGE_TAGS, RoadNetwork, find_crossings
 
@@ -19,8 +24,8 @@ def build_carriageways(interstate: dict[str, Any]) -> dict[str, LineString]:
     """Return one line per compass direction, each drawn in its direction of travel."""
     centerline = smooth_line([parse_kilometre_point(point) for point in interstate["points"]])
     return {
-        "East": centerline.offset_curve(-CARRIAGEWAY_OFFSET_M),
-        "West": centerline.offset_curve(CARRIAGEWAY_OFFSET_M).reverse(),
+        "East": build_parallel_line(centerline, CARRIAGEWAY_OFFSET_M),
+        "West": build_parallel_line(centerline.reverse(), CARRIAGEWAY_OFFSET_M),
     }
 
 
@@ -41,7 +46,7 @@ def build_ramp(carriageway: LineString, gore_m: float, terminal: Point) -> LineS
 def add_ramp_pair(
     network: RoadNetwork, carriageway: LineString, terminal: Point, off_tags: Tags, on_tags: Tags
 ) -> Point:
-    """Add an exit lane, an off-ramp to `terminal` and an on-ramp from it. Returns the exit point."""
+    """Add an exit lane, an off-ramp to `terminal` and an on-ramp from it. Returns the gore."""
     terminal_m = carriageway.project(terminal)
     gore_m = terminal_m - RAMP_LENGTH_M
     lane_center = carriageway.interpolate(gore_m - EXIT_LANE_LENGTH_M / 2)
@@ -71,7 +76,7 @@ def add_interstate(network: RoadNetwork, document: OsmDocument, interstate: dict
             "destination": interstate["control_cities"][direction],
             "destination:ref": f"{interstate['tags']['ref']} {direction}",
         }
-        terminal_line = carriageway.offset_curve(-RAMP_TERMINAL_OFFSET_M)
+        terminal_line = build_parallel_line(carriageway, RAMP_TERMINAL_OFFSET_M)
         for exit_row, cross_road in zip(interstate["exits"], cross_roads, strict=True):
             terminal = find_crossings(terminal_line, cross_road.line)[0]
             off_tags = {"junction:ref": exit_row["ref"], **exit_row["signs"]}

@@ -3,6 +3,7 @@
 from random import Random
 from typing import Any
 
+import shapely
 from shapely import LineString, MultiLineString, Point, Polygon, box
 from shapely.affinity import translate
 
@@ -58,7 +59,7 @@ def add_town(
         network.add_road(line, STREET_TAGS | {"name": name})
 
     built_up_area = MultiLineString(list(lines.values())).buffer(220).buffer(-150).simplify(8)
-    document.add_area(built_up_area, {"landuse": "residential"})
+    document.add_area(shapely.get_parts(built_up_area)[0], {"landuse": "residential"})
     for area in town["areas"]:
         document.add_area(get_blocks(*area["blocks"]), area["tags"])
     document.add_node(get_corner(0.3, 0.3), town["tags"])
