@@ -99,6 +99,229 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /campgrounds:
+    get:
+      operationId: campgrounds_list
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          minLength: 1
+        description: west,south,east,north in degrees
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 5000
+          minimum: 1
+          default: 500
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - campgrounds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampgroundPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /campgrounds/{id}:
+    get:
+      operationId: campgrounds_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campgrounds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampgroundDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /campgrounds/{id}/reviews:
+    get:
+      operationId: campgrounds_reviews_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campgrounds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /campgrounds/{id}/tips:
+    get:
+      operationId: campgrounds_tips_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campgrounds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTipList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /campgrounds/changes:
+    get:
+      operationId: campgrounds_changes_retrieve
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 5000
+          minimum: 1
+          default: 2000
+      - in: query
+        name: updatedSince
+        schema:
+          type: string
+          format: date-time
+        description: The previous response's nextUpdatedSince, with its microseconds.
+      tags:
+      - campgrounds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampgroundChanges'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /corrections:
+    post:
+      operationId: corrections_create
+      tags:
+      - corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Submission'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /flags:
+    post:
+      operationId: flags_create
+      tags:
+      - flags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlagRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Flag'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -152,6 +375,412 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/cases:
+    get:
+      operationId: moderation_cases_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - approved
+          - hidden
+          type: string
+          default: open
+          minLength: 1
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedModerationCaseList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/cases/{id}/decision:
+    post:
+      operationId: moderation_cases_decision_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CaseVerdictRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/counts:
+    get:
+      operationId: moderation_counts_retrieve
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ModerationCounts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/suggestions:
+    get:
+      operationId: moderation_suggestions_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPendingSuggestionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/suggestions/{id}/decision:
+    post:
+      operationId: moderation_suggestions_decision_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmissionVerdictRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/tickets:
+    get:
+      operationId: moderation_tickets_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          default: open
+          minLength: 1
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReceivedTicketList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/tickets/{id}/close:
+    post:
+      operationId: moderation_tickets_close_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/tickets/{id}/reply:
+    post:
+      operationId: moderation_tickets_reply_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketReplyRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/verifications:
+    get:
+      operationId: moderation_verifications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPendingVerificationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/verifications/{id}/decision:
+    post:
+      operationId: moderation_verifications_decision_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmissionVerdictRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}:
+    get:
+      operationId: photos_retrieve
+      description: Serves a photo by its unguessable id, so that image views need
+        no token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/thumbnail:
+    get:
+      operationId: photos_thumbnail_retrieve
+      description: Serves a photo by its unguessable id, so that image views need
+        no token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reviews:
+    post:
+      operationId: reviews_create
+      tags:
+      - reviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reviews/{id}/photos:
+    post:
+      operationId: reviews_photos_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
         default:
           description: Error
           content:
@@ -349,8 +978,819 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /saved-campgrounds:
+    get:
+      operationId: saved_campgrounds_retrieve
+      tags:
+      - saved-campgrounds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedCampgrounds'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /saved-campgrounds/{id}:
+    put:
+      operationId: saved_campgrounds_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-campgrounds
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: saved_campgrounds_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-campgrounds
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /suggestions:
+    post:
+      operationId: suggestions_create
+      tags:
+      - suggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SuggestionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Submission'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets:
+    get:
+      operationId: tickets_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTicketList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: tickets_create
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tips:
+    post:
+      operationId: tips_create
+      tags:
+      - tips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TipRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /verification-requests:
+    get:
+      operationId: verification_requests_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - verification-requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVerificationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: verification_requests_create
+      tags:
+      - verification-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerificationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Verification'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Amenity:
+      enum:
+      - electric
+      - amp30
+      - amp50
+      - water
+      - sewer
+      - dumpStation
+      - drinkingWater
+      - toilets
+      - showers
+      - laundry
+      - wifi
+      - pullThrough
+      - petsAllowed
+      - pool
+      - store
+      type: string
+    Campground:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        locality:
+          type: string
+        types:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParkType'
+          maxItems: 8
+        discounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Discount'
+          maxItems: 5
+        amenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amenity'
+          maxItems: 15
+        maxSiteLengthM:
+          type: number
+          format: double
+          nullable: true
+        maxTrailerLengthM:
+          type: number
+          format: double
+          nullable: true
+        avgRating:
+          type: number
+          format: double
+          nullable: true
+        reviewCount:
+          type: integer
+        avgDownMbps:
+          type: number
+          format: double
+          nullable: true
+        thumbnailPath:
+          type: string
+          nullable: true
+        tabletWeeks:
+          type: integer
+          readOnly: true
+        dataChangedAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - amenities
+      - avgDownMbps
+      - avgRating
+      - dataChangedAt
+      - discounts
+      - id
+      - lat
+      - lng
+      - locality
+      - maxSiteLengthM
+      - maxTrailerLengthM
+      - name
+      - reviewCount
+      - tabletWeeks
+      - thumbnailPath
+      - types
+      - updatedAt
+    CampgroundChanges:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Campground'
+        deletedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        nextUpdatedSince:
+          type: string
+          format: date-time
+          nullable: true
+        hasMore:
+          type: boolean
+      required:
+      - deletedIds
+      - hasMore
+      - nextUpdatedSince
+      - results
+    CampgroundDetail:
+      type: object
+      description: Serializes a campground that reviews.details has given its `feedback`
+        attribute.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        locality:
+          type: string
+        types:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParkType'
+          maxItems: 8
+        discounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Discount'
+          maxItems: 5
+        amenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amenity'
+          maxItems: 15
+        maxSiteLengthM:
+          type: number
+          format: double
+          nullable: true
+        maxTrailerLengthM:
+          type: number
+          format: double
+          nullable: true
+        avgRating:
+          type: number
+          format: double
+          nullable: true
+        reviewCount:
+          type: integer
+        avgDownMbps:
+          type: number
+          format: double
+          nullable: true
+        thumbnailPath:
+          type: string
+          nullable: true
+        tabletWeeks:
+          type: integer
+          readOnly: true
+        dataChangedAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        description:
+          type: string
+        address:
+          type: string
+        phone:
+          type: string
+        website:
+          type: string
+        siteCount:
+          type: integer
+          nullable: true
+        absentAmenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amenity'
+          maxItems: 15
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/CampgroundSource'
+        scores:
+          $ref: '#/components/schemas/CampgroundScores'
+        ratingCounts:
+          type: array
+          items:
+            type: integer
+        towParking:
+          $ref: '#/components/schemas/TowParkingSummary'
+        carrierSpeeds:
+          type: array
+          items:
+            $ref: '#/components/schemas/CarrierSpeed'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        reviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+        hasMoreReviews:
+          type: boolean
+        tips:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tip'
+        hasMoreTips:
+          type: boolean
+        nextReviewAllowedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - absentAmenities
+      - address
+      - amenities
+      - avgDownMbps
+      - avgRating
+      - carrierSpeeds
+      - dataChangedAt
+      - description
+      - discounts
+      - hasMoreReviews
+      - hasMoreTips
+      - id
+      - lat
+      - lng
+      - locality
+      - maxSiteLengthM
+      - maxTrailerLengthM
+      - name
+      - nextReviewAllowedAt
+      - phone
+      - photos
+      - ratingCounts
+      - reviewCount
+      - reviews
+      - scores
+      - siteCount
+      - sources
+      - tabletWeeks
+      - thumbnailPath
+      - tips
+      - towParking
+      - types
+      - updatedAt
+      - website
+    CampgroundPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Campground'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    CampgroundScores:
+      type: object
+      properties:
+        overall:
+          $ref: '#/components/schemas/ScoreSummary'
+        sewer:
+          $ref: '#/components/schemas/ScoreSummary'
+        water:
+          $ref: '#/components/schemas/ScoreSummary'
+        spacing:
+          $ref: '#/components/schemas/ScoreSummary'
+      required:
+      - overall
+      - sewer
+      - spacing
+      - water
+    CampgroundSource:
+      type: object
+      properties:
+        source:
+          $ref: '#/components/schemas/SourceName'
+        url:
+          type: string
+      required:
+      - source
+      - url
+    Carrier:
+      enum:
+      - verizon
+      - att
+      - tMobile
+      - starlink
+      - parkWifi
+      - other
+      type: string
+    CarrierSpeed:
+      type: object
+      properties:
+        carrier:
+          $ref: '#/components/schemas/Carrier'
+        medianDownMbps:
+          type: number
+          format: double
+        reportCount:
+          type: integer
+      required:
+      - carrier
+      - medianDownMbps
+      - reportCount
+    CaseDecision:
+      enum:
+      - approve
+      - hide
+      type: string
+    CaseState:
+      enum:
+      - open
+      - approved
+      - hidden
+      type: string
+    CaseVerdictRequest:
+      type: object
+      properties:
+        decision:
+          $ref: '#/components/schemas/CaseDecision'
+      required:
+      - decision
+    ContentStatus:
+      enum:
+      - visible
+      - hidden
+      type: string
+    CorrectionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        discounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Discount'
+          maxItems: 5
+        amenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amenity'
+          maxItems: 15
+        maxSiteLengthM:
+          type: number
+          format: double
+          maximum: 60
+          minimum: 3
+          nullable: true
+        note:
+          type: string
+          maxLength: 1000
+        campgroundId:
+          type: string
+          format: uuid
+        isClosed:
+          type: boolean
+      required:
+      - campgroundId
+      - id
+    Discount:
+      enum:
+      - goodSam
+      - passportAmerica
+      - aaa
+      - escapees
+      - military
+      type: string
+    Flag:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/FlagTargetType'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          maxLength: 500
+        state:
+          allOf:
+          - $ref: '#/components/schemas/FlagState'
+          readOnly: true
+      required:
+      - id
+      - reason
+      - state
+      - targetId
+      - targetType
+    FlagRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/FlagTargetType'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - id
+      - reason
+      - targetId
+      - targetType
+    FlagState:
+      enum:
+      - open
+      - resolved
+      type: string
+    FlagTargetType:
+      enum:
+      - review
+      - tip
+      type: string
+    ModerationCase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/CaseState'
+        targetType:
+          $ref: '#/components/schemas/FlagTargetType'
+        targetId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ContentStatus'
+        campgroundId:
+          type: string
+          format: uuid
+        campgroundName:
+          type: string
+        authorName:
+          type: string
+          nullable: true
+        text:
+          type: string
+        overall:
+          type: integer
+          nullable: true
+        thumbnailUris:
+          type: array
+          items:
+            type: string
+          description: Data URIs, because the photo endpoint serves nothing of a hidden
+            review.
+          readOnly: true
+        reasons:
+          type: array
+          items:
+            type: string
+          description: The open flags of an open case, and every flag of a decided
+            one.
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorName
+      - campgroundId
+      - campgroundName
+      - createdAt
+      - id
+      - overall
+      - reasons
+      - state
+      - status
+      - targetId
+      - targetType
+      - text
+      - thumbnailUris
+    ModerationCounts:
+      type: object
+      properties:
+        cases:
+          type: integer
+        verifications:
+          type: integer
+        suggestions:
+          type: integer
+        tickets:
+          type: integer
+      required:
+      - cases
+      - suggestions
+      - tickets
+      - verifications
+    PaginatedModerationCaseList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ModerationCase'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedPendingSuggestionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingSuggestion'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedPendingVerificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingVerification'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedReceivedTicketList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedTicket'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedReviewList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedRvProfileList:
       type: object
       properties:
@@ -364,6 +1804,56 @@ components:
       required:
       - next
       - results
+    PaginatedTicketList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedTipList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tip'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedVerificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Verification'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ParkType:
+      enum:
+      - nationalPark
+      - koa
+      - blm
+      - forestService
+      - corpsOfEngineers
+      - state
+      - county
+      - private
+      type: string
     PatchedRvProfileRequest:
       type: object
       properties:
@@ -430,6 +1920,216 @@ components:
           format: double
           maximum: 1.5
           minimum: 0.5
+    PendingSuggestion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          allOf:
+          - $ref: '#/components/schemas/SubmissionState'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        sender:
+          $ref: '#/components/schemas/Sender'
+        campground:
+          allOf:
+          - $ref: '#/components/schemas/Campground'
+          nullable: true
+          description: Null for a new park.
+        note:
+          type: string
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        phone:
+          type: string
+        website:
+          type: string
+        types:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParkType'
+          maxItems: 8
+        maxSiteLengthM:
+          type: number
+          format: double
+          nullable: true
+        isClosed:
+          type: boolean
+        addedAmenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amenity'
+        removedAmenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amenity'
+        addedDiscounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Discount'
+        removedDiscounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Discount'
+      required:
+      - addedAmenities
+      - addedDiscounts
+      - campground
+      - createdAt
+      - id
+      - isClosed
+      - lat
+      - lng
+      - maxSiteLengthM
+      - name
+      - note
+      - phone
+      - removedAmenities
+      - removedDiscounts
+      - sender
+      - state
+      - types
+      - website
+    PendingVerification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          allOf:
+          - $ref: '#/components/schemas/SubmissionState'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        message:
+          type: string
+          maxLength: 1000
+          minLength: 10
+        sender:
+          $ref: '#/components/schemas/Sender'
+      required:
+      - createdAt
+      - id
+      - message
+      - sender
+      - state
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        path:
+          type: string
+          description: Relative to the API's address.
+        thumbnailPath:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+      required:
+      - height
+      - id
+      - path
+      - thumbnailPath
+      - width
+    PhotoRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        path:
+          type: string
+          minLength: 1
+          description: Relative to the API's address.
+        thumbnailPath:
+          type: string
+          minLength: 1
+        width:
+          type: integer
+        height:
+          type: integer
+      required:
+      - height
+      - id
+      - path
+      - thumbnailPath
+      - width
+    PhotoUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
+    ReceivedTicket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        subject:
+          type: string
+          maxLength: 120
+        message:
+          type: string
+          maxLength: 4000
+        state:
+          allOf:
+          - $ref: '#/components/schemas/TicketState'
+          readOnly: true
+        reply:
+          type: string
+          readOnly: true
+          nullable: true
+        repliedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        sender:
+          $ref: '#/components/schemas/Sender'
+      required:
+      - createdAt
+      - id
+      - message
+      - repliedAt
+      - reply
+      - sender
+      - state
+      - subject
+      - userId
     RefreshTokenRequest:
       type: object
       properties:
@@ -439,6 +2139,143 @@ components:
           maxLength: 1024
       required:
       - refreshToken
+    Review:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        campgroundId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        authorName:
+          type: string
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ContentStatus'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        overall:
+          type: integer
+          maximum: 5
+          minimum: 1
+        sewer:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        water:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        spacing:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        downMbps:
+          type: number
+          format: double
+          maximum: 2000
+          minimum: 0
+          nullable: true
+        carrier:
+          allOf:
+          - $ref: '#/components/schemas/Carrier'
+          nullable: true
+        towParking:
+          type: boolean
+          nullable: true
+        text:
+          type: string
+          maxLength: 2000
+          minLength: 20
+        isSuperseded:
+          type: boolean
+          readOnly: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+      required:
+      - authorName
+      - campgroundId
+      - carrier
+      - createdAt
+      - downMbps
+      - id
+      - isSuperseded
+      - overall
+      - photos
+      - sewer
+      - spacing
+      - status
+      - text
+      - towParking
+      - userId
+      - water
+    ReviewRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        campgroundId:
+          type: string
+          format: uuid
+        overall:
+          type: integer
+          maximum: 5
+          minimum: 1
+        sewer:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        water:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        spacing:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        downMbps:
+          type: number
+          format: double
+          maximum: 2000
+          minimum: 0
+          nullable: true
+        carrier:
+          allOf:
+          - $ref: '#/components/schemas/Carrier'
+          nullable: true
+        towParking:
+          type: boolean
+          nullable: true
+        text:
+          type: string
+          minLength: 20
+          maxLength: 2000
+      required:
+      - campgroundId
+      - id
+      - overall
+      - text
     RoleEnum:
       enum:
       - rver
@@ -583,6 +2420,28 @@ components:
       - fifthWheel
       - travelTrailer
       type: string
+    SavedCampgrounds:
+      type: object
+      properties:
+        campgroundIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - campgroundIds
+    ScoreSummary:
+      type: object
+      properties:
+        average:
+          type: number
+          format: double
+          nullable: true
+        count:
+          type: integer
+      required:
+      - average
+      - count
     SendCodeRequest:
       type: object
       properties:
@@ -592,6 +2451,21 @@ components:
           minLength: 1
           maxLength: 254
       required:
+      - email
+    Sender:
+      type: object
+      properties:
+        displayName:
+          type: string
+        email:
+          type: string
+          format: email
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - displayName
       - email
     SignIn:
       type: object
@@ -606,6 +2480,260 @@ components:
       - accessToken
       - refreshToken
       - user
+    SourceName:
+      enum:
+      - community
+      - nps
+      - osm
+      - ridb
+      type: string
+    Submission:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          allOf:
+          - $ref: '#/components/schemas/SubmissionState'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - state
+    SubmissionDecision:
+      enum:
+      - approve
+      - decline
+      type: string
+    SubmissionState:
+      enum:
+      - pending
+      - approved
+      - declined
+      type: string
+    SubmissionVerdictRequest:
+      type: object
+      properties:
+        decision:
+          $ref: '#/components/schemas/SubmissionDecision'
+      required:
+      - decision
+    SuggestionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        discounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Discount'
+          maxItems: 5
+        amenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Amenity'
+          maxItems: 15
+        maxSiteLengthM:
+          type: number
+          format: double
+          maximum: 60
+          minimum: 3
+          nullable: true
+        note:
+          type: string
+          maxLength: 1000
+        name:
+          type: string
+          minLength: 2
+          maxLength: 120
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        types:
+          type: array
+          items:
+            $ref: '#/components/schemas/ParkType'
+          maxItems: 8
+        phone:
+          type: string
+          maxLength: 40
+        website:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 300
+          - type: string
+            maxLength: 0
+      required:
+      - id
+      - lat
+      - lng
+      - name
+    Ticket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        subject:
+          type: string
+          maxLength: 120
+        message:
+          type: string
+          maxLength: 4000
+        state:
+          allOf:
+          - $ref: '#/components/schemas/TicketState'
+          readOnly: true
+        reply:
+          type: string
+          readOnly: true
+          nullable: true
+        repliedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - message
+      - repliedAt
+      - reply
+      - state
+      - subject
+      - userId
+    TicketReplyRequest:
+      type: object
+      properties:
+        reply:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - reply
+    TicketRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+        message:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - id
+      - message
+      - subject
+    TicketState:
+      enum:
+      - open
+      - answered
+      - closed
+      type: string
+    Tip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        campgroundId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        authorName:
+          type: string
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ContentStatus'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        category:
+          $ref: '#/components/schemas/TipCategory'
+        text:
+          type: string
+          maxLength: 500
+          minLength: 5
+      required:
+      - authorName
+      - campgroundId
+      - category
+      - createdAt
+      - id
+      - status
+      - text
+      - userId
+    TipCategory:
+      enum:
+      - do
+      - eat
+      - other
+      type: string
+    TipRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        campgroundId:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/TipCategory'
+        text:
+          type: string
+          minLength: 5
+          maxLength: 500
+      required:
+      - campgroundId
+      - category
+      - id
+      - text
+    TowParkingSummary:
+      type: object
+      properties:
+        yesCount:
+          type: integer
+        noCount:
+          type: integer
+      required:
+      - noCount
+      - yesCount
     User:
       type: object
       properties:
@@ -664,6 +2792,42 @@ components:
       - verificationRequested
       - verified
       - voiceRate
+    Verification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          allOf:
+          - $ref: '#/components/schemas/SubmissionState'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        message:
+          type: string
+          maxLength: 1000
+          minLength: 10
+      required:
+      - createdAt
+      - id
+      - message
+      - state
+    VerificationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        message:
+          type: string
+          minLength: 10
+          maxLength: 1000
+      required:
+      - id
+      - message
     VerifyCodeRequest:
       type: object
       properties:

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from campgrounds import views
+
+urlpatterns = [
+    path("campgrounds", views.CampgroundListView.as_view()),
+    path("campgrounds/changes", views.CampgroundChangesView.as_view()),
+    path("saved-campgrounds", views.SavedCampgroundListView.as_view()),
+    path("saved-campgrounds/<uuid:pk>", views.SavedCampgroundView.as_view()),
+]

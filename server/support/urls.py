@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from support import views
+
+urlpatterns = [path("tickets", views.TicketListView.as_view())]

@@ -64,6 +64,118 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/campgrounds": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["campgrounds_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campgrounds/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["campgrounds_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campgrounds/{id}/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["campgrounds_reviews_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campgrounds/{id}/tips": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["campgrounds_tips_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campgrounds/changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["campgrounds_changes_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/corrections": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["corrections_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/flags": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["flags_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me": {
         parameters: {
             query?: never;
@@ -78,6 +190,232 @@ export interface paths {
         options?: never;
         head?: never;
         patch: operations["me_partial_update"];
+        trace?: never;
+    };
+    "/moderation/cases": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_cases_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/cases/{id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["moderation_cases_decision_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_counts_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_suggestions_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/suggestions/{id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["moderation_suggestions_decision_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/tickets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_tickets_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/tickets/{id}/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["moderation_tickets_close_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/tickets/{id}/reply": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["moderation_tickets_reply_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/verifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_verifications_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/verifications/{id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["moderation_verifications_decision_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Serves a photo by its unguessable id, so that image views need no token. */
+        get: operations["photos_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos/{id}/thumbnail": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Serves a photo by its unguessable id, so that image views need no token. */
+        get: operations["photos_thumbnail_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["reviews_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/{id}/photos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["reviews_photos_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/rvs": {
@@ -128,14 +466,321 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/saved-campgrounds": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["saved_campgrounds_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/saved-campgrounds/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: operations["saved_campgrounds_update"];
+        post?: never;
+        delete: operations["saved_campgrounds_destroy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["suggestions_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/tickets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["tickets_list"];
+        put?: never;
+        post: operations["tickets_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/tips": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["tips_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/verification-requests": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["verification_requests_list"];
+        put?: never;
+        post: operations["verification_requests_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** @enum {string} */
+        Amenity: "electric" | "amp30" | "amp50" | "water" | "sewer" | "dumpStation" | "drinkingWater" | "toilets" | "showers" | "laundry" | "wifi" | "pullThrough" | "petsAllowed" | "pool" | "store";
+        Campground: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            locality: string;
+            types: components["schemas"]["ParkType"][];
+            discounts: components["schemas"]["Discount"][];
+            amenities: components["schemas"]["Amenity"][];
+            /** Format: double */
+            maxSiteLengthM: number | null;
+            /** Format: double */
+            maxTrailerLengthM: number | null;
+            /** Format: double */
+            avgRating: number | null;
+            reviewCount: number;
+            /** Format: double */
+            avgDownMbps: number | null;
+            thumbnailPath: string | null;
+            readonly tabletWeeks: number;
+            /** Format: date-time */
+            dataChangedAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        CampgroundChanges: {
+            results: components["schemas"]["Campground"][];
+            deletedIds: string[];
+            /** Format: date-time */
+            nextUpdatedSince: string | null;
+            hasMore: boolean;
+        };
+        /** @description Serializes a campground that reviews.details has given its `feedback` attribute. */
+        CampgroundDetail: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            locality: string;
+            types: components["schemas"]["ParkType"][];
+            discounts: components["schemas"]["Discount"][];
+            amenities: components["schemas"]["Amenity"][];
+            /** Format: double */
+            maxSiteLengthM: number | null;
+            /** Format: double */
+            maxTrailerLengthM: number | null;
+            /** Format: double */
+            avgRating: number | null;
+            reviewCount: number;
+            /** Format: double */
+            avgDownMbps: number | null;
+            thumbnailPath: string | null;
+            readonly tabletWeeks: number;
+            /** Format: date-time */
+            dataChangedAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            description: string;
+            address: string;
+            phone: string;
+            website: string;
+            siteCount: number | null;
+            absentAmenities: components["schemas"]["Amenity"][];
+            sources: components["schemas"]["CampgroundSource"][];
+            scores: components["schemas"]["CampgroundScores"];
+            ratingCounts: number[];
+            towParking: components["schemas"]["TowParkingSummary"];
+            carrierSpeeds: components["schemas"]["CarrierSpeed"][];
+            photos: components["schemas"]["Photo"][];
+            reviews: components["schemas"]["Review"][];
+            hasMoreReviews: boolean;
+            tips: components["schemas"]["Tip"][];
+            hasMoreTips: boolean;
+            /** Format: date-time */
+            nextReviewAllowedAt: string | null;
+        };
+        CampgroundPage: {
+            results: components["schemas"]["Campground"][];
+            next: string | null;
+        };
+        CampgroundScores: {
+            overall: components["schemas"]["ScoreSummary"];
+            sewer: components["schemas"]["ScoreSummary"];
+            water: components["schemas"]["ScoreSummary"];
+            spacing: components["schemas"]["ScoreSummary"];
+        };
+        CampgroundSource: {
+            source: components["schemas"]["SourceName"];
+            url: string;
+        };
+        /** @enum {string} */
+        Carrier: "verizon" | "att" | "tMobile" | "starlink" | "parkWifi" | "other";
+        CarrierSpeed: {
+            carrier: components["schemas"]["Carrier"];
+            /** Format: double */
+            medianDownMbps: number;
+            reportCount: number;
+        };
+        /** @enum {string} */
+        CaseDecision: "approve" | "hide";
+        /** @enum {string} */
+        CaseState: "open" | "approved" | "hidden";
+        CaseVerdictRequest: {
+            decision: components["schemas"]["CaseDecision"];
+        };
+        /** @enum {string} */
+        ContentStatus: "visible" | "hidden";
+        CorrectionRequest: {
+            /** Format: uuid */
+            id: string;
+            discounts?: components["schemas"]["Discount"][];
+            amenities?: components["schemas"]["Amenity"][];
+            /** Format: double */
+            maxSiteLengthM?: number | null;
+            note?: string;
+            /** Format: uuid */
+            campgroundId: string;
+            isClosed?: boolean;
+        };
+        /** @enum {string} */
+        Discount: "goodSam" | "passportAmerica" | "aaa" | "escapees" | "military";
+        Flag: {
+            /** Format: uuid */
+            id: string;
+            targetType: components["schemas"]["FlagTargetType"];
+            /** Format: uuid */
+            targetId: string;
+            reason: string;
+            readonly state: components["schemas"]["FlagState"];
+        };
+        FlagRequest: {
+            /** Format: uuid */
+            id: string;
+            targetType: components["schemas"]["FlagTargetType"];
+            /** Format: uuid */
+            targetId: string;
+            reason: string;
+        };
+        /** @enum {string} */
+        FlagState: "open" | "resolved";
+        /** @enum {string} */
+        FlagTargetType: "review" | "tip";
+        ModerationCase: {
+            /** Format: uuid */
+            id: string;
+            state: components["schemas"]["CaseState"];
+            targetType: components["schemas"]["FlagTargetType"];
+            /** Format: uuid */
+            targetId: string;
+            status: components["schemas"]["ContentStatus"];
+            /** Format: uuid */
+            campgroundId: string;
+            campgroundName: string;
+            authorName: string | null;
+            text: string;
+            overall: number | null;
+            /** @description Data URIs, because the photo endpoint serves nothing of a hidden review. */
+            readonly thumbnailUris: string[];
+            /** @description The open flags of an open case, and every flag of a decided one. */
+            readonly reasons: string[];
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ModerationCounts: {
+            cases: number;
+            verifications: number;
+            suggestions: number;
+            tickets: number;
+        };
+        PaginatedModerationCaseList: {
+            results: components["schemas"]["ModerationCase"][];
+            next: string | null;
+        };
+        PaginatedPendingSuggestionList: {
+            results: components["schemas"]["PendingSuggestion"][];
+            next: string | null;
+        };
+        PaginatedPendingVerificationList: {
+            results: components["schemas"]["PendingVerification"][];
+            next: string | null;
+        };
+        PaginatedReceivedTicketList: {
+            results: components["schemas"]["ReceivedTicket"][];
+            next: string | null;
+        };
+        PaginatedReviewList: {
+            results: components["schemas"]["Review"][];
+            next: string | null;
+        };
         PaginatedRvProfileList: {
             results: components["schemas"]["RvProfile"][];
             next: string | null;
         };
+        PaginatedTicketList: {
+            results: components["schemas"]["Ticket"][];
+            next: string | null;
+        };
+        PaginatedTipList: {
+            results: components["schemas"]["Tip"][];
+            next: string | null;
+        };
+        PaginatedVerificationList: {
+            results: components["schemas"]["Verification"][];
+            next: string | null;
+        };
+        /** @enum {string} */
+        ParkType: "nationalPark" | "koa" | "blm" | "forestService" | "corpsOfEngineers" | "state" | "county" | "private";
         PatchedRvProfileRequest: {
             /** Format: uuid */
             id?: string;
@@ -163,8 +808,120 @@ export interface components {
             /** Format: double */
             voiceRate?: number;
         };
+        PendingSuggestion: {
+            /** Format: uuid */
+            id: string;
+            readonly state: components["schemas"]["SubmissionState"];
+            /** Format: date-time */
+            readonly createdAt: string;
+            sender: components["schemas"]["Sender"];
+            /** @description Null for a new park. */
+            campground: components["schemas"]["Campground"] | null;
+            note: string;
+            name: string;
+            /** Format: double */
+            lat: number | null;
+            /** Format: double */
+            lng: number | null;
+            phone: string;
+            website: string;
+            types: components["schemas"]["ParkType"][];
+            /** Format: double */
+            maxSiteLengthM: number | null;
+            isClosed: boolean;
+            addedAmenities: components["schemas"]["Amenity"][];
+            removedAmenities: components["schemas"]["Amenity"][];
+            addedDiscounts: components["schemas"]["Discount"][];
+            removedDiscounts: components["schemas"]["Discount"][];
+        };
+        PendingVerification: {
+            /** Format: uuid */
+            id: string;
+            readonly state: components["schemas"]["SubmissionState"];
+            /** Format: date-time */
+            readonly createdAt: string;
+            message: string;
+            sender: components["schemas"]["Sender"];
+        };
+        Photo: {
+            /** Format: uuid */
+            id: string;
+            /** @description Relative to the API's address. */
+            path: string;
+            thumbnailPath: string;
+            width: number;
+            height: number;
+        };
+        PhotoRequest: {
+            /** Format: uuid */
+            id: string;
+            /** @description Relative to the API's address. */
+            path: string;
+            thumbnailPath: string;
+            width: number;
+            height: number;
+        };
+        PhotoUploadRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: binary */
+            file: string;
+        };
+        ReceivedTicket: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            readonly userId: string;
+            subject: string;
+            message: string;
+            readonly state: components["schemas"]["TicketState"];
+            readonly reply: string | null;
+            /** Format: date-time */
+            readonly repliedAt: string | null;
+            /** Format: date-time */
+            readonly createdAt: string;
+            sender: components["schemas"]["Sender"];
+        };
         RefreshTokenRequest: {
             refreshToken: string;
+        };
+        Review: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campgroundId: string;
+            /** Format: uuid */
+            readonly userId: string | null;
+            readonly authorName: string | null;
+            readonly status: components["schemas"]["ContentStatus"];
+            /** Format: date-time */
+            readonly createdAt: string;
+            overall: number;
+            sewer: number | null;
+            water: number | null;
+            spacing: number | null;
+            /** Format: double */
+            downMbps: number | null;
+            carrier: components["schemas"]["Carrier"] | null;
+            towParking: boolean | null;
+            text: string;
+            readonly isSuperseded: boolean;
+            readonly photos: components["schemas"]["Photo"][];
+        };
+        ReviewRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campgroundId: string;
+            overall: number;
+            sewer?: number | null;
+            water?: number | null;
+            spacing?: number | null;
+            /** Format: double */
+            downMbps?: number | null;
+            carrier?: components["schemas"]["Carrier"] | null;
+            towParking?: boolean | null;
+            text: string;
         };
         /** @enum {string} */
         RoleEnum: "rver" | "moderator";
@@ -216,14 +973,115 @@ export interface components {
         };
         /** @enum {string} */
         RvType: "classA" | "classB" | "classC" | "fifthWheel" | "travelTrailer";
+        SavedCampgrounds: {
+            campgroundIds: string[];
+        };
+        ScoreSummary: {
+            /** Format: double */
+            average: number | null;
+            count: number;
+        };
         SendCodeRequest: {
             /** Format: email */
             email: string;
+        };
+        Sender: {
+            displayName: string;
+            /** Format: email */
+            email: string;
+            /** Format: date-time */
+            createdAt: string;
         };
         SignIn: {
             accessToken: string;
             refreshToken: string;
             user: components["schemas"]["User"];
+        };
+        /** @enum {string} */
+        SourceName: "community" | "nps" | "osm" | "ridb";
+        Submission: {
+            /** Format: uuid */
+            id: string;
+            readonly state: components["schemas"]["SubmissionState"];
+            /** Format: date-time */
+            readonly createdAt: string;
+        };
+        /** @enum {string} */
+        SubmissionDecision: "approve" | "decline";
+        /** @enum {string} */
+        SubmissionState: "pending" | "approved" | "declined";
+        SubmissionVerdictRequest: {
+            decision: components["schemas"]["SubmissionDecision"];
+        };
+        SuggestionRequest: {
+            /** Format: uuid */
+            id: string;
+            discounts?: components["schemas"]["Discount"][];
+            amenities?: components["schemas"]["Amenity"][];
+            /** Format: double */
+            maxSiteLengthM?: number | null;
+            note?: string;
+            name: string;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            types?: components["schemas"]["ParkType"][];
+            phone?: string;
+            website?: string;
+        };
+        Ticket: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            readonly userId: string;
+            subject: string;
+            message: string;
+            readonly state: components["schemas"]["TicketState"];
+            readonly reply: string | null;
+            /** Format: date-time */
+            readonly repliedAt: string | null;
+            /** Format: date-time */
+            readonly createdAt: string;
+        };
+        TicketReplyRequest: {
+            reply: string;
+        };
+        TicketRequest: {
+            /** Format: uuid */
+            id: string;
+            subject: string;
+            message: string;
+        };
+        /** @enum {string} */
+        TicketState: "open" | "answered" | "closed";
+        Tip: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campgroundId: string;
+            /** Format: uuid */
+            readonly userId: string | null;
+            readonly authorName: string | null;
+            readonly status: components["schemas"]["ContentStatus"];
+            /** Format: date-time */
+            readonly createdAt: string;
+            category: components["schemas"]["TipCategory"];
+            text: string;
+        };
+        /** @enum {string} */
+        TipCategory: "do" | "eat" | "other";
+        TipRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            campgroundId: string;
+            category: components["schemas"]["TipCategory"];
+            text: string;
+        };
+        TowParkingSummary: {
+            yesCount: number;
+            noCount: number;
         };
         User: {
             /** Format: uuid */
@@ -243,6 +1101,19 @@ export interface components {
             voiceRate: number;
             /** Format: date-time */
             readonly createdAt: string;
+        };
+        Verification: {
+            /** Format: uuid */
+            id: string;
+            readonly state: components["schemas"]["SubmissionState"];
+            /** Format: date-time */
+            readonly createdAt: string;
+            message: string;
+        };
+        VerificationRequest: {
+            /** Format: uuid */
+            id: string;
+            message: string;
         };
         VerifyCodeRequest: {
             /** Format: email */
@@ -391,6 +1262,232 @@ export interface operations {
             };
         };
     };
+    campgrounds_list: {
+        parameters: {
+            query?: {
+                /** @description west,south,east,north in degrees */
+                bbox?: string;
+                cursor?: string;
+                limit?: number;
+                q?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampgroundPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    campgrounds_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampgroundDetail"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    campgrounds_reviews_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedReviewList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    campgrounds_tips_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedTipList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    campgrounds_changes_retrieve: {
+        parameters: {
+            query?: {
+                limit?: number;
+                /** @description The previous response's nextUpdatedSince, with its microseconds. */
+                updatedSince?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampgroundChanges"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    corrections_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CorrectionRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Submission"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    flags_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FlagRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Flag"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     me_retrieve: {
         parameters: {
             query?: never;
@@ -465,6 +1562,447 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_cases_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+                state?: "open" | "approved" | "hidden";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedModerationCaseList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_cases_decision_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CaseVerdictRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_counts_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ModerationCounts"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_suggestions_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedPendingSuggestionList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_suggestions_decision_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SubmissionVerdictRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_tickets_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+                state?: "open" | "answered" | "closed";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedReceivedTicketList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_tickets_close_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_tickets_reply_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TicketReplyRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_verifications_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedPendingVerificationList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_verifications_decision_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SubmissionVerdictRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    photos_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": string;
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    photos_thumbnail_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": string;
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    reviews_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReviewRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Review"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    reviews_photos_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["PhotoUploadRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Photo"];
                 };
             };
             /** @description Error */
@@ -685,6 +2223,282 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    saved_campgrounds_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedCampgrounds"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    saved_campgrounds_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    saved_campgrounds_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    suggestions_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SuggestionRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Submission"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    tickets_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedTicketList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    tickets_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TicketRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Ticket"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    tips_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TipRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tip"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    verification_requests_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedVerificationList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    verification_requests_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerificationRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Verification"];
                 };
             };
             /** @description Error */

@@ -1,0 +1,139 @@
+"""Endpoints for moderators."""
+
+from uuid import UUID
+
+from django.db.models import Prefetch, QuerySet
+from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.generics import ListAPIView
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.permissions import IsModerator
+from core.pagination import ResultsPagination
+from core.validation import validate_input
+from moderation import flags, submissions
+from moderation import queue_serializers as serializers
+from moderation.models import (
+    CaseState,
+    ModerationCase,
+    SubmissionState,
+    Suggestion,
+    VerificationRequest,
+)
+from reviews.selectors import select_processed_photos
+from support.models import SupportTicket, TicketState
+from support.services import answer_ticket, close_ticket
+
+
+class OldestFirstPagination(ResultsPagination):
+    page_size = 20
+    ordering = "created_at"
+
+
+class CountsView(APIView):
+    permission_classes = [IsModerator]
+
+    @extend_schema(responses=serializers.ModerationCountsSerializer)
+    def get(self, request: Request) -> Response:
+        pending = SubmissionState.PENDING
+        return Response(
+            {
+                "cases": ModerationCase.objects.filter(state=CaseState.OPEN).count(),
+                "verifications": VerificationRequest.objects.filter(state=pending).count(),
+                "suggestions": Suggestion.objects.filter(state=pending).count(),
+                "tickets": SupportTicket.objects.filter(state=TicketState.OPEN).count(),
+            }
+        )
+
+
+@extend_schema_view(get=extend_schema(parameters=[serializers.CaseQuerySerializer]))
+class CaseListView(ListAPIView[ModerationCase]):
+    permission_classes = [IsModerator]
+    pagination_class = OldestFirstPagination
+    serializer_class = serializers.ModerationCaseSerializer
+
+    def get_queryset(self) -> QuerySet[ModerationCase]:
+        query = validate_input(serializers.CaseQuerySerializer, self.request.query_params)
+        return (
+            ModerationCase.objects.filter(state=query["state"])
+            .select_related("review__user", "review__campground", "tip__user", "tip__campground")
+            .prefetch_related("flags", Prefetch("review__photos", select_processed_photos()))
+        )
+
+
+class CaseDecisionView(APIView):
+    permission_classes = [IsModerator]
+
+    @extend_schema(request=serializers.CaseVerdictSerializer, responses={204: None})
+    def post(self, request: Request, pk: UUID) -> Response:
+        verdict = validate_input(serializers.CaseVerdictSerializer, request.data)
+        flags.decide_case(pk, verdict["decision"])
+        return Response(status=204)
+
+
+class VerificationQueueView(ListAPIView[VerificationRequest]):
+    permission_classes = [IsModerator]
+    pagination_class = OldestFirstPagination
+    serializer_class = serializers.PendingVerificationSerializer
+    queryset = VerificationRequest.objects.filter(state=SubmissionState.PENDING).select_related(
+        "user"
+    )
+
+
+class VerificationDecisionView(APIView):
+    permission_classes = [IsModerator]
+
+    @extend_schema(request=serializers.SubmissionVerdictSerializer, responses={204: None})
+    def post(self, request: Request, pk: UUID) -> Response:
+        verdict = validate_input(serializers.SubmissionVerdictSerializer, request.data)
+        submissions.decide_verification(pk, verdict["decision"])
+        return Response(status=204)
+
+
+class SuggestionQueueView(ListAPIView[Suggestion]):
+    permission_classes = [IsModerator]
+    pagination_class = OldestFirstPagination
+    serializer_class = serializers.PendingSuggestionSerializer
+    queryset = Suggestion.objects.filter(state=SubmissionState.PENDING).select_related(
+        "user", "campground"
+    )
+
+
+class SuggestionDecisionView(APIView):
+    permission_classes = [IsModerator]
+
+    @extend_schema(request=serializers.SubmissionVerdictSerializer, responses={204: None})
+    def post(self, request: Request, pk: UUID) -> Response:
+        verdict = validate_input(serializers.SubmissionVerdictSerializer, request.data)
+        submissions.decide_suggestion(pk, verdict["decision"])
+        return Response(status=204)
+
+
+@extend_schema_view(get=extend_schema(parameters=[serializers.TicketQuerySerializer]))
+class TicketQueueView(ListAPIView[SupportTicket]):
+    permission_classes = [IsModerator]
+    pagination_class = OldestFirstPagination
+    serializer_class = serializers.ReceivedTicketSerializer
+
+    def get_queryset(self) -> QuerySet[SupportTicket]:
+        query = validate_input(serializers.TicketQuerySerializer, self.request.query_params)
+        return SupportTicket.objects.filter(state=query["state"]).select_related("user")
+
+
+class TicketReplyView(APIView):
+    permission_classes = [IsModerator]
+
+    @extend_schema(request=serializers.TicketReplySerializer, responses={204: None})
+    def post(self, request: Request, pk: UUID) -> Response:
+        answer_ticket(pk, validate_input(serializers.TicketReplySerializer, request.data)["reply"])
+        return Response(status=204)
+
+
+class TicketCloseView(APIView):
+    permission_classes = [IsModerator]
+
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request, pk: UUID) -> Response:
+        close_ticket(pk)
+        return Response(status=204)

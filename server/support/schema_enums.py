@@ -1,0 +1,1 @@
+ENUM_NAMES = {"TicketState": "support.models.TicketState"}
