@@ -67,6 +67,7 @@ def build_redis_channel_layers(redis_url: str) -> dict[str, Any]:
     }
 
 
+TIPPECANOE_PATH = env.str("TIPPECANOE_PATH", default=None)
 MEDIA_ROOT = DATA_DIRECTORY / "media"
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default="Rigway <no-reply@localhost>")
 

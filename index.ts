@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/device/services';
+import { registerApp } from '@/registerApp';
+
+registerApp(createDeviceServices());

@@ -1,0 +1,45 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  // The React Native presets resolve axios to its browser build, which needs a real XHR.
+  '^axios$': require.resolve('axios'),
+};
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'flatbush',
+  'flatqueue',
+  'pbf',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper,
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+};
+
+const createPlatformProject = (platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/{components,device}/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupNative.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/{lib,dev}/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,39 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const PROBE_INTERVAL_MS = 5_000;
+
+export interface Connectivity {
+  /** Online means that the latest request reached the server, whatever the radio reports. */
+  store: StoreApi<{ isOnline: boolean }>;
+  isOnline(): boolean;
+  reportReachability(isReachable: boolean): void;
+  onReconnect(listener: () => void): () => void;
+  /** Asks the server for its health. The result arrives through `reportReachability`. */
+  probeServer(): Promise<void>;
+  stop(): void;
+}
+
+export function createConnectivity(requestHealth: () => Promise<unknown>): Connectivity {
+  const store = createStore(() => ({ isOnline: true }));
+  let probeTimer: ReturnType<typeof setInterval> | undefined;
+
+  async function probeServer(): Promise<void> {
+    await requestHealth().catch(() => undefined);
+  }
+
+  function reportReachability(isReachable: boolean): void {
+    if (isReachable === store.getState().isOnline) return;
+    clearInterval(probeTimer);
+    probeTimer = isReachable ? undefined : setInterval(probeServer, PROBE_INTERVAL_MS);
+    store.setState({ isOnline: isReachable });
+  }
+
+  return {
+    store,
+    isOnline: () => store.getState().isOnline,
+    reportReachability,
+    onReconnect: (listener) => store.subscribe(({ isOnline }) => isOnline && listener()),
+    probeServer,
+    stop: () => clearInterval(probeTimer),
+  };
+}

@@ -1,0 +1,14 @@
+export interface UploadFile {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+export interface NetworkService {
+  isCellular(): Promise<boolean>;
+  /** Calls `listener` when the device's connection changes or the app comes to the foreground. */
+  onChange(listener: () => void): () => void;
+  openWebSocket(url: string): WebSocket;
+  /** Returns the value that FormData needs to upload `file`. */
+  createFilePart(file: UploadFile): Promise<Blob>;
+}

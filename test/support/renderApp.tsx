@@ -1,0 +1,16 @@
+import { renderRouter } from 'expo-router/testing-library';
+import type { ReactNode } from 'react';
+
+import { RuntimeContext } from '@/components/app/runtimeContext';
+import type { Runtime } from '@/lib/runtime';
+
+/** Renders the app's real routes at `initialUrl`. */
+export function renderApp({ runtime }: { runtime: Runtime }, initialUrl = '/') {
+  const wrapper = ({ children }: { children: ReactNode }) => (
+    <RuntimeContext value={runtime}>{children}</RuntimeContext>
+  );
+  const result = renderRouter('src/app', { initialUrl, wrapper });
+  // renderRouter enables fake timers, which would stall the queries.
+  jest.useRealTimers();
+  return result;
+}

@@ -1,0 +1,5 @@
+import '@/lib/i18n';
+
+import { runCleanups } from './cleanup';
+
+afterEach(runCleanups);
