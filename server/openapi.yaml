@@ -322,6 +322,114 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /maintenance-tasks:
+    get:
+      operationId: maintenance_tasks_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - maintenance-tasks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMaintenanceTaskList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: maintenance_tasks_create
+      tags:
+      - maintenance-tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMaintenanceTaskRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceTask'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-tasks/{task_id}:
+    patch:
+      operationId: maintenance_tasks_partial_update
+      parameters:
+      - in: path
+        name: task_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - maintenance-tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMaintenanceTaskChangesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceTask'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: maintenance_tasks_destroy
+      description: Delete a task and keep its service logs. Repeating the request
+        also gives 204.
+      parameters:
+      - in: path
+        name: task_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - maintenance-tasks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -1043,6 +1151,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /service-logs:
+    get:
+      operationId: service_logs_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - service-logs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedServiceLogList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: service_logs_create
+      tags:
+      - service-logs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewServiceLogRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceLog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-logs/{log_id}:
+    delete:
+      operationId: service_logs_destroy
+      description: Delete a service log. Repeating the request also gives 204.
+      parameters:
+      - in: path
+        name: log_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - service-logs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /suggestions:
     post:
       operationId: suggestions_create
@@ -1651,6 +1835,52 @@ components:
       - review
       - tip
       type: string
+    MaintenanceTask:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        rvId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        intervalDays:
+          type: integer
+          nullable: true
+        intervalKm:
+          type: integer
+          nullable: true
+        lastDoneAt:
+          type: string
+          format: date
+        lastOdometerKm:
+          type: integer
+          nullable: true
+        initialDoneAt:
+          type: string
+          format: date
+        initialOdometerKm:
+          type: integer
+          nullable: true
+        notes:
+          type: string
+      required:
+      - id
+      - initialDoneAt
+      - initialOdometerKm
+      - intervalDays
+      - intervalKm
+      - lastDoneAt
+      - lastOdometerKm
+      - name
+      - notes
+      - rvId
+      - userId
     ModerationCase:
       type: object
       properties:
@@ -1726,6 +1956,99 @@ components:
       - suggestions
       - tickets
       - verifications
+    NewMaintenanceTaskRequest:
+      type: object
+      properties:
+        notes:
+          type: string
+          nullable: true
+          maxLength: 2000
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        intervalDays:
+          type: integer
+          maximum: 7305
+          minimum: 1
+          nullable: true
+        intervalKm:
+          type: integer
+          maximum: 500000
+          minimum: 1
+          nullable: true
+        lastDoneAt:
+          type: string
+          format: date
+        lastOdometerKm:
+          type: integer
+          maximum: 3000000
+          minimum: 0
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        rvId:
+          type: string
+          format: uuid
+      required:
+      - id
+      - lastDoneAt
+      - name
+      - rvId
+    NewServiceLogRequest:
+      type: object
+      properties:
+        notes:
+          type: string
+          nullable: true
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+        rvId:
+          type: string
+          format: uuid
+        taskId:
+          type: string
+          format: uuid
+        taskName:
+          type: string
+          minLength: 1
+          description: Used if the task no longer exists.
+          maxLength: 60
+        doneAt:
+          type: string
+          format: date
+        odometerKm:
+          type: integer
+          maximum: 3000000
+          minimum: 0
+          nullable: true
+        costCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+          nullable: true
+      required:
+      - doneAt
+      - id
+      - rvId
+      - taskId
+      - taskName
+    PaginatedMaintenanceTaskList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenanceTask'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedModerationCaseList:
       type: object
       properties:
@@ -1804,6 +2127,19 @@ components:
       required:
       - next
       - results
+    PaginatedServiceLogList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceLog'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedTicketList:
       type: object
       properties:
@@ -1854,6 +2190,35 @@ components:
       - county
       - private
       type: string
+    PatchedMaintenanceTaskChangesRequest:
+      type: object
+      properties:
+        notes:
+          type: string
+          nullable: true
+          maxLength: 2000
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        intervalDays:
+          type: integer
+          maximum: 7305
+          minimum: 1
+          nullable: true
+        intervalKm:
+          type: integer
+          maximum: 500000
+          minimum: 1
+          nullable: true
+        lastDoneAt:
+          type: string
+          format: date
+        lastOdometerKm:
+          type: integer
+          maximum: 3000000
+          minimum: 0
+          nullable: true
     PatchedRvProfileRequest:
       type: object
       properties:
@@ -2467,6 +2832,41 @@ components:
       - createdAt
       - displayName
       - email
+    ServiceLog:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        rvId:
+          type: string
+          format: uuid
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+        taskName:
+          type: string
+        doneAt:
+          type: string
+          format: date
+        odometerKm:
+          type: integer
+          nullable: true
+        costCents:
+          type: integer
+          nullable: true
+        notes:
+          type: string
+      required:
+      - costCents
+      - doneAt
+      - id
+      - notes
+      - odometerKm
+      - rvId
+      - taskId
+      - taskName
     SignIn:
       type: object
       properties:

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from maintenance import views
+
+urlpatterns = [
+    path("maintenance-tasks", views.TaskListView.as_view()),
+    path("maintenance-tasks/<uuid:task_id>", views.TaskDetailView.as_view()),
+    path("service-logs", views.ServiceLogListView.as_view()),
+    path("service-logs/<uuid:log_id>", views.ServiceLogDetailView.as_view()),
+]

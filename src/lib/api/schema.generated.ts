@@ -176,6 +176,39 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/maintenance-tasks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["maintenance_tasks_list"];
+        put?: never;
+        post: operations["maintenance_tasks_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/maintenance-tasks/{task_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** @description Delete a task and keep its service logs. Repeating the request also gives 204. */
+        delete: operations["maintenance_tasks_destroy"];
+        options?: never;
+        head?: never;
+        patch: operations["maintenance_tasks_partial_update"];
+        trace?: never;
+    };
     "/me": {
         parameters: {
             query?: never;
@@ -498,6 +531,39 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/service-logs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["service_logs_list"];
+        put?: never;
+        post: operations["service_logs_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/service-logs/{log_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** @description Delete a service log. Repeating the request also gives 204. */
+        delete: operations["service_logs_destroy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/suggestions": {
         parameters: {
             query?: never;
@@ -716,6 +782,24 @@ export interface components {
         FlagState: "open" | "resolved";
         /** @enum {string} */
         FlagTargetType: "review" | "tip";
+        MaintenanceTask: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            /** Format: uuid */
+            rvId: string;
+            name: string;
+            intervalDays: number | null;
+            intervalKm: number | null;
+            /** Format: date */
+            lastDoneAt: string;
+            lastOdometerKm: number | null;
+            /** Format: date */
+            initialDoneAt: string;
+            initialOdometerKm: number | null;
+            notes: string;
+        };
         ModerationCase: {
             /** Format: uuid */
             id: string;
@@ -743,6 +827,38 @@ export interface components {
             suggestions: number;
             tickets: number;
         };
+        NewMaintenanceTaskRequest: {
+            notes?: string | null;
+            name: string;
+            intervalDays?: number | null;
+            intervalKm?: number | null;
+            /** Format: date */
+            lastDoneAt: string;
+            lastOdometerKm?: number | null;
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            rvId: string;
+        };
+        NewServiceLogRequest: {
+            notes?: string | null;
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            rvId: string;
+            /** Format: uuid */
+            taskId: string;
+            /** @description Used if the task no longer exists. */
+            taskName: string;
+            /** Format: date */
+            doneAt: string;
+            odometerKm?: number | null;
+            costCents?: number | null;
+        };
+        PaginatedMaintenanceTaskList: {
+            results: components["schemas"]["MaintenanceTask"][];
+            next: string | null;
+        };
         PaginatedModerationCaseList: {
             results: components["schemas"]["ModerationCase"][];
             next: string | null;
@@ -767,6 +883,10 @@ export interface components {
             results: components["schemas"]["RvProfile"][];
             next: string | null;
         };
+        PaginatedServiceLogList: {
+            results: components["schemas"]["ServiceLog"][];
+            next: string | null;
+        };
         PaginatedTicketList: {
             results: components["schemas"]["Ticket"][];
             next: string | null;
@@ -781,6 +901,15 @@ export interface components {
         };
         /** @enum {string} */
         ParkType: "nationalPark" | "koa" | "blm" | "forestService" | "corpsOfEngineers" | "state" | "county" | "private";
+        PatchedMaintenanceTaskChangesRequest: {
+            notes?: string | null;
+            name?: string;
+            intervalDays?: number | null;
+            intervalKm?: number | null;
+            /** Format: date */
+            lastDoneAt?: string;
+            lastOdometerKm?: number | null;
+        };
         PatchedRvProfileRequest: {
             /** Format: uuid */
             id?: string;
@@ -991,6 +1120,20 @@ export interface components {
             email: string;
             /** Format: date-time */
             createdAt: string;
+        };
+        ServiceLog: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            rvId: string;
+            /** Format: uuid */
+            taskId: string | null;
+            taskName: string;
+            /** Format: date */
+            doneAt: string;
+            odometerKm: number | null;
+            costCents: number | null;
+            notes: string;
         };
         SignIn: {
             accessToken: string;
@@ -1475,6 +1618,132 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Flag"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    maintenance_tasks_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedMaintenanceTaskList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    maintenance_tasks_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewMaintenanceTaskRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MaintenanceTask"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    maintenance_tasks_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                task_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    maintenance_tasks_partial_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                task_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedMaintenanceTaskChangesRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MaintenanceTask"];
                 };
             };
             /** @description Error */
@@ -2299,6 +2568,98 @@ export interface operations {
             header?: never;
             path: {
                 id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    service_logs_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedServiceLogList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    service_logs_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewServiceLogRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ServiceLog"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    service_logs_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                log_id: string;
             };
             cookie?: never;
         };
