@@ -1,0 +1,4 @@
+export * from './conversions';
+export * from './format';
+export * from './parse';
+export * from './schemas';
