@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, sizes, spacing } from '@/lib/theme';
+
+import { ActionBar } from './ActionBar';
+import { DialogHost } from './DialogHost';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { Text } from './Text';
+import { createStyles } from './theme';
+
+interface ModalSheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ModalSheet({ isVisible, title, onClose, footer, children }: ModalSheetProps) {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!isVisible) return null;
+
+  return (
+    <ModalLayer label={title} placement="bottom" onClose={onClose}>
+      <View style={[styles.sheet, { marginTop: insets.top + spacing.xl }]}>
+        <View style={styles.header}>
+          <Text variant="sheet" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" variant="filled" label={t('close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: spacing.sheetGutter + (footer ? 0 : insets.bottom) },
+          ]}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <ActionBar>{footer}</ActionBar> : null}
+      </View>
+      <DialogHost />
+    </ModalLayer>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingLeft: spacing.sheetGutter,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.sheetGutter, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,22 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/lib/theme';
+
+import { useTheme } from './theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
