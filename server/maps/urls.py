@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from maps import views
+
+urlpatterns = [
+    path("tiles/<int:z>/<int:x>/<int:y>", views.TileView.as_view()),
+    path("places", views.PlaceSearchView.as_view()),
+]

@@ -1,0 +1,80 @@
+"""Reads OSM extracts as classified GeoJSON geometries."""
+
+import math
+from collections.abc import Iterator, Sequence
+from pathlib import Path
+
+import osmium
+import shapely
+from osmium.osm import Area, Node, Way
+
+from maps import classification
+from maps.classification import TileFeature
+
+type ClassifiedGeometry = tuple[TileFeature, str]
+
+
+class OsmFeatureReader:
+    """Yields each feature with its GeoJSON geometry text, once even if extracts overlap."""
+
+    def __init__(self) -> None:
+        self.invalid_geometry_count = 0
+        self._geojson_factory = osmium.geom.GeoJSONFactory()
+        self._wkb_factory = osmium.geom.WKBFactory()
+        self._seen_ids: dict[str, osmium.index.IdSet] = {
+            object_type: osmium.index.IdSet() for object_type in "nwa"
+        }
+
+    def read_features(self, extract_paths: Sequence[Path]) -> Iterator[ClassifiedGeometry]:
+        for extract_path in extract_paths:
+            processor = (
+                osmium.FileProcessor(str(extract_path))
+                .with_locations()
+                .with_areas(osmium.filter.KeyFilter(*classification.AREA_KEYS))
+                .with_filter(osmium.filter.KeyFilter(*classification.CLASSIFIED_KEYS))
+            )
+            for osm_object in processor:
+                if isinstance(osm_object, Node | Way | Area):
+                    yield from self._convert_once(osm_object, len(extract_paths) > 1)
+
+    def _convert_once(
+        self, osm_object: Node | Way | Area, may_repeat: bool
+    ) -> list[ClassifiedGeometry]:
+        seen_ids = self._seen_ids[osm_object.type_str()]
+        # Negative ids are local to one file, as in a JOSM export.
+        is_tracked = may_repeat and osm_object.id > 0
+        if is_tracked and seen_ids.get(osm_object.id):
+            return []
+        try:
+            converted = self._convert(osm_object)
+        except (RuntimeError, osmium.InvalidLocationError):
+            self.invalid_geometry_count += 1
+            return []
+        if is_tracked:
+            seen_ids.set(osm_object.id)
+        return converted
+
+    def _convert(self, osm_object: Node | Way | Area) -> list[ClassifiedGeometry]:
+        tags = dict(osm_object.tags)
+        if isinstance(osm_object, Area):
+            return self._convert_area(osm_object, tags)
+        if isinstance(osm_object, Node):
+            features = classification.classify_point(tags)
+            geometry = self._geojson_factory.create_point(osm_object) if features else ""
+        else:
+            features = classification.classify_line(tags)
+            geometry = self._geojson_factory.create_linestring(osm_object) if features else ""
+        return [(feature, geometry) for feature in features]
+
+    def _convert_area(self, area: Area, tags: dict[str, str]) -> list[ClassifiedGeometry]:
+        polygon = shapely.from_wkb(self._wkb_factory.create_multipolygon(area))
+        label_point = polygon.representative_point()
+        world_fraction = polygon.area / math.cos(math.radians(label_point.y)) / 360**2
+        return [
+            (feature, shapely.to_geojson(geometry))
+            for features, geometry in (
+                (classification.classify_polygon(tags, world_fraction), polygon),
+                (classification.classify_polygon_label(tags, world_fraction), label_point),
+            )
+            for feature in features
+        ]

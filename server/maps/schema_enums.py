@@ -1,0 +1,1 @@
+ENUM_NAMES = {"PlaceKind": "maps.places.PlaceKind"}

@@ -1,0 +1,118 @@
+import {
+  Camera,
+  type CameraRef,
+  GeoJSONSource,
+  type GeoJSONSourceProps,
+  type GeoJSONSourceRef,
+  Layer,
+  Map as NativeMap,
+  type MapRef,
+  type ViewState,
+} from '@maplibre/maplibre-react-native';
+import { useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { convertToLngLat, convertToPosition, parseCluster } from '@/lib/map/features';
+import { getSlotLayerId } from '@/lib/map/style';
+import type { CameraMove, MapService, MapSourceProps, MapViewProps } from '@/lib/services/map';
+
+import { unpackMapAssets } from './mapAssets';
+
+function convertToViewState({ center, zoom, bearing, pitch, padding }: CameraMove) {
+  return { center: convertToLngLat(center), zoom, bearing, pitch, padding };
+}
+
+function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapViewProps) {
+  const mapRef = useRef<MapRef>(null);
+  const cameraRef = useRef<CameraRef>(null);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: (move) =>
+      cameraRef.current?.easeTo({
+        ...convertToViewState(move),
+        duration: move.durationMs,
+        easing: move.easing,
+      }),
+  }));
+
+  const reportRegion = ({ center, zoom, bearing, bounds }: ViewState) =>
+    handlers.onRegionChange?.({ center: convertToPosition(center), zoom, bearing, bbox: bounds });
+
+  // The style is local, so it loads without a connection; the map's own load waits for tiles.
+  const handleStyleLoad = () => {
+    handlers.onReady();
+    void mapRef.current?.getViewState().then(reportRegion);
+  };
+
+  return (
+    <NativeMap
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      mapStyle={mapStyle}
+      attribution={false}
+      logo={false}
+      compass={false}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onPress={({ nativeEvent }) => handlers.onPress?.(convertToPosition(nativeEvent.lngLat))}
+      onLongPress={({ nativeEvent }) =>
+        handlers.onLongPress?.(convertToPosition(nativeEvent.lngLat))
+      }
+      onRegionWillChange={({ nativeEvent }) => {
+        if (nativeEvent.userInteraction) {
+          handlers.onUserGesture?.();
+        }
+      }}
+      onRegionDidChange={({ nativeEvent }) => reportRegion(nativeEvent)}
+    >
+      <Camera ref={cameraRef} initialViewState={convertToViewState(initialCamera)} maxZoom={19} />
+      {children}
+    </NativeMap>
+  );
+}
+
+function MapSource({ id, data, layers, slot, cluster, onPress, onClusterPress }: MapSourceProps) {
+  const sourceRef = useRef<GeoJSONSourceRef>(null);
+
+  const handlePress: GeoJSONSourceProps['onPress'] = (event) => {
+    // A source's press bubbles to the map's onPress otherwise.
+    event.stopPropagation();
+    const [feature] = event.nativeEvent.features;
+    const pressedCluster = feature && parseCluster(feature);
+    if (pressedCluster) {
+      void sourceRef.current
+        ?.getClusterExpansionZoom(pressedCluster.clusterId)
+        .then((zoom) => onClusterPress(pressedCluster.center, zoom));
+    } else if (feature) {
+      onPress?.(feature);
+    }
+  };
+
+  return (
+    <GeoJSONSource
+      ref={sourceRef}
+      id={id}
+      data={data}
+      cluster={cluster !== undefined}
+      clusterRadius={cluster?.radius}
+      clusterMaxZoom={cluster?.maxZoom}
+      onPress={onPress || cluster ? handlePress : undefined}
+    >
+      {layers.map((layer) => (
+        <Layer key={layer.id} {...layer} source={id} beforeId={getSlotLayerId(slot)} />
+      ))}
+    </GeoJSONSource>
+  );
+}
+
+export function createMapService(): MapService {
+  let assetsUrl: Promise<string> | undefined;
+  return {
+    MapView,
+    MapSource,
+    loadAssets: () =>
+      (assetsUrl ??= unpackMapAssets().catch((error: unknown) => {
+        assetsUrl = undefined;
+        throw error;
+      })),
+  };
+}
