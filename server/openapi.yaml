@@ -836,6 +836,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /places:
+    get:
+      operationId: places_retrieve
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: query
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - places
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /reviews:
     post:
       operationId: reviews_create
@@ -1299,6 +1341,47 @@ paths:
               schema:
                 $ref: '#/components/schemas/Ticket'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tiles/{z}/{x}/{y}:
+    get:
+      operationId: tiles_retrieve
+      description: Tiles are OpenStreetMap data and the same for everyone, so shared
+        caches may keep them.
+      parameters:
+      - in: path
+        name: x
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: y
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: z
+        schema:
+          type: integer
+        required: true
+      tags:
+      - tiles
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/vnd.mapbox-vector-tile:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -2450,6 +2533,53 @@ components:
       required:
       - file
       - id
+    Place:
+      type: object
+      properties:
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/PlaceKind'
+        area:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - area
+      - kind
+      - lat
+      - lng
+      - name
+    PlaceKind:
+      enum:
+      - city
+      - town
+      - village
+      - hamlet
+      - neighborhood
+      - postalCode
+      - fuel
+      - dumpStation
+      - restArea
+      - landmark
+      type: string
+    PlaceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Place'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     ReceivedTicket:
       type: object
       properties:

@@ -62,7 +62,12 @@ async function buildSheet(directory: string, pixelRatio: number) {
     const { data, width, height } = await renderImage(svg, sdf, pixelRatio);
     const y = size.height;
     index[fileName.replace(/(\.sdf)?\.svg$/, '')] = {
-      x: 0, y, width, height, pixelRatio, sdf,
+      x: 0,
+      y,
+      width,
+      height,
+      pixelRatio,
+      sdf,
       ...describeStretch(svg, width, height, pixelRatio),
     };
     overlays.push({ input: data, raw: { width, height, channels: 4 as const }, left: 0, top: y });

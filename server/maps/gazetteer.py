@@ -68,7 +68,7 @@ def _load_postal_codes() -> list[Place]:
             lat=float(row["lat"]),
             lng=float(row["long"]),
         )
-        for row in zipcodes.list_all()
+        for row in zipcodes.list_all()  # type: ignore[no-untyped-call]
         # Military codes have the coordinates 0, 0.
         if row["active"] and row["zip_code_type"] != "MILITARY" and float(row["lat"]) != 0
     ]
@@ -84,7 +84,7 @@ def _assign_areas(places: Sequence[Place], postal_codes: Sequence[Place]) -> lis
     tree = shapely.STRtree([shapely.Point(code.lng, code.lat) for code in postal_codes])
     located_places = []
     for place in places:
-        postal_code = postal_codes[tree.nearest(shapely.Point(place.lng, place.lat))]
+        postal_code = postal_codes[int(tree.nearest(shapely.Point(place.lng, place.lat)))]
         distance_km = _measure_distance_km(place, postal_code)
         area = postal_code.state_code if distance_km <= SAME_STATE_RADIUS_KM else ""
         if place.kind not in SETTLEMENT_KINDS and distance_km <= NEARBY_TOWN_RADIUS_KM:

@@ -67,7 +67,7 @@ class PlaceIndex:
 
     def list_places_within(self, area: BaseGeometry) -> list[Place]:
         is_inside = shapely.contains_xy(area, self._lngs, self._lats)
-        return [self._places[index] for index in np.flatnonzero(is_inside)]
+        return [self._places[index] for index in np.flatnonzero(is_inside).tolist()]
 
     def _match_name(
         self, words: Sequence[str], state_codes: Sequence[str] | None

@@ -1,6 +1,5 @@
 from typing import Any
 
-from core.fields import FiniteFloatField
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
@@ -9,8 +8,8 @@ from maps.places import Place, PlaceKind
 
 class PlaceQuerySerializer(serializers.Serializer[None]):
     query = serializers.CharField(max_length=100)
-    lat = FiniteFloatField(min_value=-90, max_value=90, required=False)
-    lng = FiniteFloatField(min_value=-180, max_value=180, required=False)
+    lat = serializers.FloatField(min_value=-90, max_value=90, required=False)
+    lng = serializers.FloatField(min_value=-180, max_value=180, required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if ("lat" in attrs) != ("lng" in attrs):

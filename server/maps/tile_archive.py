@@ -15,7 +15,7 @@ class TileArchive:
 
     def __init__(self, path: Path) -> None:
         with path.open("rb") as archive_file:
-            self._read_bytes = MmapSource(archive_file)
+            self._read_bytes = MmapSource(archive_file)  # type: ignore[no-untyped-call]
         self._header = deserialize_header(self._read_bytes(0, HEADER_SIZE_BYTES))
         self._tile_ids = array("Q")
         self._run_lengths = array("I")
