@@ -1,0 +1,2 @@
+export const POSITION_KEY = 'dev.simulator.position';
+export const PERMISSION_KEY = 'dev.simulator.permission';

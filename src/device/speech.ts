@@ -1,0 +1,59 @@
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import * as Speech from 'expo-speech';
+
+import type { SpeechService } from '@/lib/services/speech';
+
+function speakUtterance(text: string, rate: number): Promise<void> {
+  return new Promise((resolve, reject) => {
+    // Android passes `language` to `Locale(language)`, which rejects a region such as "en-US".
+    Speech.speak(text, {
+      language: 'en',
+      rate,
+      onDone: resolve,
+      onStopped: resolve,
+      onError: reject,
+    });
+  });
+}
+
+/**
+ * expo-speech neither configures the iOS audio session nor requests Android's audio focus. A silent
+ * clip, looped through expo-audio during each utterance, does both: speech is audible in silent
+ * mode and with the screen locked, and music is ducked.
+ */
+export function createDeviceSpeech(): SpeechService {
+  const silence = createAudioPlayer(require('../../assets/audio/silence.wav'), {
+    keepAudioSessionActive: true,
+  });
+  silence.loop = true;
+  let activeUtteranceCount = 0;
+
+  async function acquireAudioFocus(): Promise<void> {
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'duckOthers',
+    });
+    await setIsAudioActiveAsync(true);
+    silence.play();
+  }
+
+  async function releaseAudioFocus(): Promise<void> {
+    silence.pause();
+    await setIsAudioActiveAsync(false);
+  }
+
+  return {
+    async speak(text, rate) {
+      activeUtteranceCount += 1;
+      try {
+        await acquireAudioFocus();
+        await speakUtterance(text, rate);
+      } finally {
+        activeUtteranceCount -= 1;
+        if (activeUtteranceCount === 0) await releaseAudioFocus();
+      }
+    },
+    stop: () => Speech.stop(),
+  };
+}

@@ -1,0 +1,5 @@
+export type HapticCue = 'success' | 'warning' | 'danger';
+
+export interface HapticsService {
+  playCue(cue: HapticCue): Promise<void>;
+}
