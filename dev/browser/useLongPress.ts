@@ -1,17 +1,17 @@
 import { useEffect, useRef } from 'react';
 
-import type { MapPosition } from '@/lib/services/map';
+import type { LatLng } from '@/lib/geo/geometry';
 
 const LONG_PRESS_DELAY_MS = 500;
 
 /** MapLibre GL JS has no long-press event. */
-export function useLongPress(onLongPress?: (position: MapPosition) => void) {
+export function useLongPress(onLongPress?: (position: LatLng) => void) {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const hasFired = useRef(false);
   useEffect(() => () => clearTimeout(timer.current), []);
 
   const cancel = () => clearTimeout(timer.current);
-  const start = ({ lngLat: { lat, lng } }: { lngLat: MapPosition }) => {
+  const start = ({ lngLat: { lat, lng } }: { lngLat: LatLng }) => {
     cancel();
     hasFired.current = false;
     timer.current = setTimeout(() => {

@@ -1,18 +1,12 @@
-import type {
-  BoundsCameraTarget,
-  CameraMove,
-  CameraTarget,
-  MapBounds,
-  MapPadding,
-  MapPosition,
-} from '@/lib/services/map';
+import type { BoundingBox, LatLng } from '@/lib/geo/geometry';
+import type { BoundsCameraTarget, CameraMove, CameraTarget, MapPadding } from '@/lib/services/map';
 
 export interface ViewportSize {
   width: number;
   height: number;
 }
 
-export const CONTIGUOUS_US_BOUNDS: MapBounds = [-125, 24.5, -66.9, 49.4];
+export const CONTIGUOUS_US_BOUNDS: BoundingBox = [-125, 24.5, -66.9, 49.4];
 
 const WORLD_SIZE_PX = 512;
 const DEFAULT_DURATION_MS = 500;
@@ -20,7 +14,7 @@ const DEFAULT_MAX_FIT_ZOOM = 15;
 const MIN_FIT_SIZE_PX = 64;
 
 /** Web Mercator, with both axes from 0 to 1 and y pointing south. */
-export function projectPosition({ lat, lng }: MapPosition): { x: number; y: number } {
+export function projectPosition({ lat, lng }: LatLng): { x: number; y: number } {
   return {
     x: lng / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI),

@@ -1,17 +1,17 @@
 import type { Feature, FeatureCollection, GeoJsonProperties, Geometry, Point } from 'geojson';
 
-import type { MapPosition } from '@/lib/services/map';
+import type { LatLng } from '@/lib/geo/geometry';
 
-export function convertToLngLat({ lat, lng }: MapPosition): [number, number] {
+export function convertToLngLat({ lat, lng }: LatLng): [number, number] {
   return [lng, lat];
 }
 
-export function convertToPosition([lng = 0, lat = 0]: readonly number[]): MapPosition {
+export function convertToPosition([lng = 0, lat = 0]: readonly number[]): LatLng {
   return { lat, lng };
 }
 
 export function createPointFeature(
-  position: MapPosition,
+  position: LatLng,
   properties: GeoJsonProperties = {},
 ): Feature<Point> {
   return {
@@ -28,7 +28,7 @@ export function createFeatureCollection<Shape extends Geometry>(
 }
 
 /** Returns the cluster that a pressed feature stands for, or null for an ordinary feature. */
-export function parseCluster(feature: Feature): { clusterId: number; center: MapPosition } | null {
+export function parseCluster(feature: Feature): { clusterId: number; center: LatLng } | null {
   const clusterId: unknown = feature.properties?.cluster_id;
   if (typeof clusterId !== 'number' || feature.geometry.type !== 'Point') {
     return null;

@@ -74,5 +74,5 @@ export const SIGN_COLORS = {
   route: '#00A7FF',
   routeCasing: '#0563A6',
   carRoute: '#8A938D',
-  stop: '#AD5A33',
+  warning: '#FFC233',
 };

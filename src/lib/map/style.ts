@@ -4,7 +4,8 @@ import type {
   VectorSourceSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
-import type { MapBounds, OverlaySlot } from '@/lib/services/map';
+import type { BoundingBox } from '@/lib/geo/geometry';
+import type { OverlaySlot } from '@/lib/services/map';
 
 import { createGroundLayers, type TileLayer } from './groundLayers';
 import { createLabelLayers } from './labelLayers';
@@ -45,7 +46,7 @@ export function createServerTileSource(apiUrl: string): TileSource {
   };
 }
 
-export function createArchiveTileSource(id: string, url: string, bounds: MapBounds): TileSource {
+export function createArchiveTileSource(id: string, url: string, bounds: BoundingBox): TileSource {
   return { id, source: { type: 'vector', url, bounds, maxzoom: MAX_TILE_ZOOM } };
 }
 

@@ -8,12 +8,7 @@ import type {
 import type { Feature, GeoJSON } from 'geojson';
 import type { ComponentType, ReactNode, Ref } from 'react';
 
-export interface MapPosition {
-  lat: number;
-  lng: number;
-}
-
-export type MapBounds = [west: number, south: number, east: number, north: number];
+import type { BoundingBox, LatLng } from '@/lib/geo/geometry';
 
 export interface MapPadding {
   top?: number;
@@ -30,14 +25,14 @@ interface CameraTransition {
 }
 
 export interface CenterCameraTarget extends CameraTransition {
-  center: MapPosition;
+  center: LatLng;
   zoom?: number;
   bearing?: number;
   pitch?: number;
 }
 
 export interface BoundsCameraTarget extends CameraTransition {
-  bounds: MapBounds;
+  bounds: BoundingBox;
   maxZoom?: number;
 }
 
@@ -48,10 +43,10 @@ export interface MapController {
 }
 
 export interface MapRegion {
-  center: MapPosition;
+  center: LatLng;
   zoom: number;
   bearing: number;
-  bbox: MapBounds;
+  bbox: BoundingBox;
 }
 
 /** A camera target with its defaults applied and its bounds converted to a centre and a zoom. */
@@ -68,8 +63,8 @@ export interface MapViewHandle {
 
 export interface MapEventHandlers {
   /** Called only when no pressable overlay is under the finger. */
-  onPress?: (position: MapPosition) => void;
-  onLongPress?: (position: MapPosition) => void;
+  onPress?: (position: LatLng) => void;
+  onLongPress?: (position: LatLng) => void;
   /** Called once when the map is ready, and after every camera move. */
   onRegionChange?: (region: MapRegion) => void;
   /** Called at the start of a pan, pinch or rotation. */
@@ -100,7 +95,7 @@ export interface MapSourceProps {
   slot: OverlaySlot;
   cluster?: { radius: number; maxZoom: number };
   onPress?: (feature: Feature) => void;
-  onClusterPress: (center: MapPosition, expansionZoom: number) => void;
+  onClusterPress: (center: LatLng, expansionZoom: number) => void;
 }
 
 export interface MapService {
