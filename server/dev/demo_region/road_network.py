@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import shapely
 from shapely import LineString, MultiLineString, Point, STRtree
-from shapely.ops import orient, substring
+from shapely.ops import substring
 
 from dev.demo_region.osm_document import OsmDocument, Tags
 
@@ -78,7 +78,7 @@ class RoadNetwork:
             self.roads.remove(road)
             for approach in shapely.get_parts(road.line.difference(island)):
                 self.add_road(approach, road.tags)
-        counterclockwise_ring = orient(island).exterior
+        counterclockwise_ring = shapely.orient_polygons(island).boundary
         self.add_road(LineString(counterclockwise_ring.coords), tags | {"junction": "roundabout"})
 
     def write_ways(self, document: OsmDocument) -> None:

@@ -1,0 +1,137 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { FeatureCollection, Point } from 'geojson';
+
+import { MAP_FONTS } from '../map/fonts';
+import type { OverlayLayer } from '../services/map';
+import { palettes, type ColorScheme } from '../theme';
+import { formatRating, getRatingColor } from './ratingColors';
+import type { Campground } from './types';
+
+export const PIN_CLUSTER_OPTIONS = { radius: 40, maxZoom: 12 };
+const NAME_MIN_ZOOM = 10.5;
+const SELECTED_PIN_SCALE = 1.3;
+
+const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
+const IS_RATED: ExpressionSpecification = ['has', 'rating'];
+
+export interface PinProperties {
+  id: string;
+  name: string;
+  /** Both are absent from an unrated park. */
+  rating?: string;
+  color?: string;
+}
+
+export function createPinFeatures(
+  campgrounds: readonly Campground[],
+): FeatureCollection<Point, PinProperties> {
+  return {
+    type: 'FeatureCollection',
+    features: campgrounds.map(({ id, name, lat, lng, avgRating }) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [lng, lat] },
+      properties:
+        avgRating === null
+          ? { id, name }
+          : { id, name, rating: formatRating(avgRating), color: getRatingColor(avgRating) },
+    })),
+  };
+}
+
+function createMarkerLayers(idPrefix: string, scale: number): OverlayLayer[] {
+  const { onAccent } = palettes.light;
+  const iconLayout = {
+    'icon-anchor': 'bottom',
+    'icon-size': scale,
+    'icon-allow-overlap': true,
+  } as const;
+  return [
+    {
+      id: `${idPrefix}-unrated`,
+      type: 'symbol',
+      filter: ['!', ['any', IS_CLUSTER, IS_RATED]],
+      layout: { ...iconLayout, 'icon-image': 'pin-unrated' },
+    },
+    {
+      id: `${idPrefix}-rated`,
+      type: 'symbol',
+      filter: IS_RATED,
+      layout: {
+        ...iconLayout,
+        'icon-image': 'pin',
+        'icon-offset': [0, 6],
+        'text-field': ['get', 'rating'],
+        'text-font': MAP_FONTS.bold,
+        'text-size': 13 * scale,
+        'text-offset': [0, -1.85],
+        'text-allow-overlap': true,
+      },
+      paint: {
+        'icon-color': ['get', 'color'],
+        'icon-halo-color': onAccent,
+        'icon-halo-width': 1.5,
+        'text-color': onAccent,
+      },
+    },
+  ];
+}
+
+export const SELECTED_PIN_LAYERS = createMarkerLayers('selected-campground', SELECTED_PIN_SCALE);
+
+/** Layers for a source of `createPinFeatures`, clustered with `PIN_CLUSTER_OPTIONS`. */
+export function createPinLayers(colorScheme: ColorScheme): OverlayLayer[] {
+  const colors = palettes[colorScheme];
+  return [
+    {
+      id: 'campground-names',
+      type: 'symbol',
+      minzoom: NAME_MIN_ZOOM,
+      filter: ['!', IS_CLUSTER],
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-font': MAP_FONTS.bold,
+        'text-size': 12,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.6],
+        'text-max-width': 9,
+      },
+      paint: {
+        'text-color': colors.text,
+        'text-halo-color': colors.surface,
+        'text-halo-width': 1.4,
+      },
+    },
+    {
+      id: 'campground-clusters',
+      type: 'circle',
+      filter: IS_CLUSTER,
+      paint: {
+        'circle-color': [
+          'step',
+          ['get', 'point_count'],
+          colors.accent,
+          25,
+          colors.accentPressed,
+          250,
+          '#7A3C22',
+        ],
+        'circle-radius': ['step', ['get', 'point_count'], 15, 25, 17, 250, 20],
+        'circle-stroke-color': colors.onAccent,
+        'circle-stroke-width': 2,
+      },
+    },
+    {
+      id: 'campground-cluster-counts',
+      type: 'symbol',
+      filter: IS_CLUSTER,
+      layout: {
+        'text-field': ['to-string', ['get', 'point_count_abbreviated']],
+        'text-font': MAP_FONTS.bold,
+        'text-size': 13,
+        'text-allow-overlap': true,
+      },
+      paint: { 'text-color': colors.onAccent },
+    },
+    ...createMarkerLayers('campground', 1),
+  ];
+}
