@@ -71,6 +71,15 @@ TIPPECANOE_PATH = env.str("TIPPECANOE_PATH", default=None)
 MEDIA_ROOT = DATA_DIRECTORY / "media"
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default="Rigway <no-reply@localhost>")
 
+APP_IDENTIFIER = "app.rigway.mobile"
+RECEIPT_VERIFIERS = {
+    "apple": "billing.apple.verify_receipt",
+    "google": "billing.google.verify_receipt",
+}
+APPLE_ROOT_CERTIFICATE_PATH = env.str("APPLE_ROOT_CERTIFICATE_PATH", default="")
+GOOGLE_SERVICE_ACCOUNT_PATH = env.str("GOOGLE_SERVICE_ACCOUNT_PATH", default="")
+GOOGLE_PLAY_API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"
+
 MAX_JSON_BODY_BYTES = 1024 * 1024
 MAX_REQUEST_BODY_BYTES = 16 * 1024 * 1024
 RATE_LIMIT_MULTIPLIER = 1

@@ -5,6 +5,7 @@ from config.base_settings import (
     DATA_DIRECTORY,
     INSTALLED_APPS,
     MIDDLEWARE,
+    RECEIPT_VERIFIERS,
     build_database_settings,
     build_redis_channel_layers,
     env,
@@ -15,6 +16,7 @@ ALLOWED_HOSTS = ["*"]
 DATABASES = build_database_settings(env.str("DATABASE_URL", default="postgres://localhost/rigway"))
 ROOT_URLCONF = "dev.urls"
 RATE_LIMIT_MULTIPLIER = 1000
+RECEIPT_VERIFIERS = {**RECEIPT_VERIFIERS, "fake": "dev.receipts.verify_receipt"}
 
 # The browser preview runs on another port than the API.
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
