@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from articles import views
+
+urlpatterns = [
+    path("articles", views.ArticleListView.as_view()),
+    path("articles/<uuid:id>", views.ArticleDetailView.as_view()),
+]

@@ -1,0 +1,1 @@
+ENUM_NAMES = {"ArticleTopic": "articles.models.ArticleTopic"}

@@ -1,0 +1,50 @@
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
+from drf_spectacular.utils import extend_schema
+from rest_framework.generics import ListAPIView, RetrieveAPIView
+from rest_framework.permissions import IsAuthenticated
+
+from articles.models import Article
+from articles.serializers import ArticleQuerySerializer, ArticleSerializer, ArticleSummarySerializer
+from core.pagination import ResultsPagination
+from core.validation import validate_input
+
+
+class ArticlePagination(ResultsPagination):
+    page_size = 500
+    ordering = ("-published_at", "slug")
+
+
+def get_published_articles() -> QuerySet[Article]:
+    return Article.objects.filter(published_at__lte=timezone.now())
+
+
+@extend_schema(parameters=[ArticleQuerySerializer])
+@method_decorator(gzip_page, name="dispatch")
+class ArticleListView(ListAPIView[Article]):
+    permission_classes = [IsAuthenticated]
+    serializer_class = ArticleSummarySerializer
+    pagination_class = ArticlePagination
+
+    def get_queryset(self) -> QuerySet[Article]:
+        query = validate_input(ArticleQuerySerializer, self.request.query_params)
+        articles = get_published_articles().defer("body", "body_html")
+        if "topic" in query:
+            articles = articles.filter(topic=query["topic"])
+        for word in query.get("search", "").split():
+            articles = articles.filter(
+                Q(title__icontains=word) | Q(summary__icontains=word) | Q(body__icontains=word)
+            )
+        return articles
+
+
+@method_decorator(gzip_page, name="dispatch")
+class ArticleDetailView(RetrieveAPIView[Article]):
+    permission_classes = [IsAuthenticated]
+    serializer_class = ArticleSerializer
+    lookup_field = "id"
+
+    def get_queryset(self) -> QuerySet[Article]:
+        return get_published_articles()
