@@ -3,6 +3,75 @@ info:
   title: Rigway API
   version: 1.0.0
 paths:
+  /articles:
+    get:
+      operationId: articles_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: topic
+        schema:
+          enum:
+          - destinations
+          - diy
+          - tips
+          - reviews
+          type: string
+          minLength: 1
+      tags:
+      - articles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedArticleSummaryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /articles/{id}:
+    get:
+      operationId: articles_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - articles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: auth_code_create
@@ -92,6 +161,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /billing/receipts:
+    post:
+      operationId: billing_receipts_create
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
           description: ''
         default:
           description: Error
@@ -1486,6 +1581,75 @@ components:
       - pool
       - store
       type: string
+    Article:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        summary:
+          type: string
+          maxLength: 240
+        topic:
+          $ref: '#/components/schemas/ArticleTopic'
+        readingMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        publishedAt:
+          type: string
+          format: date-time
+        body:
+          type: string
+        bodyHtml:
+          type: string
+      required:
+      - body
+      - bodyHtml
+      - id
+      - publishedAt
+      - readingMinutes
+      - summary
+      - title
+      - topic
+    ArticleSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        summary:
+          type: string
+          maxLength: 240
+        topic:
+          $ref: '#/components/schemas/ArticleTopic'
+        readingMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - publishedAt
+      - readingMinutes
+      - summary
+      - title
+      - topic
+    ArticleTopic:
+      enum:
+      - destinations
+      - diy
+      - tips
+      - reviews
+      type: string
     Campground:
       type: object
       properties:
@@ -2119,6 +2283,19 @@ components:
       - rvId
       - taskId
       - taskName
+    PaginatedArticleSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArticleSummary'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedMaintenanceTaskList:
       type: object
       properties:
@@ -2580,6 +2757,21 @@ components:
       required:
       - next
       - results
+    ReceiptRequest:
+      type: object
+      properties:
+        store:
+          type: string
+          minLength: 1
+          description: '`apple` or `google`.'
+        receipt:
+          type: string
+          minLength: 1
+          description: Apple's signed transaction, or Google's purchase token.
+          maxLength: 20000
+      required:
+      - receipt
+      - store
     ReceivedTicket:
       type: object
       properties:

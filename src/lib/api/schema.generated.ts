@@ -1,5 +1,37 @@
 // Generated from server/openapi.yaml by `npm run generate:api`.
 export interface paths {
+    "/articles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["articles_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/articles/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["articles_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/code": {
         parameters: {
             query?: never;
@@ -58,6 +90,22 @@ export interface paths {
         get?: never;
         put?: never;
         post: operations["auth_verify_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/billing/receipts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["billing_receipts_create"];
         delete?: never;
         options?: never;
         head?: never;
@@ -667,6 +715,30 @@ export interface components {
     schemas: {
         /** @enum {string} */
         Amenity: "electric" | "amp30" | "amp50" | "water" | "sewer" | "dumpStation" | "drinkingWater" | "toilets" | "showers" | "laundry" | "wifi" | "pullThrough" | "petsAllowed" | "pool" | "store";
+        Article: {
+            /** Format: uuid */
+            id: string;
+            title: string;
+            summary: string;
+            topic: components["schemas"]["ArticleTopic"];
+            readingMinutes: number;
+            /** Format: date-time */
+            publishedAt: string;
+            body: string;
+            bodyHtml: string;
+        };
+        ArticleSummary: {
+            /** Format: uuid */
+            id: string;
+            title: string;
+            summary: string;
+            topic: components["schemas"]["ArticleTopic"];
+            readingMinutes: number;
+            /** Format: date-time */
+            publishedAt: string;
+        };
+        /** @enum {string} */
+        ArticleTopic: "destinations" | "diy" | "tips" | "reviews";
         Campground: {
             /** Format: uuid */
             id: string;
@@ -888,6 +960,10 @@ export interface components {
             odometerKm?: number | null;
             costCents?: number | null;
         };
+        PaginatedArticleSummaryList: {
+            results: components["schemas"]["ArticleSummary"][];
+            next: string | null;
+        };
         PaginatedMaintenanceTaskList: {
             results: components["schemas"]["MaintenanceTask"][];
             next: string | null;
@@ -1043,6 +1119,12 @@ export interface components {
         PlaceList: {
             results: components["schemas"]["Place"][];
             next: string | null;
+        };
+        ReceiptRequest: {
+            /** @description `apple` or `google`. */
+            store: string;
+            /** @description Apple's signed transaction, or Google's purchase token. */
+            receipt: string;
         };
         ReceivedTicket: {
             /** Format: uuid */
@@ -1327,6 +1409,69 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    articles_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+                search?: string;
+                topic?: "destinations" | "diy" | "tips" | "reviews";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedArticleSummaryList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    articles_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Article"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     auth_code_create: {
         parameters: {
             query?: never;
@@ -1440,6 +1585,38 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["SignIn"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    billing_receipts_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReceiptRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
                 };
             };
             /** @description Error */

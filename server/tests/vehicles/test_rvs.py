@@ -1,0 +1,80 @@
+import uuid
+
+import pytest
+
+from tests.factories import create_rv, create_user
+
+RV = {"name": "Big Sky", "type": "classA", "heightM": 3.8, "lengthM": 11, "weightKg": 9000}
+TOW_FIGURES = {"towLengthM": 6.4, "towWeightKg": 3600}
+
+
+def post_rv(client, **values):
+    return client.post("/rvs", {**RV, **values})
+
+
+def get_active_rv_id(client):
+    return client.get("/me").json()["activeRvId"]
+
+
+def test_only_the_first_rv_becomes_active(client):
+    first_id = post_rv(client).json()["id"]
+    post_rv(client)
+
+    assert get_active_rv_id(client) == first_id
+
+
+def test_width_and_propane_default_to_the_safe_values(client):
+    body = post_rv(client).json()
+
+    assert (body["widthM"], body["carriesPropane"]) == (2.6, True)
+
+
+def test_replayed_creation_writes_nothing(client, user):
+    rv_id = str(uuid.uuid4())
+    post_rv(client, id=rv_id)
+
+    assert post_rv(client, id=rv_id, name="Replay").json()["name"] == "Big Sky"
+    assert user.rvs.count() == 1
+
+
+def test_id_of_another_users_rv_is_a_conflict(client):
+    assert post_rv(client, id=str(create_rv(create_user()).id)).status_code == 409
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [("heightM", 38), ("lengthM", 0), ("weightKg", -1), ("widthM", 8.5), ("name", "x" * 41)],
+)
+def test_implausible_value_names_the_field(client, field, value):
+    assert list(post_rv(client, **{field: value}).json()["fieldErrors"]) == [field]
+
+
+@pytest.mark.parametrize("values", [{"type": "fifthWheel"}, {"towing": True}])
+def test_combination_needs_the_other_vehicles_figures(client, values):
+    assert set(post_rv(client, **values).json()["fieldErrors"]) == set(TOW_FIGURES)
+
+
+def test_tow_figures_are_cleared_when_towing_ends(client):
+    rv_id = post_rv(client, towing=True, **TOW_FIGURES).json()["id"]
+
+    assert client.patch(f"/rvs/{rv_id}", {"towing": False}).json()["towLengthM"] is None
+
+
+def test_activation_changes_the_active_rv(client):
+    post_rv(client)
+    second_id = post_rv(client).json()["id"]
+
+    assert client.post(f"/rvs/{second_id}/activate").json()["activeRvId"] == second_id
+
+
+def test_deleting_the_active_rv_activates_another(client):
+    first_id = post_rv(client).json()["id"]
+    second_id = post_rv(client).json()["id"]
+
+    client.delete(f"/rvs/{first_id}")
+
+    assert get_active_rv_id(client) == second_id
+
+
+def test_another_users_rv_is_not_found(client):
+    assert client.get(f"/rvs/{create_rv(create_user()).id}").status_code == 404
