@@ -13,6 +13,8 @@ export interface ListRowProps {
   icon?: IconName;
   tone?: Tone;
   value?: string;
+  /** Shown beside the title, or below it when the two do not fit. */
+  badge?: ReactNode;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   icon,
   tone = 'neutral',
   value,
+  badge,
   leading,
   trailing,
   onPress,
@@ -43,6 +46,7 @@ export function ListRow({
           <Text variant="card" color={isDestructive ? 'errorText' : 'text'} style={styles.title}>
             {title}
           </Text>
+          {badge}
           {value !== undefined && (
             <Text variant="support" color="textSecondary" style={styles.value}>
               {value}

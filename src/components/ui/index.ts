@@ -37,3 +37,7 @@ export { useSettings, useUnitSystem } from './useSettings';
 export { useUiFonts } from './useUiFonts';
 export { useConfirmDiscard, useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 export { Wordmark } from './Wordmark';
+export { describeRequestError } from './describeRequestError';
+export { QueryStatus } from './QueryStatus';
+export { UnitSystemControl } from './UnitSystemControl';
+export { SubmitButton } from './SubmitButton';

@@ -6,9 +6,11 @@ import {
   METERS_PER_INCH,
   roundToDigits,
   splitInches,
+  toDisplayOdometer,
   unitSymbols,
   type UnitSystem,
 } from './conversions';
+import { formatNumber } from './format';
 
 export type ParseError =
   | 'empty'
@@ -74,7 +76,7 @@ export function parseNumber(text: string, unitSystem: UnitSystem): ParseResult {
   const trimmedText = text.trim();
   if (trimmedText === '') return fail('empty');
   if (/^[-−]\s*[\d.]/.test(trimmedText)) return fail('negative');
-  if (/^(\d{1,15}\.?\d*|\.\d+)$/.test(trimmedText)) return succeed(Number(trimmedText));
+  if (/^(\d{1,15}(\.\d*)?|\.\d+)$/.test(trimmedText)) return succeed(Number(trimmedText));
   if (/^[1-9]\d{0,2}([,\s]\d{3}){1,4}(\.\d+)?$/.test(trimmedText))
     return succeed(Number(trimmedText.replace(/[,\s]/g, '')));
   if (unitSystem === 'metric' && /^\d{1,15},\d{1,2}$/.test(trimmedText))
@@ -155,4 +157,8 @@ export function toDimensionInput(meters: number | null, unitSystem: UnitSystem):
   if (unitSystem === 'metric') return { amount: String(roundToDigits(meters, 2)), inches: '' };
   const { feet, inches } = splitInches(Math.round(meters / METERS_PER_INCH));
   return { amount: String(feet), inches: String(inches) };
+}
+
+export function toOdometerInput(distanceKm: number | null, unitSystem: UnitSystem): string {
+  return distanceKm === null ? '' : formatNumber(toDisplayOdometer(distanceKm, unitSystem));
 }
