@@ -1,0 +1,109 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useRuntime } from '@/components/app/runtimeContext';
+import { Banner, Button, Text } from '@/components/ui';
+import { hasErrorStatus } from '@/lib/api/errors';
+
+import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { isRetryable, SignInErrorBanner } from './signInErrors';
+import { useRequest } from './useRequest';
+
+const RESEND_DELAY_MS = 30_000;
+
+/** Counts down by the clock, because timers pause while the user reads their e-mail. */
+function useCountdown(durationMs: number) {
+  const [endTimeMs, setEndTimeMs] = useState(() => Date.now() + durationMs);
+  const [remainingS, setRemainingS] = useState(durationMs / 1000);
+
+  useEffect(() => {
+    const interval = setInterval(
+      () => setRemainingS(Math.max(0, Math.round((endTimeMs - Date.now()) / 1000))),
+      1000,
+    );
+    return () => clearInterval(interval);
+  }, [endTimeMs]);
+
+  function restart() {
+    setEndTimeMs(Date.now() + durationMs);
+    setRemainingS(durationMs / 1000);
+  }
+  return { remainingS, restart };
+}
+
+export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
+  const { t } = useTranslation(['auth', 'ui']);
+  const { session } = useRuntime();
+  const verification = useRequest();
+  const resending = useRequest();
+  const countdown = useCountdown(RESEND_DELAY_MS);
+  const [code, setCode] = useState('');
+  const [wasResent, setWasResent] = useState(false);
+  const error = verification.error ?? resending.error;
+
+  const verifyCode = (enteredCode: string) =>
+    verification.run(() => session.verifyCode(email, enteredCode));
+
+  function changeCode(enteredCode: string) {
+    if (enteredCode === code || verification.isPending) return;
+    setCode(enteredCode);
+    setWasResent(false);
+    verification.clearError();
+    resending.clearError();
+    if (enteredCode.length === CODE_LENGTH) void verifyCode(enteredCode);
+  }
+
+  function resendCode() {
+    verification.clearError();
+    void resending.run(async () => {
+      await session.sendCode(email);
+      setCode('');
+      setWasResent(true);
+      countdown.restart();
+    });
+  }
+
+  return (
+    <>
+      <Text variant="hero" role="heading">
+        {t('codeTitle')}
+      </Text>
+      <Text color="textSecondary">{t('codeMessage', { email })}</Text>
+      <CodeInput
+        label={t('code')}
+        value={code}
+        isInvalid={hasErrorStatus(error, 401)}
+        onChange={changeCode}
+      />
+      {error && <SignInErrorBanner error={error} />}
+      {!error && wasResent && <Banner tone="success" message={t('resent')} />}
+      <Button
+        label={isRetryable(verification.error) ? t('ui:retry') : t('signIn')}
+        size="large"
+        disabled={code.length < CODE_LENGTH}
+        isLoading={verification.isPending}
+        onPress={() => verifyCode(code)}
+      />
+      <View style={styles.links}>
+        <Button label={t('changeEmail')} variant="plain" size="small" onPress={onChangeEmail} />
+        <Button
+          label={
+            countdown.remainingS > 0
+              ? t('resendIn', { seconds: countdown.remainingS })
+              : t('resend')
+          }
+          variant="plain"
+          size="small"
+          disabled={countdown.remainingS > 0}
+          isLoading={resending.isPending}
+          onPress={resendCode}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useRuntime } from '@/components/app/runtimeContext';
+import { Button, FormTextField, Text } from '@/components/ui';
+import { hasErrorStatus } from '@/lib/api/errors';
+
+import { isRetryable, SignInErrorBanner } from './signInErrors';
+import { useRequest } from './useRequest';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
+  const { t } = useTranslation(['auth', 'ui']);
+  const { session } = useRuntime();
+  const request = useRequest();
+  const schema = z.object({
+    email: z
+      .string()
+      .trim()
+      .pipe(z.email({ pattern: z.regexes.html5Email, error: t('errors.invalidEmail') })),
+  });
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: initialEmail },
+  });
+
+  const submit = handleSubmit(({ email }) =>
+    request.run(async () => {
+      try {
+        await session.sendCode(email);
+        onCodeSent(email);
+      } catch (error) {
+        if (!hasErrorStatus(error, 400)) throw error;
+        setError('email', { message: t('errors.invalidEmail') });
+      }
+    }),
+  );
+
+  return (
+    <>
+      <Text variant="hero" role="heading">
+        {t('headline')}
+      </Text>
+      <Text color="textSecondary">{t('tagline')}</Text>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('email')}
+        hint={t('emailHint')}
+        placeholder={t('emailPlaceholder')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => !request.isPending && submit()}
+      />
+      {request.error && <SignInErrorBanner error={request.error} />}
+      <Button
+        label={isRetryable(request.error) ? t('ui:retry') : t('sendCode')}
+        size="large"
+        isLoading={request.isPending}
+        onPress={submit}
+      />
+    </>
+  );
+}
