@@ -87,7 +87,7 @@ export const rvShapes: Record<RvType, VehicleShape> = {
   },
 };
 
-export const pickupShape: VehicleShape = {
+const pickupShape: VehicleShape = {
   width: 128,
   top: 45,
   bodyPath: 'M1 63h43l2-14q1-4 5-4h31q4 0 6 3l11 14 23 2q5 1 5 6v11q0 4-4 4H4q-3 0-3-3z',
@@ -99,7 +99,7 @@ export const pickupShape: VehicleShape = {
   wheelRadius: 11,
 };
 
-export const carShape: VehicleShape = {
+const carShape: VehicleShape = {
   width: 98,
   top: 55,
   bodyPath: 'M1 70l4-11q1-4 6-4h36q4 0 7 3l10 10 16 3q5 1 5 6v7q0 3-3 3H4q-3 0-3-3z',
@@ -110,3 +110,22 @@ export const carShape: VehicleShape = {
   wheelCenters: [18, 68],
   wheelRadius: 9,
 };
+
+interface PlacedVehicle {
+  shape: VehicleShape;
+  x: number;
+}
+
+/** The x coordinate of the pickup's tail. A fifth wheel overlaps its bed. */
+const PICKUP_OFFSETS: Partial<Record<RvType, number>> = { fifthWheel: 170, travelTrailer: 185 };
+
+/** Places the RV and the vehicle that it tows or that tows it, from rear to front. */
+export function layOutCombination(type: RvType, towing: boolean) {
+  const pickupX = PICKUP_OFFSETS[type];
+  const hasCar = towing && pickupX === undefined;
+  const rv: PlacedVehicle = { shape: rvShapes[type], x: hasCar ? carShape.width : 0 };
+  const vehicles = [rv];
+  if (hasCar) vehicles.unshift({ shape: carShape, x: 0 });
+  if (pickupX !== undefined) vehicles.push({ shape: pickupShape, x: pickupX });
+  return { rv, vehicles, width: Math.max(...vehicles.map(({ shape, x }) => x + shape.width)) };
+}

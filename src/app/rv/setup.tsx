@@ -1,0 +1,1 @@
+export { RvSetupScreen as default } from '@/components/vehicles/RvSetupScreen';

@@ -1,0 +1,32 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { App } from '@/lib/app';
+
+/**
+ * Applies a change that the server has accepted to the stored list, then refetches in the
+ * background. The change stays visible even if the signal drops before the refetch.
+ */
+export async function updateCachedList<Item>(
+  app: App,
+  queryKey: QueryKey,
+  update: (items: Item[]) => Item[],
+): Promise<void> {
+  const { cache, queryClient } = app;
+  await queryClient.cancelQueries({ queryKey });
+  const items = update((await cache.read<Item[]>(queryKey)) ?? []);
+  await cache.write(queryKey, items);
+  queryClient.setQueryData(queryKey, items);
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+/** Replaces the item that has the same id, or appends `item`. */
+export function upsertItem<Item extends { id: string }>(items: Item[], item: Item): Item[] {
+  return items.some(({ id }) => id === item.id)
+    ? items.map((other) => (other.id === item.id ? item : other))
+    : [...items, item];
+}
+
+/** Returns the record id that ends the URL of an update or a deletion. */
+export function getUrlRecordId(url: string): string {
+  return url.slice(url.lastIndexOf('/') + 1);
+}

@@ -1,0 +1,90 @@
+import { fetchAllPages } from '@/lib/api/client';
+import type { Schemas, User } from '@/lib/api/types';
+import { defineAppResource, type App } from '@/lib/app';
+import { i18n } from '@/lib/i18n';
+import type { QueuedWrite } from '@/lib/queue/types';
+
+import { getUrlRecordId, updateCachedList, upsertItem } from './cachedLists';
+import type { RvProfile } from './rvProfile';
+
+export const RVS_QUERY_KEY = ['rvs'];
+export const RV_WRITE_PREFIX = 'rv.';
+
+const UPDATE_KIND = 'rv.update';
+const ACTIVATE_KIND = 'rv.activate';
+
+export type RvChanges = Partial<Omit<RvProfile, 'id' | 'userId'>>;
+
+export function fetchRvs({ api }: App, signal?: AbortSignal): Promise<RvProfile[]> {
+  return fetchAllPages((cursor) => api.get('/rvs', { query: { cursor }, signal }));
+}
+
+/** Needs the server, which decides whether the new RV becomes active. */
+export async function createRv(app: App, body: Schemas['RvProfileRequest']): Promise<RvProfile> {
+  const rv = await app.api.post('/rvs', { body });
+  await updateCachedList<RvProfile>(app, RVS_QUERY_KEY, (rvs) => upsertItem(rvs, rv));
+  await app.reloadUser();
+  return rv;
+}
+
+/** Needs the server, which picks the next active RV. */
+export async function deleteRv(app: App, rvId: string): Promise<void> {
+  await app.api.delete('/rvs/{id}', { path: { id: rvId } });
+  const obsoleteWrites = app.queue.store
+    .getState()
+    .writes.filter(({ resourceKey }) => resourceKey?.startsWith(rvId));
+  for (const write of obsoleteWrites) await app.queue.discard(write.id);
+  await updateCachedList<RvProfile>(app, RVS_QUERY_KEY, (rvs) =>
+    rvs.filter(({ id }) => id !== rvId),
+  );
+  await app.reloadUser();
+}
+
+/** Queued, so that a changed height applies to offline routing at once. */
+export function updateRv(app: App, rv: RvProfile, changes: RvChanges): Promise<void> {
+  return app.queue.enqueue({
+    id: app.services.createUuid(),
+    kind: UPDATE_KIND,
+    title: i18n.t('vehicles:writes.update', { name: rv.name }),
+    method: 'patch',
+    url: `/rvs/${rv.id}`,
+    body: changes,
+    resourceKey: rv.id,
+  });
+}
+
+export function activateRv(app: App, rv: RvProfile): Promise<void> {
+  return app.queue.enqueue({
+    id: app.services.createUuid(),
+    kind: ACTIVATE_KIND,
+    title: i18n.t('vehicles:writes.activate', { name: rv.name }),
+    method: 'post',
+    url: `/rvs/${rv.id}/activate`,
+    body: { id: rv.id },
+    resourceKey: `${rv.id}/activation`,
+  });
+}
+
+export function applyRvWrite(rvs: RvProfile[], { kind, url, body }: QueuedWrite): RvProfile[] {
+  if (kind !== UPDATE_KIND) return rvs;
+  return rvs.map((rv) => (rv.id === getUrlRecordId(url) ? { ...rv, ...(body as RvChanges) } : rv));
+}
+
+export function getActiveRvId(user: User, writes: QueuedWrite[]): string | null {
+  const activation = writes
+    .filter(({ kind, failure }) => kind === ACTIVATE_KIND && !failure)
+    .at(-1);
+  return activation ? (activation.body as { id: string }).id : user.activeRvId;
+}
+
+/** Stores the result of each accepted RV write. Calls after the first have no effect. */
+export const trackRvWrites = defineAppResource((app) =>
+  app.queue.onSent(async ({ kind }, response) => {
+    if (kind === ACTIVATE_KIND) await app.session.setUser(response as User);
+    if (kind === UPDATE_KIND) {
+      await updateCachedList<RvProfile>(app, RVS_QUERY_KEY, (rvs) =>
+        upsertItem(rvs, response as RvProfile),
+      );
+    }
+  }),
+);
