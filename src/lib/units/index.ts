@@ -1,4 +1,5 @@
 export * from './conversions';
+export * from './dates';
 export * from './format';
 export * from './parse';
 export * from './schemas';
