@@ -11,10 +11,12 @@ from reviews.services import refresh_review_summary
 @receiver(pre_delete, sender=Photo)
 def delete_photo_files(instance: Photo, **kwargs: Any) -> None:
     """After the commit, delete the photo's files and choose the park's cover photo again."""
-    campground_id = instance.review.campground_id
+    # The worker may have replaced the upload since `instance` was loaded.
+    photo = Photo.objects.select_for_update().filter(id=instance.id).first() or instance
+    campground_id = photo.review.campground_id
 
     def finish_deletion() -> None:
-        for file in (instance.upload, instance.image, instance.thumbnail):
+        for file in (photo.upload, photo.image, photo.thumbnail):
             file.delete(save=False)
         refresh_review_summary(campground_id)
 

@@ -12,6 +12,7 @@ from django.utils.text import slugify
 
 from campgrounds.choices import SourceName
 from campgrounds.facts import CampgroundFacts
+from campgrounds.importing.names import CAMPGROUND_NAME, RV_NAME
 
 SAME_NAME_RADIUS_M = 2000
 SIMILAR_NAME_RADIUS_M = 500
@@ -31,7 +32,6 @@ QUALIFIER_WORD = re.compile(
 )
 LOOP_SUFFIX = re.compile(r"\b(loop-([a-z]|\d+)|[a-z]-loop)\b")
 NAME_SUFFIX = re.compile(r"( - |, | \().*")
-RV_PARK_NAME = re.compile(r"\bR\.?V\.? (park|resort|village)|\bKOA\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -42,19 +42,22 @@ class MatchKey:
     words: tuple[str, ...]
     # The words before a suffix such as " - South Rim" or ", Milepost 54.8".
     leading_words: tuple[str, ...]
-    is_rv_park: bool
+    # None when the name says both "RV" and "campground", or neither.
+    is_rv_park: bool | None
 
 
 def build_match_key(source: str, facts: CampgroundFacts) -> MatchKey:
     if facts.lat is None or facts.lng is None:
         raise ValueError(f"facts of {facts.name!r} have no position")
+    has_rv_name = RV_NAME.search(facts.name) is not None
+    has_campground_name = CAMPGROUND_NAME.search(facts.name) is not None
     return MatchKey(
         source=source,
         lat=facts.lat,
         lng=facts.lng,
         words=_get_distinctive_words(facts.name),
         leading_words=_get_distinctive_words(NAME_SUFFIX.sub("", facts.name)),
-        is_rv_park=RV_PARK_NAME.search(facts.name) is not None,
+        is_rv_park=None if has_rv_name == has_campground_name else has_rv_name,
     )
 
 
@@ -94,7 +97,7 @@ class ParkIndex:
         """An agency lists each park once, and an RV park beside its campground is another park."""
         agencies = self._sources[campground_id] - {SourceName.OSM}
         has_agency = bool(agencies) or key.source != SourceName.OSM
-        return key.source in agencies or (has_agency and key.is_rv_park != other.is_rv_park)
+        return key.source in agencies or (has_agency and _differ_by_kind(key, other))
 
 
 def _get_cell(key: MatchKey) -> tuple[int, int]:
@@ -109,7 +112,7 @@ def _measure_distance(first: MatchKey, second: MatchKey) -> float:
 def _get_match_radius(first: MatchKey, second: MatchKey) -> float:
     """Return the distance within which two names mean one park, or -1 for unrelated names."""
     if "".join(first.words) == "".join(second.words):
-        return SAME_NAME_RADIUS_M if first.is_rv_park == second.is_rv_park else NEIGHBOR_RADIUS_M
+        return NEIGHBOR_RADIUS_M if _differ_by_kind(first, second) else SAME_NAME_RADIUS_M
     if first.source == second.source:
         return NEIGHBOR_RADIUS_M if _is_abbreviation(first, second) else -1
     is_similar = (
@@ -133,3 +136,7 @@ def _is_respelling(first: MatchKey, second: MatchKey) -> bool:
 
 def _differ_by_qualifier(first: MatchKey, second: MatchKey) -> bool:
     return any(map(QUALIFIER_WORD.fullmatch, set(first.words) ^ set(second.words)))
+
+
+def _differ_by_kind(first: MatchKey, second: MatchKey) -> bool:
+    return {first.is_rv_park, second.is_rv_park} == {True, False}

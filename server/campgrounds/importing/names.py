@@ -11,13 +11,14 @@ def compile_pattern(pattern: str) -> re.Pattern[str]:
 
 
 RV_NAME = compile_pattern(r"\bR\.?V\.?s?\b|\bKOA\b|travel trailer|motor ?coach|motor ?home")
+CAMPGROUND_NAME = compile_pattern(r"\bcampground\b")
 CAMPING_NAME = compile_pattern(rf"{RV_NAME.pattern}|camp")
 SINGLE_SITE_NAME = compile_pattern(
     r"^#?[a-z]?-?\d+[a-z]?$|^[a-z]$|^(loop|area|section|lot) #?(\d+|[a-z])$|^[a-z] loop$"
     r"|\b(camp ?site|site|space|pitch|yellow post) ?#? ?[a-z]?\d+[a-z]?\b"
     r"|^((north|south|east|west|upper|lower) )?loop( [\d-]+)?$|^(rv|tent) sites?$"
 )
-GROUP_NAME = compile_pattern(r"\bgroup\b|\b(scout|bible|church|youth) (camp|ranch|reservation)")
+GROUP_NAME = compile_pattern(r"\b(group|grp)\b|\b(scout|bible|church|youth) (camp|ranch|reservation)")
 FAMILY_NAME = compile_pattern(r"(\band|&) group|\bgroup (and|&)")
 RESIDENTIAL_NAME = compile_pattern(r"mobile ?(home|estate|manor|park|village)|manufactured|\bMHP\b")
 STORAGE_NAME = compile_pattern(r"\bstorage\b|\bdump station\b|\bRV (sales|dump)\b")

@@ -42,9 +42,8 @@ CAMPSITE_AMENITIES = (
 )
 # RIDB files everything that can be reserved overnight or by the day under "Campground".
 OTHER_FACILITY_NAME = names.compile_pattern(
-    r"\b(cabins?|guard station|lookout|yurt|hut|pavilion|picnic|day use|overlook|amphitheater)\b"
+    r"\b(cabins?|(guard|ranger) station|lookout|yurt|hut|pavilion|picnic|day use|overlook)\b"
 )
-CAMPGROUND_NAME = names.compile_pattern(r"\bcampground\b")
 
 
 def parse_ridb_records(records: Sequence[Record]) -> Iterator[RecordResult]:
@@ -115,7 +114,7 @@ def _parse_name(facility: Record) -> str:
 
 def _check_campground(facility: Record, name: str) -> None:
     facility_type = facility["FacilityTypeDescription"]
-    is_named_campground = CAMPGROUND_NAME.search(name) and "trail" not in name.lower().split()
+    is_named_campground = names.CAMPGROUND_NAME.search(name) and "trail" not in name.lower().split()
     is_typed_campground = facility_type == "Campground" and not OTHER_FACILITY_NAME.search(name)
     if not is_named_campground and not is_typed_campground:
         raise SkipRecordError(SkipReason.NOT_A_CAMPGROUND)

@@ -15,7 +15,7 @@ RV_REFUSAL = compile_pattern(
     rf"|(not (suitable|recommended) for|not accommodate) ({RV_WORD})(?! (with|over))"
 )
 OTHER_LOCATION = compile_pattern(r"\b(nearest|nearby|miles?|town|marina|complex|visitor center)\b")
-NEGATION = compile_pattern(r"\b(no|not|without|non|nor|bring|pack in)\b|n['’]t\b")
+NEGATION = compile_pattern(r"\b(no|not|without|non|nor|prohibited|bring|pack in)\b|n['’]t\b")
 SITE_LENGTH_PATTERNS = (
     compile_pattern(r"max(?:imum|\.)? (?:\w+ ){0,3}length\D{0,30}(\d{2,3}) ?(?:feet|foot|ft|')"),
     compile_pattern(
@@ -28,7 +28,7 @@ AMENITY_PATTERNS = {
     Amenity.DUMP_STATION: compile_pattern(r"\bdump station"),
     Amenity.DRINKING_WATER: compile_pattern(r"\b(drinking|potable) water"),
     Amenity.TOILETS: compile_pattern(r"\btoilets?\b|\brestrooms?\b"),
-    Amenity.SHOWERS: compile_pattern(r"(?<!rain )(?<!afternoon )(?<!snow )\bshowers\b"),
+    Amenity.SHOWERS: compile_pattern(r"(?<!rain )(?<!afternoon )(?<!portable )\bshowers\b"),
     Amenity.PULL_THROUGH: compile_pattern(r"\bpull[- ]?(through|thru)"),
 }
 # Sections about the surroundings name other campgrounds and their amenities.

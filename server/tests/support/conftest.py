@@ -1,0 +1,1 @@
+from tests.campgrounds.fixtures import *  # noqa: F403
