@@ -18,7 +18,9 @@ SINGLE_SITE_NAME = compile_pattern(
     r"|\b(camp ?site|site|space|pitch|yellow post) ?#? ?[a-z]?\d+[a-z]?\b"
     r"|^((north|south|east|west|upper|lower) )?loop( [\d-]+)?$|^(rv|tent) sites?$"
 )
-GROUP_NAME = compile_pattern(r"\b(group|grp)\b|\b(scout|bible|church|youth) (camp|ranch|reservation)")
+GROUP_NAME = compile_pattern(
+    r"\b(group|grp)\b|\b(scout|bible|church|youth) (camp|ranch|reservation)"
+)
 FAMILY_NAME = compile_pattern(r"(\band|&) group|\bgroup (and|&)")
 RESIDENTIAL_NAME = compile_pattern(r"mobile ?(home|estate|manor|park|village)|manufactured|\bMHP\b")
 STORAGE_NAME = compile_pattern(r"\bstorage\b|\bdump station\b|\bRV (sales|dump)\b")

@@ -21,7 +21,8 @@ pytestmark = pytest.mark.django_db
 OSM_EXTRACT = """<osm version="0.6">
   <node id="1" lat="40.0" lon="-105.0"/><node id="2" lat="40.0" lon="-104.98"/>
   <node id="3" lat="40.02" lon="-104.98"/>
-  <node id="4" lat="41" lon="-105"><tag k="tourism" v="caravan_site"/><tag k="name" v="Node"/></node>
+  <node id="4" lat="41" lon="-105">
+    <tag k="tourism" v="caravan_site"/><tag k="name" v="Node"/></node>
   <way id="1"><nd ref="1"/><nd ref="2"/><nd ref="3"/><nd ref="1"/></way>
   <way id="2"><nd ref="1"/><nd ref="2"/><nd ref="99"/><nd ref="1"/>
     <tag k="tourism" v="caravan_site"/><tag k="name" v="Clipped"/></way>

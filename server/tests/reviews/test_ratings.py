@@ -6,7 +6,13 @@ from reviews.models import Review
 
 @pytest.mark.parametrize(
     ("scores", "expected_average"),
-    [([], None), ([4, 4, 4, 5], 4.3), ([1] * 17 + [2] * 3, 1.2), ([4, 4, 5], 4.3), ([4, 5, 5], 4.7)],
+    [
+        ([], None),
+        ([4, 4, 4, 5], 4.3),
+        ([1] * 17 + [2] * 3, 1.2),
+        ([4, 4, 5], 4.3),
+        ([4, 5, 5], 4.7),
+    ],
 )
 def test_average_rounds_half_up(scores, expected_average):
     reviews = [Review(overall=score) for score in scores]

@@ -42,7 +42,9 @@ def test_reply_reaches_the_sender_live(user, client, moderator_client, live_even
 
     [ticket] = list_tickets(client)
     assert (ticket["state"], ticket["reply"]) == ("answered", "We have corrected it.")
-    assert live_events == [(f"user.{user.id}", {"type": "ticket.changed", "ticketId": ticket["id"]})]
+    assert live_events == [
+        (f"user.{user.id}", {"type": "ticket.changed", "ticketId": ticket["id"]})
+    ]
 
 
 def test_reply_is_mailed_once(user, client, moderator_client, mailoutbox):
