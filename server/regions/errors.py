@@ -1,0 +1,2 @@
+class RegionImportError(Exception):
+    """The import failed. The message names the cause, and the current region is unchanged."""
