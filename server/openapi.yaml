@@ -670,6 +670,163 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /moderation/restriction-overrides:
+    get:
+      operationId: moderation_restriction_overrides_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRestrictionOverrideList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: moderation_restriction_overrides_create
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RestrictionOverrideRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RestrictionOverride'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/restriction-overrides/{id}:
+    delete:
+      operationId: moderation_restriction_overrides_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/restriction-reports:
+    get:
+      operationId: moderation_restriction_reports_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRestrictionReportList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/restriction-reports/{report_id}/accept:
+    post:
+      operationId: moderation_restriction_reports_accept_create
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RestrictionReportAcceptanceRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RestrictionOverride'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/restriction-reports/{report_id}/dismiss:
+    post:
+      operationId: moderation_restriction_reports_dismiss_create
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /moderation/suggestions:
     get:
       operationId: moderation_suggestions_list
@@ -973,6 +1130,170 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /restriction-reports:
+    get:
+      operationId: restriction_reports_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - restriction-reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRestrictionReportList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: restriction_reports_create
+      tags:
+      - restriction-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RestrictionReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RestrictionReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /restriction-reports/{report_id}:
+    patch:
+      operationId: restriction_reports_partial_update
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - restriction-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRestrictionReportUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RestrictionReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /restrictions:
+    get:
+      operationId: restrictions_retrieve
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          minLength: 1
+        description: west,south,east,north. At most 2 degrees a side.
+        required: true
+      - in: query
+        name: carriesPropane
+        schema:
+          type: boolean
+      - in: query
+        name: heightM
+        schema:
+          type: number
+          format: double
+          maximum: 4.6
+          minimum: 1.5
+        required: true
+      - in: query
+        name: lengthM
+        schema:
+          type: number
+          format: double
+          maximum: 28.0
+          minimum: 2.4
+        required: true
+      - in: query
+        name: towing
+        schema:
+          type: boolean
+      - in: query
+        name: type
+        schema:
+          enum:
+          - classA
+          - classB
+          - classC
+          - fifthWheel
+          - travelTrailer
+          - null
+          type: string
+          nullable: true
+          minLength: 1
+      - in: query
+        name: weightKg
+        schema:
+          type: number
+          format: double
+          maximum: 45000.0
+          minimum: 200.0
+        required: true
+      - in: query
+        name: widthM
+        schema:
+          type: number
+          format: double
+          maximum: 3.0
+          minimum: 1.4
+      tags:
+      - restrictions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RestrictionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /reviews:
     post:
       operationId: reviews_create
@@ -1025,6 +1346,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /routes:
+    post:
+      operationId: routes_create
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RouteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteError'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /routes/{route_id}:
+    get:
+      operationId: routes_retrieve
+      parameters:
+      - in: path
+        name: route_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
           description: ''
         default:
           description: Error
@@ -1650,6 +2030,53 @@ components:
       - tips
       - reviews
       type: string
+    AvoidedRestriction:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/RestrictionKind'
+        limitM:
+          type: number
+          format: double
+          nullable: true
+          description: 'Null on a height, width or length: unreadable, so closed.'
+        limitKg:
+          type: number
+          format: double
+          nullable: true
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        roadName:
+          type: string
+          nullable: true
+        structure:
+          $ref: '#/components/schemas/RoadStructure'
+        appliesTo:
+          $ref: '#/components/schemas/VehicleClass'
+        destinationOnly:
+          type: boolean
+          description: It is lifted to reach or leave a stop.
+        marginOnly:
+          type: boolean
+          description: Only the 0.1 m height margin closes it.
+        legIndex:
+          type: integer
+      required:
+      - appliesTo
+      - destinationOnly
+      - kind
+      - lat
+      - legIndex
+      - limitKg
+      - limitM
+      - lng
+      - marginOnly
+      - roadName
+      - structure
     Campground:
       type: object
       properties:
@@ -1941,6 +2368,29 @@ components:
       required:
       - source
       - url
+    CarRoute:
+      type: object
+      properties:
+        legIndex:
+          type: integer
+        polyline:
+          type: string
+        distanceM:
+          type: number
+          format: double
+        durationS:
+          type: number
+          format: double
+        addedDurationS:
+          type: number
+          format: double
+          description: How much longer the RV's leg takes.
+      required:
+      - addedDurationS
+      - distanceM
+      - durationS
+      - legIndex
+      - polyline
     Carrier:
       enum:
       - verizon
@@ -2028,6 +2478,73 @@ components:
       - escapees
       - military
       type: string
+    ExceededRestriction:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/RestrictionKind'
+        limitM:
+          type: number
+          format: double
+          nullable: true
+          description: 'Null on a height, width or length: unreadable, so closed.'
+        limitKg:
+          type: number
+          format: double
+          nullable: true
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        roadName:
+          type: string
+          nullable: true
+        structure:
+          $ref: '#/components/schemas/RoadStructure'
+        appliesTo:
+          $ref: '#/components/schemas/VehicleClass'
+        destinationOnly:
+          type: boolean
+          description: It is lifted to reach or leave a stop.
+        marginOnly:
+          type: boolean
+          description: Only the 0.1 m height margin closes it.
+      required:
+      - appliesTo
+      - destinationOnly
+      - kind
+      - lat
+      - limitKg
+      - limitM
+      - lng
+      - marginOnly
+      - roadName
+      - structure
+    ExcludedPointRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        headingDeg:
+          type: number
+          format: double
+          maximum: 360
+          minimum: 0
+          nullable: true
+          description: Closes only this direction of the road.
+      required:
+      - lat
+      - lng
     Flag:
       type: object
       properties:
@@ -2082,6 +2599,37 @@ components:
       - review
       - tip
       type: string
+    Lane:
+      type: object
+      properties:
+        directions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LaneDirection'
+        usable:
+          type: boolean
+        activeDirection:
+          allOf:
+          - $ref: '#/components/schemas/LaneDirection'
+          nullable: true
+      required:
+      - activeDirection
+      - directions
+      - usable
+    LaneDirection:
+      enum:
+      - none
+      - through
+      - sharpLeft
+      - left
+      - slightLeft
+      - slightRight
+      - right
+      - sharpRight
+      - uturn
+      - mergeLeft
+      - mergeRight
+      type: string
     MaintenanceTask:
       type: object
       properties:
@@ -2128,6 +2676,92 @@ components:
       - notes
       - rvId
       - userId
+    Maneuver:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ManeuverType'
+        instruction:
+          type: string
+        distanceM:
+          type: number
+          format: double
+          description: From this maneuver to the next.
+        durationS:
+          type: number
+          format: double
+        shapeIndex:
+          type: integer
+        roadName:
+          type: string
+          nullable: true
+        roadRefs:
+          type: array
+          items:
+            type: string
+        exitNumber:
+          type: string
+          nullable: true
+        toward:
+          type: array
+          items:
+            type: string
+        roundaboutExit:
+          type: integer
+          nullable: true
+        lanes:
+          type: array
+          items:
+            type: string
+          nullable: true
+        laneDetails:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lane'
+      required:
+      - distanceM
+      - durationS
+      - exitNumber
+      - instruction
+      - laneDetails
+      - lanes
+      - roadName
+      - roadRefs
+      - roundaboutExit
+      - shapeIndex
+      - toward
+      - type
+    ManeuverType:
+      enum:
+      - depart
+      - continue
+      - slightLeft
+      - left
+      - sharpLeft
+      - uturnLeft
+      - slightRight
+      - right
+      - sharpRight
+      - uturnRight
+      - rampLeft
+      - rampRight
+      - rampStraight
+      - exitLeft
+      - exitRight
+      - keepLeft
+      - keepRight
+      - keepStraight
+      - mergeLeft
+      - mergeRight
+      - merge
+      - roundaboutEnter
+      - roundaboutExit
+      - ferryEnter
+      - ferryExit
+      - arrive
+      - arriveLeft
+      - arriveRight
+      type: string
     ModerationCase:
       type: object
       properties:
@@ -2203,6 +2837,52 @@ components:
       - suggestions
       - tickets
       - verifications
+    NearbyRestriction:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/RestrictionKind'
+        limitM:
+          type: number
+          format: double
+          nullable: true
+          description: 'Null on a height, width or length: unreadable, so closed.'
+        limitKg:
+          type: number
+          format: double
+          nullable: true
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        roadName:
+          type: string
+          nullable: true
+        structure:
+          $ref: '#/components/schemas/RoadStructure'
+        appliesTo:
+          $ref: '#/components/schemas/VehicleClass'
+        destinationOnly:
+          type: boolean
+          description: It is lifted to reach or leave a stop.
+        approachPolylines:
+          type: array
+          items:
+            type: string
+          description: The road into the restriction, in travel order, for each direction.
+      required:
+      - appliesTo
+      - approachPolylines
+      - destinationOnly
+      - kind
+      - lat
+      - limitKg
+      - limitM
+      - lng
+      - roadName
+      - structure
     NewMaintenanceTaskRequest:
       type: object
       properties:
@@ -2283,6 +2963,15 @@ components:
       - rvId
       - taskId
       - taskName
+    OverrideKind:
+      enum:
+      - height
+      - width
+      - length
+      - weight
+      - hazardousPass
+      - notHazardousPass
+      type: string
     PaginatedArticleSummaryList:
       type: object
       properties:
@@ -2355,6 +3044,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ReceivedTicket'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedRestrictionOverrideList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RestrictionOverride'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedRestrictionReportList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RestrictionReport'
         next:
           type: string
           nullable: true
@@ -2479,6 +3194,29 @@ components:
           maximum: 3000000
           minimum: 0
           nullable: true
+    PatchedRestrictionReportUpdateRequest:
+      type: object
+      properties:
+        limitM:
+          type: number
+          format: double
+          maximum: 40
+          minimum: 0.5
+          nullable: true
+        limitKg:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 100
+          nullable: true
+        kind:
+          $ref: '#/components/schemas/RestrictionReportKind'
+        roadName:
+          type: string
+          maxLength: 200
+        note:
+          type: string
+          maxLength: 500
     PatchedRvProfileRequest:
       type: object
       properties:
@@ -2826,6 +3564,305 @@ components:
           maxLength: 1024
       required:
       - refreshToken
+    RestrictionKind:
+      enum:
+      - height
+      - width
+      - length
+      - weight
+      - motorhomeBan
+      - trailerBan
+      - parkway
+      - propaneTunnel
+      - roughRoad
+      - truckBan
+      - truckWeight
+      - hazmat
+      - unknownLimit
+      - unpaved
+      - hazardousPass
+      - ferry
+      type: string
+    RestrictionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExceededRestriction'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    RestrictionOverride:
+      type: object
+      properties:
+        limitM:
+          type: number
+          format: double
+          maximum: 40
+          minimum: 0.5
+          nullable: true
+        limitKg:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 100
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        roadName:
+          type: string
+          maxLength: 200
+        note:
+          type: string
+          maxLength: 500
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          $ref: '#/components/schemas/OverrideKind'
+        radiusM:
+          type: integer
+          maximum: 50000
+          minimum: 0
+          description: The override covers the named road within this distance. 0
+            is one point.
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        isMatched:
+          type: boolean
+          readOnly: true
+          description: False if the current road data has no such road there.
+      required:
+      - createdAt
+      - id
+      - isMatched
+      - kind
+      - lat
+      - limitKg
+      - limitM
+      - lng
+      - note
+      - radiusM
+      - roadName
+      - sourceUrl
+    RestrictionOverrideRequest:
+      type: object
+      properties:
+        limitM:
+          type: number
+          format: double
+          maximum: 40
+          minimum: 0.5
+          nullable: true
+        limitKg:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 100
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        roadName:
+          type: string
+          maxLength: 200
+        note:
+          type: string
+          maxLength: 500
+        kind:
+          $ref: '#/components/schemas/OverrideKind'
+        radiusM:
+          type: integer
+          maximum: 50000
+          minimum: 0
+          description: The override covers the named road within this distance. 0
+            is one point.
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+      required:
+      - kind
+      - lat
+      - lng
+    RestrictionReport:
+      type: object
+      properties:
+        limitM:
+          type: number
+          format: double
+          maximum: 40
+          minimum: 0.5
+          nullable: true
+        limitKg:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 100
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        roadName:
+          type: string
+          maxLength: 200
+        note:
+          type: string
+          maxLength: 500
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/RestrictionReportKind'
+        headingDeg:
+          type: number
+          format: double
+          maximum: 360
+          minimum: 0
+          nullable: true
+        state:
+          allOf:
+          - $ref: '#/components/schemas/RestrictionReportState'
+          readOnly: true
+      required:
+      - createdAt
+      - headingDeg
+      - id
+      - kind
+      - lat
+      - limitKg
+      - limitM
+      - lng
+      - note
+      - roadName
+      - state
+    RestrictionReportAcceptanceRequest:
+      type: object
+      description: Corrections to the report. An absent field takes the report's value.
+      properties:
+        limitM:
+          type: number
+          format: double
+          maximum: 40
+          minimum: 0.5
+          nullable: true
+        limitKg:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 100
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+    RestrictionReportKind:
+      enum:
+      - height
+      - weight
+      type: string
+    RestrictionReportRequest:
+      type: object
+      properties:
+        limitM:
+          type: number
+          format: double
+          maximum: 40
+          minimum: 0.5
+          nullable: true
+        limitKg:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 100
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        roadName:
+          type: string
+          maxLength: 200
+        note:
+          type: string
+          maxLength: 500
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/RestrictionReportKind'
+        headingDeg:
+          type: number
+          format: double
+          maximum: 360
+          minimum: 0
+          nullable: true
+      required:
+      - id
+      - kind
+      - lat
+      - lng
+    RestrictionReportState:
+      enum:
+      - open
+      - accepted
+      - dismissed
+      type: string
     Review:
       type: object
       properties:
@@ -2963,10 +4000,406 @@ components:
       - id
       - overall
       - text
+    RoadStructure:
+      enum:
+      - bridge
+      - tunnel
+      - road
+      type: string
+    RoadType:
+      enum:
+      - tolls
+      - highways
+      - ferries
+      type: string
     RoleEnum:
       enum:
       - rver
       - moderator
+      type: string
+    Route:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        rvId:
+          type: string
+          format: uuid
+          nullable: true
+        computedAt:
+          type: string
+          format: date-time
+        roadDataDate:
+          type: string
+          format: date
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteStop'
+        vehicle:
+          $ref: '#/components/schemas/RouteVehicle'
+        polyline:
+          type: string
+          description: Precision 6.
+        distanceM:
+          type: number
+          format: double
+        durationS:
+          type: number
+          format: double
+        legs:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteLeg'
+        maneuvers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Maneuver'
+        speedLimits:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpeedLimit'
+        tunnels:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteSpan'
+        warnings:
+          type: array
+          items:
+            type: string
+        warningDetails:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteWarning'
+        routeRestrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteRestriction'
+        nearbyRestrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/NearbyRestriction'
+        avoidedRestrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvoidedRestriction'
+        carRoutes:
+          type: array
+          items:
+            $ref: '#/components/schemas/CarRoute'
+      required:
+      - avoidedRestrictions
+      - carRoutes
+      - computedAt
+      - distanceM
+      - durationS
+      - id
+      - legs
+      - maneuvers
+      - nearbyRestrictions
+      - polyline
+      - roadDataDate
+      - routeRestrictions
+      - rvId
+      - speedLimits
+      - stops
+      - tripId
+      - tunnels
+      - vehicle
+      - warningDetails
+      - warnings
+    RouteError:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/RouteErrorCode'
+        detail:
+          type: string
+        stopIndex:
+          type: integer
+        limitingRestrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvoidedRestriction'
+      required:
+      - code
+      - detail
+      - limitingRestrictions
+      - stopIndex
+    RouteErrorCode:
+      enum:
+      - no_safe_route
+      - no_safe_exit
+      - outside_coverage
+      type: string
+    RouteLeg:
+      type: object
+      properties:
+        startIndex:
+          type: integer
+        endIndex:
+          type: integer
+        distanceM:
+          type: number
+          format: double
+        durationS:
+          type: number
+          format: double
+      required:
+      - distanceM
+      - durationS
+      - endIndex
+      - startIndex
+    RoutePointRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        label:
+          type: string
+          maxLength: 200
+      required:
+      - lat
+      - lng
+    RouteRequest:
+      type: object
+      description: The whole combination. An absent field takes the value that closes
+        the most roads.
+      properties:
+        heightM:
+          type: number
+          format: double
+          maximum: 4.6
+          minimum: 1.5
+        lengthM:
+          type: number
+          format: double
+          maximum: 28.0
+          minimum: 2.4
+        weightKg:
+          type: number
+          format: double
+          maximum: 45000.0
+          minimum: 200.0
+        widthM:
+          type: number
+          format: double
+          maximum: 3.0
+          minimum: 1.4
+        type:
+          allOf:
+          - $ref: '#/components/schemas/RvType'
+          nullable: true
+        towing:
+          type: boolean
+        carriesPropane:
+          type: boolean
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutePointRequest'
+          description: The origin, then each destination.
+          maxItems: 50
+          minItems: 2
+        headingDeg:
+          type: number
+          format: double
+          maximum: 360
+          minimum: 0
+          nullable: true
+        avoidRoadTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoadType'
+        excludedPoints:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExcludedPointRequest'
+          maxItems: 100
+        rvId:
+          type: string
+          format: uuid
+          nullable: true
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - heightM
+      - lengthM
+      - stops
+      - weightKg
+    RouteRestriction:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/RestrictionKind'
+        limitM:
+          type: number
+          format: double
+          nullable: true
+          description: 'Null on a height, width or length: unreadable, so closed.'
+        limitKg:
+          type: number
+          format: double
+          nullable: true
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        roadName:
+          type: string
+          nullable: true
+        structure:
+          $ref: '#/components/schemas/RoadStructure'
+        appliesTo:
+          $ref: '#/components/schemas/VehicleClass'
+        destinationOnly:
+          type: boolean
+          description: It is lifted to reach or leave a stop.
+        shapeIndex:
+          type: integer
+      required:
+      - appliesTo
+      - destinationOnly
+      - kind
+      - lat
+      - limitKg
+      - limitM
+      - lng
+      - roadName
+      - shapeIndex
+      - structure
+    RouteSpan:
+      type: object
+      properties:
+        startIndex:
+          type: integer
+        endIndex:
+          type: integer
+      required:
+      - endIndex
+      - startIndex
+    RouteStop:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        label:
+          type: string
+      required:
+      - label
+      - lat
+      - lng
+    RouteVehicle:
+      type: object
+      properties:
+        heightM:
+          type: number
+          format: double
+        lengthM:
+          type: number
+          format: double
+        weightKg:
+          type: number
+          format: double
+        widthM:
+          type: number
+          format: double
+        type:
+          allOf:
+          - $ref: '#/components/schemas/RvType'
+          nullable: true
+        towing:
+          type: boolean
+        carriesPropane:
+          type: boolean
+      required:
+      - carriesPropane
+      - heightM
+      - lengthM
+      - towing
+      - type
+      - weightKg
+      - widthM
+    RouteWarning:
+      type: object
+      properties:
+        startIndex:
+          type: integer
+        endIndex:
+          type: integer
+        kind:
+          $ref: '#/components/schemas/RouteWarningKind'
+        legIndex:
+          type: integer
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        roadName:
+          type: string
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+          description: The span's length. For stopOffset, the distance from the stop
+            to the route.
+        limitM:
+          type: number
+          format: double
+          nullable: true
+        limitKg:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - distanceM
+      - endIndex
+      - kind
+      - lat
+      - legIndex
+      - limitKg
+      - limitM
+      - lng
+      - roadName
+      - startIndex
+    RouteWarningKind:
+      enum:
+      - hazardousPass
+      - unpaved
+      - ferry
+      - truckBan
+      - truckWeight
+      - hazmat
+      - unknownLimit
+      - destinationOnly
+      - startsOnClosedRoad
+      - uTurn
+      - stopOffset
+      - toll
+      - highway
       type: string
     RvProfile:
       type: object
@@ -3209,6 +4642,19 @@ components:
       - osm
       - ridb
       type: string
+    SpeedLimit:
+      type: object
+      properties:
+        startIndex:
+          type: integer
+        endIndex:
+          type: integer
+        speedKph:
+          type: integer
+      required:
+      - endIndex
+      - speedKph
+      - startIndex
     Submission:
       type: object
       properties:
@@ -3514,6 +4960,12 @@ components:
       - verificationRequested
       - verified
       - voiceRate
+    VehicleClass:
+      enum:
+      - all
+      - motorhome
+      - trailer
+      type: string
     Verification:
       type: object
       properties:

@@ -321,6 +321,86 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/moderation/restriction-overrides": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_restriction_overrides_list"];
+        put?: never;
+        post: operations["moderation_restriction_overrides_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/restriction-overrides/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["moderation_restriction_overrides_destroy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/restriction-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_restriction_reports_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/restriction-reports/{report_id}/accept": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["moderation_restriction_reports_accept_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/restriction-reports/{report_id}/dismiss": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["moderation_restriction_reports_dismiss_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/moderation/suggestions": {
         parameters: {
             query?: never;
@@ -483,6 +563,54 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/restriction-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["restriction_reports_list"];
+        put?: never;
+        post: operations["restriction_reports_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/restriction-reports/{report_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch: operations["restriction_reports_partial_update"];
+        trace?: never;
+    };
+    "/restrictions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["restrictions_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reviews": {
         parameters: {
             query?: never;
@@ -509,6 +637,38 @@ export interface paths {
         get?: never;
         put?: never;
         post: operations["reviews_photos_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/routes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["routes_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/routes/{route_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["routes_retrieve"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -739,6 +899,28 @@ export interface components {
         };
         /** @enum {string} */
         ArticleTopic: "destinations" | "diy" | "tips" | "reviews";
+        AvoidedRestriction: {
+            kind: components["schemas"]["RestrictionKind"];
+            /**
+             * Format: double
+             * @description Null on a height, width or length: unreadable, so closed.
+             */
+            limitM: number | null;
+            /** Format: double */
+            limitKg: number | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName: string | null;
+            structure: components["schemas"]["RoadStructure"];
+            appliesTo: components["schemas"]["VehicleClass"];
+            /** @description It is lifted to reach or leave a stop. */
+            destinationOnly: boolean;
+            /** @description Only the 0.1 m height margin closes it. */
+            marginOnly: boolean;
+            legIndex: number;
+        };
         Campground: {
             /** Format: uuid */
             id: string;
@@ -835,6 +1017,19 @@ export interface components {
             source: components["schemas"]["SourceName"];
             url: string;
         };
+        CarRoute: {
+            legIndex: number;
+            polyline: string;
+            /** Format: double */
+            distanceM: number;
+            /** Format: double */
+            durationS: number;
+            /**
+             * Format: double
+             * @description How much longer the RV's leg takes.
+             */
+            addedDurationS: number;
+        };
         /** @enum {string} */
         Carrier: "verizon" | "att" | "tMobile" | "starlink" | "parkWifi" | "other";
         CarrierSpeed: {
@@ -866,6 +1061,38 @@ export interface components {
         };
         /** @enum {string} */
         Discount: "goodSam" | "passportAmerica" | "aaa" | "escapees" | "military";
+        ExceededRestriction: {
+            kind: components["schemas"]["RestrictionKind"];
+            /**
+             * Format: double
+             * @description Null on a height, width or length: unreadable, so closed.
+             */
+            limitM: number | null;
+            /** Format: double */
+            limitKg: number | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName: string | null;
+            structure: components["schemas"]["RoadStructure"];
+            appliesTo: components["schemas"]["VehicleClass"];
+            /** @description It is lifted to reach or leave a stop. */
+            destinationOnly: boolean;
+            /** @description Only the 0.1 m height margin closes it. */
+            marginOnly: boolean;
+        };
+        ExcludedPointRequest: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /**
+             * Format: double
+             * @description Closes only this direction of the road.
+             */
+            headingDeg?: number | null;
+        };
         Flag: {
             /** Format: uuid */
             id: string;
@@ -887,6 +1114,13 @@ export interface components {
         FlagState: "open" | "resolved";
         /** @enum {string} */
         FlagTargetType: "review" | "tip";
+        Lane: {
+            directions: components["schemas"]["LaneDirection"][];
+            usable: boolean;
+            activeDirection: components["schemas"]["LaneDirection"] | null;
+        };
+        /** @enum {string} */
+        LaneDirection: "none" | "through" | "sharpLeft" | "left" | "slightLeft" | "slightRight" | "right" | "sharpRight" | "uturn" | "mergeLeft" | "mergeRight";
         MaintenanceTask: {
             /** Format: uuid */
             id: string;
@@ -905,6 +1139,27 @@ export interface components {
             initialOdometerKm: number | null;
             notes: string;
         };
+        Maneuver: {
+            type: components["schemas"]["ManeuverType"];
+            instruction: string;
+            /**
+             * Format: double
+             * @description From this maneuver to the next.
+             */
+            distanceM: number;
+            /** Format: double */
+            durationS: number;
+            shapeIndex: number;
+            roadName: string | null;
+            roadRefs: string[];
+            exitNumber: string | null;
+            toward: string[];
+            roundaboutExit: number | null;
+            lanes: string[] | null;
+            laneDetails: components["schemas"]["Lane"][];
+        };
+        /** @enum {string} */
+        ManeuverType: "depart" | "continue" | "slightLeft" | "left" | "sharpLeft" | "uturnLeft" | "slightRight" | "right" | "sharpRight" | "uturnRight" | "rampLeft" | "rampRight" | "rampStraight" | "exitLeft" | "exitRight" | "keepLeft" | "keepRight" | "keepStraight" | "mergeLeft" | "mergeRight" | "merge" | "roundaboutEnter" | "roundaboutExit" | "ferryEnter" | "ferryExit" | "arrive" | "arriveLeft" | "arriveRight";
         ModerationCase: {
             /** Format: uuid */
             id: string;
@@ -931,6 +1186,27 @@ export interface components {
             verifications: number;
             suggestions: number;
             tickets: number;
+        };
+        NearbyRestriction: {
+            kind: components["schemas"]["RestrictionKind"];
+            /**
+             * Format: double
+             * @description Null on a height, width or length: unreadable, so closed.
+             */
+            limitM: number | null;
+            /** Format: double */
+            limitKg: number | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName: string | null;
+            structure: components["schemas"]["RoadStructure"];
+            appliesTo: components["schemas"]["VehicleClass"];
+            /** @description It is lifted to reach or leave a stop. */
+            destinationOnly: boolean;
+            /** @description The road into the restriction, in travel order, for each direction. */
+            approachPolylines: string[];
         };
         NewMaintenanceTaskRequest: {
             notes?: string | null;
@@ -960,6 +1236,8 @@ export interface components {
             odometerKm?: number | null;
             costCents?: number | null;
         };
+        /** @enum {string} */
+        OverrideKind: "height" | "width" | "length" | "weight" | "hazardousPass" | "notHazardousPass";
         PaginatedArticleSummaryList: {
             results: components["schemas"]["ArticleSummary"][];
             next: string | null;
@@ -982,6 +1260,14 @@ export interface components {
         };
         PaginatedReceivedTicketList: {
             results: components["schemas"]["ReceivedTicket"][];
+            next: string | null;
+        };
+        PaginatedRestrictionOverrideList: {
+            results: components["schemas"]["RestrictionOverride"][];
+            next: string | null;
+        };
+        PaginatedRestrictionReportList: {
+            results: components["schemas"]["RestrictionReport"][];
             next: string | null;
         };
         PaginatedReviewList: {
@@ -1018,6 +1304,15 @@ export interface components {
             /** Format: date */
             lastDoneAt?: string;
             lastOdometerKm?: number | null;
+        };
+        PatchedRestrictionReportUpdateRequest: {
+            /** Format: double */
+            limitM?: number | null;
+            /** Format: double */
+            limitKg?: number | null;
+            kind?: components["schemas"]["RestrictionReportKind"];
+            roadName?: string;
+            note?: string;
         };
         PatchedRvProfileRequest: {
             /** Format: uuid */
@@ -1144,6 +1439,102 @@ export interface components {
         RefreshTokenRequest: {
             refreshToken: string;
         };
+        /** @enum {string} */
+        RestrictionKind: "height" | "width" | "length" | "weight" | "motorhomeBan" | "trailerBan" | "parkway" | "propaneTunnel" | "roughRoad" | "truckBan" | "truckWeight" | "hazmat" | "unknownLimit" | "unpaved" | "hazardousPass" | "ferry";
+        RestrictionList: {
+            results: components["schemas"]["ExceededRestriction"][];
+            next: string | null;
+        };
+        RestrictionOverride: {
+            /** Format: double */
+            limitM: number | null;
+            /** Format: double */
+            limitKg: number | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName: string;
+            note: string;
+            /** Format: date-time */
+            readonly createdAt: string;
+            /** Format: uuid */
+            readonly id: string;
+            kind: components["schemas"]["OverrideKind"];
+            /** @description The override covers the named road within this distance. 0 is one point. */
+            radiusM: number;
+            sourceUrl: string;
+            /** @description False if the current road data has no such road there. */
+            readonly isMatched: boolean;
+        };
+        RestrictionOverrideRequest: {
+            /** Format: double */
+            limitM?: number | null;
+            /** Format: double */
+            limitKg?: number | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName?: string;
+            note?: string;
+            kind: components["schemas"]["OverrideKind"];
+            /** @description The override covers the named road within this distance. 0 is one point. */
+            radiusM?: number;
+            sourceUrl?: string;
+        };
+        RestrictionReport: {
+            /** Format: double */
+            limitM: number | null;
+            /** Format: double */
+            limitKg: number | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName: string;
+            note: string;
+            /** Format: date-time */
+            readonly createdAt: string;
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["RestrictionReportKind"];
+            /** Format: double */
+            headingDeg: number | null;
+            readonly state: components["schemas"]["RestrictionReportState"];
+        };
+        /** @description Corrections to the report. An absent field takes the report's value. */
+        RestrictionReportAcceptanceRequest: {
+            /** Format: double */
+            limitM?: number | null;
+            /** Format: double */
+            limitKg?: number | null;
+            /** Format: double */
+            lat?: number;
+            /** Format: double */
+            lng?: number;
+        };
+        /** @enum {string} */
+        RestrictionReportKind: "height" | "weight";
+        RestrictionReportRequest: {
+            /** Format: double */
+            limitM?: number | null;
+            /** Format: double */
+            limitKg?: number | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName?: string;
+            note?: string;
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["RestrictionReportKind"];
+            /** Format: double */
+            headingDeg?: number | null;
+        };
+        /** @enum {string} */
+        RestrictionReportState: "open" | "accepted" | "dismissed";
         Review: {
             /** Format: uuid */
             id: string;
@@ -1183,7 +1574,154 @@ export interface components {
             text: string;
         };
         /** @enum {string} */
+        RoadStructure: "bridge" | "tunnel" | "road";
+        /** @enum {string} */
+        RoadType: "tolls" | "highways" | "ferries";
+        /** @enum {string} */
         RoleEnum: "rver" | "moderator";
+        Route: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            tripId: string | null;
+            /** Format: uuid */
+            rvId: string | null;
+            /** Format: date-time */
+            computedAt: string;
+            /** Format: date */
+            roadDataDate: string;
+            stops: components["schemas"]["RouteStop"][];
+            vehicle: components["schemas"]["RouteVehicle"];
+            /** @description Precision 6. */
+            polyline: string;
+            /** Format: double */
+            distanceM: number;
+            /** Format: double */
+            durationS: number;
+            legs: components["schemas"]["RouteLeg"][];
+            maneuvers: components["schemas"]["Maneuver"][];
+            speedLimits: components["schemas"]["SpeedLimit"][];
+            tunnels: components["schemas"]["RouteSpan"][];
+            warnings: string[];
+            warningDetails: components["schemas"]["RouteWarning"][];
+            routeRestrictions: components["schemas"]["RouteRestriction"][];
+            nearbyRestrictions: components["schemas"]["NearbyRestriction"][];
+            avoidedRestrictions: components["schemas"]["AvoidedRestriction"][];
+            carRoutes: components["schemas"]["CarRoute"][];
+        };
+        RouteError: {
+            code: components["schemas"]["RouteErrorCode"];
+            detail: string;
+            stopIndex: number;
+            limitingRestrictions: components["schemas"]["AvoidedRestriction"][];
+        };
+        /** @enum {string} */
+        RouteErrorCode: "no_safe_route" | "no_safe_exit" | "outside_coverage";
+        RouteLeg: {
+            startIndex: number;
+            endIndex: number;
+            /** Format: double */
+            distanceM: number;
+            /** Format: double */
+            durationS: number;
+        };
+        RoutePointRequest: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            label?: string;
+        };
+        /** @description The whole combination. An absent field takes the value that closes the most roads. */
+        RouteRequest: {
+            /** Format: double */
+            heightM: number;
+            /** Format: double */
+            lengthM: number;
+            /** Format: double */
+            weightKg: number;
+            /** Format: double */
+            widthM?: number;
+            type?: components["schemas"]["RvType"] | null;
+            towing?: boolean;
+            carriesPropane?: boolean;
+            /** @description The origin, then each destination. */
+            stops: components["schemas"]["RoutePointRequest"][];
+            /** Format: double */
+            headingDeg?: number | null;
+            avoidRoadTypes?: components["schemas"]["RoadType"][];
+            excludedPoints?: components["schemas"]["ExcludedPointRequest"][];
+            /** Format: uuid */
+            rvId?: string | null;
+            /** Format: uuid */
+            tripId?: string | null;
+        };
+        RouteRestriction: {
+            kind: components["schemas"]["RestrictionKind"];
+            /**
+             * Format: double
+             * @description Null on a height, width or length: unreadable, so closed.
+             */
+            limitM: number | null;
+            /** Format: double */
+            limitKg: number | null;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName: string | null;
+            structure: components["schemas"]["RoadStructure"];
+            appliesTo: components["schemas"]["VehicleClass"];
+            /** @description It is lifted to reach or leave a stop. */
+            destinationOnly: boolean;
+            shapeIndex: number;
+        };
+        RouteSpan: {
+            startIndex: number;
+            endIndex: number;
+        };
+        RouteStop: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            label: string;
+        };
+        RouteVehicle: {
+            /** Format: double */
+            heightM: number;
+            /** Format: double */
+            lengthM: number;
+            /** Format: double */
+            weightKg: number;
+            /** Format: double */
+            widthM: number;
+            type: components["schemas"]["RvType"] | null;
+            towing: boolean;
+            carriesPropane: boolean;
+        };
+        RouteWarning: {
+            startIndex: number;
+            endIndex: number;
+            kind: components["schemas"]["RouteWarningKind"];
+            legIndex: number;
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            roadName: string | null;
+            /**
+             * Format: double
+             * @description The span's length. For stopOffset, the distance from the stop to the route.
+             */
+            distanceM: number;
+            /** Format: double */
+            limitM: number | null;
+            /** Format: double */
+            limitKg: number | null;
+        };
+        /** @enum {string} */
+        RouteWarningKind: "hazardousPass" | "unpaved" | "ferry" | "truckBan" | "truckWeight" | "hazmat" | "unknownLimit" | "destinationOnly" | "startsOnClosedRoad" | "uTurn" | "stopOffset" | "toll" | "highway";
         RvProfile: {
             /** Format: uuid */
             id: string;
@@ -1272,6 +1810,11 @@ export interface components {
         };
         /** @enum {string} */
         SourceName: "community" | "nps" | "osm" | "ridb";
+        SpeedLimit: {
+            startIndex: number;
+            endIndex: number;
+            speedKph: number;
+        };
         Submission: {
             /** Format: uuid */
             id: string;
@@ -1375,6 +1918,8 @@ export interface components {
             /** Format: date-time */
             readonly createdAt: string;
         };
+        /** @enum {string} */
+        VehicleClass: "all" | "motorhome" | "trailer";
         Verification: {
             /** Format: uuid */
             id: string;
@@ -2162,6 +2707,192 @@ export interface operations {
             };
         };
     };
+    moderation_restriction_overrides_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedRestrictionOverrideList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_restriction_overrides_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RestrictionOverrideRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RestrictionOverride"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_restriction_overrides_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_restriction_reports_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedRestrictionReportList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_restriction_reports_accept_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                report_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["RestrictionReportAcceptanceRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RestrictionOverride"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_restriction_reports_dismiss_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                report_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     moderation_suggestions_list: {
         parameters: {
             query?: {
@@ -2476,6 +3207,141 @@ export interface operations {
             };
         };
     };
+    restriction_reports_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedRestrictionReportList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    restriction_reports_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RestrictionReportRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RestrictionReport"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    restriction_reports_partial_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                report_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedRestrictionReportUpdateRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RestrictionReport"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    restrictions_retrieve: {
+        parameters: {
+            query: {
+                /** @description west,south,east,north. At most 2 degrees a side. */
+                bbox: string;
+                carriesPropane?: boolean;
+                heightM: number;
+                lengthM: number;
+                towing?: boolean;
+                type?: "classA" | "classB" | "classC" | "fifthWheel" | "travelTrailer" | null;
+                weightKg: number;
+                widthM?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RestrictionList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     reviews_create: {
         parameters: {
             query?: never;
@@ -2529,6 +3395,76 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Photo"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    routes_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RouteRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Route"];
+                };
+            };
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RouteError"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    routes_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                route_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Route"];
                 };
             };
             /** @description Error */

@@ -1,0 +1,206 @@
+"""Calls to Valhalla. Nothing that it returns has been verified."""
+
+import logging
+import os
+import queue
+import tempfile
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Any
+
+import orjson
+from django.db import connection
+from valhalla import Actor
+
+from regions.engine_tags import (
+    MINIMUM_ENGINE_LIMIT,
+    MOTORHOME_BAN_AXLE_LOAD_T,
+    TRAILER_BAN_AXLE_COUNT,
+)
+from regions.geometry import Coordinate, decode_polyline
+from regions.restrictions import DIMENSION_KINDS
+from regions.valhalla_tiles import TILE_DIRECTORY_NAME, build_valhalla_config
+from routing.errors import RoutingUnavailableError
+from routing.route_request import Exclusion
+from routing.vehicle import Vehicle
+
+logger = logging.getLogger(__name__)
+
+type Json = dict[str, Any]
+
+POOL_SIZE = os.cpu_count() or 1
+POOL_TIMEOUT_S = 10
+# Valhalla's codes for unconnected regions, no edge near a location, and no path.
+NO_PATH_ERROR_CODES = {170, 171, 442}
+TRUCK_BAN_PENALTY_S = 600
+# Valhalla rounds limits to centimetres and 10 kg, and then truncates them through floats.
+# Figures are lowered by two such steps, and the verifier decides the exact fits.
+LENIENCY = 0.02
+MAX_TRACE_DEVIATION_DEG = 2e-5
+
+BASE_COSTING = {
+    "hgv_no_access_penalty": TRUCK_BAN_PENALTY_S,
+    # Doubles the cost of unpaved roads: see `PAVED_TAGS`.
+    "use_truck_route": 0.5,
+    # Only scales the A* heuristic, because the tiles cap speeds. A lower value overestimates
+    # rural roads, whose cost factor is 0.72, and yields worse paths.
+    "top_speed": 145,
+}
+CAR_COSTING = {
+    **BASE_COSTING,
+    **dict.fromkeys(map(str, DIMENSION_KINDS), MINIMUM_ENGINE_LIMIT / 2),
+    "axle_load": MOTORHOME_BAN_AXLE_LOAD_T / 2,
+    "axle_count": TRAILER_BAN_AXLE_COUNT,
+}
+EDGE_ATTRIBUTES = [
+    "shape",
+    *("edge.way_id", "edge.begin_shape_index", "edge.end_shape_index", "edge.speed_limit"),
+    *("edge.tunnel", "edge.toll", "edge.road_class", "edge.roundabout"),
+]
+
+
+def build_vehicle_costing(vehicle: Vehicle) -> Json:
+    costing: Json = {**CAR_COSTING, "hazmat": vehicle.carries_propane}
+    for kind in DIMENSION_KINDS:
+        costing[kind.value] = (vehicle.get_required_limit(kind) or 0) / 1000 - LENIENCY
+    if vehicle.is_motorhome:
+        costing["axle_load"] = MOTORHOME_BAN_AXLE_LOAD_T * 2
+    if vehicle.has_trailer:
+        costing["axle_count"] = TRAILER_BAN_AXLE_COUNT + 1
+    return costing
+
+
+@dataclass(frozen=True, slots=True)
+class Edge:
+    """The part of a path between two junctions, by index into the path's coordinates."""
+
+    road_id: int
+    start_index: int
+    end_index: int
+    speed_limit_kph: int | None
+    is_tunnel: bool
+    is_toll: bool
+    is_motorway: bool
+    is_roundabout: bool
+
+
+class Engine:
+    """One Valhalla actor, which is not thread-safe."""
+
+    def __init__(self, region_directory: Path) -> None:
+        with tempfile.NamedTemporaryFile(suffix=".json") as config_file:
+            config = build_valhalla_config(region_directory / TILE_DIRECTORY_NAME)
+            config_file.write(orjson.dumps(config))
+            config_file.flush()
+            self.actor = Actor(Path(config_file.name))
+
+    def call_action(self, action: str, request: Json, costing: Json) -> Any:
+        body = {**request, "costing": "truck", "costing_options": {"truck": costing}}
+        return orjson.loads(getattr(self.actor, action)(orjson.dumps(body).decode()))
+
+    def find_leg(
+        self, origin: Json, destination: Json, costing: Json, exclusions: Sequence[Exclusion] = ()
+    ) -> Json | None:
+        """Return Valhalla's leg between two of its locations, or None if there is no path."""
+        request = {
+            "locations": [origin, destination],
+            "exclude_locations": [build_exclusion_location(item) for item in exclusions],
+            "turn_lanes": True,
+        }
+        try:
+            leg: Json = self.call_action("route", request, costing)["trip"]["legs"][0]
+        except RuntimeError as error:
+            if getattr(error, "code", None) in NO_PATH_ERROR_CODES:
+                return None
+            raise
+        return leg
+
+    def describe_line(self, polyline: str) -> Json:
+        """Return a leg, with maneuvers, that follows `polyline`."""
+        request = {"encoded_polyline": polyline, "shape_match": "edge_walk", "turn_lanes": True}
+        leg: Json = self.call_action("trace_route", request, CAR_COSTING)["trip"]["legs"][0]
+        return leg
+
+    def trace_edges(self, polyline: str) -> list[Edge]:
+        request = {
+            "encoded_polyline": polyline,
+            "shape_match": "edge_walk",
+            "filters": {"action": "include", "attributes": EDGE_ATTRIBUTES},
+        }
+        trace = self.call_action("trace_attributes", request, CAR_COSTING)
+        if not is_same_line(trace["shape"], polyline):
+            raise RuntimeError("The traced edges differ from the route's polyline.")
+        return [
+            Edge(
+                road_id=edge["way_id"],
+                start_index=edge["begin_shape_index"],
+                end_index=edge["end_shape_index"],
+                speed_limit_kph=limit
+                if isinstance(limit := edge.get("speed_limit"), int)
+                else None,
+                is_tunnel=edge.get("tunnel", False),
+                is_toll=edge.get("toll", False),
+                is_motorway=edge["road_class"] == "motorway",
+                is_roundabout=edge.get("roundabout", False),
+            )
+            for edge in trace["edges"]
+        ]
+
+
+def is_same_line(first_polyline: str, second_polyline: str) -> bool:
+    """Compare two lines whose ends may be rounded differently."""
+    if first_polyline == second_polyline:
+        return True
+    first, second = decode_polyline(first_polyline), decode_polyline(second_polyline)
+    return first[1:-1] == second[1:-1] and all(
+        abs(first[index][axis] - second[index][axis]) <= MAX_TRACE_DEVIATION_DEG
+        for index in (0, -1)
+        for axis in (0, 1)
+    )
+
+
+def build_location(coordinate: Coordinate, heading_deg: float | None = None) -> Json:
+    location = {"lon": coordinate[0], "lat": coordinate[1]}
+    return location if heading_deg is None else {**location, "heading": round(heading_deg) % 360}
+
+
+def build_exclusion_location(exclusion: Exclusion) -> Json:
+    return {
+        **build_location(exclusion.coordinate, exclusion.heading_deg),
+        "heading_tolerance": 89,
+        # The defaults would also close a nearby junction, or a better connected road.
+        "node_snap_tolerance": 0,
+        "minimum_reachability": 0,
+        "search_cutoff": 100,
+    }
+
+
+class EnginePool:
+    """At most `size` engines, created on demand. The last one used has the warmest cache."""
+
+    def __init__(self, region_directory: Path, size: int = POOL_SIZE) -> None:
+        self.region_directory = region_directory
+        self.idle_engines: queue.LifoQueue[Engine | None] = queue.LifoQueue()
+        for _ in range(size):
+            self.idle_engines.put(None)
+
+    @contextmanager
+    def acquire_engine(self) -> Iterator[Engine]:
+        """Lend an engine. An error inside Valhalla leaves the block as a 503."""
+        if self.idle_engines.empty() and not connection.in_atomic_block:
+            # Requests that wait here must not drain the database pool.
+            connection.close()
+        try:
+            engine = self.idle_engines.get(timeout=POOL_TIMEOUT_S)
+        except queue.Empty as error:
+            raise RoutingUnavailableError("Every routing engine is busy.") from error
+        try:
+            engine = engine or Engine(self.region_directory)
+            yield engine
+        except (RuntimeError, OSError) as error:
+            logger.exception("The routing engine failed")
+            raise RoutingUnavailableError("The routing engine failed.") from error
+        finally:
+            self.idle_engines.put(engine)

@@ -1,0 +1,136 @@
+"""Converts Valhalla's maneuvers to the API's."""
+
+import re
+from bisect import bisect_left
+from itertools import filterfalse
+
+from regions.road_store import RoadStore
+from regions.roads import Road, split_refs
+from routing.engine import Json
+from routing.paths import TracedPath
+from routing.route_enums import LaneDirection, ManeuverType
+
+# By `DirectionsLeg.Maneuver.Type` in Valhalla's directions.proto.
+MANEUVER_TYPES = {
+    1: ManeuverType.DEPART,
+    2: ManeuverType.DEPART,
+    3: ManeuverType.DEPART,
+    4: ManeuverType.ARRIVE,
+    5: ManeuverType.ARRIVE_RIGHT,
+    6: ManeuverType.ARRIVE_LEFT,
+    9: ManeuverType.SLIGHT_RIGHT,
+    10: ManeuverType.RIGHT,
+    11: ManeuverType.SHARP_RIGHT,
+    12: ManeuverType.UTURN_RIGHT,
+    13: ManeuverType.UTURN_LEFT,
+    14: ManeuverType.SHARP_LEFT,
+    15: ManeuverType.LEFT,
+    16: ManeuverType.SLIGHT_LEFT,
+    17: ManeuverType.RAMP_STRAIGHT,
+    18: ManeuverType.RAMP_RIGHT,
+    19: ManeuverType.RAMP_LEFT,
+    20: ManeuverType.EXIT_RIGHT,
+    21: ManeuverType.EXIT_LEFT,
+    22: ManeuverType.KEEP_STRAIGHT,
+    23: ManeuverType.KEEP_RIGHT,
+    24: ManeuverType.KEEP_LEFT,
+    25: ManeuverType.MERGE,
+    26: ManeuverType.ROUNDABOUT_ENTER,
+    27: ManeuverType.ROUNDABOUT_EXIT,
+    28: ManeuverType.FERRY_ENTER,
+    29: ManeuverType.FERRY_EXIT,
+    37: ManeuverType.MERGE_RIGHT,
+    38: ManeuverType.MERGE_LEFT,
+}
+ARRIVAL_SIDES = {
+    ManeuverType.ARRIVE: "",
+    ManeuverType.ARRIVE_LEFT: ", on the left",
+    ManeuverType.ARRIVE_RIGHT: ", on the right",
+}
+
+
+def get_maneuver_type(engine_maneuver: Json) -> ManeuverType:
+    return MANEUVER_TYPES.get(engine_maneuver["type"], ManeuverType.CONTINUE)
+
+
+def build_maneuvers(store: RoadStore, path: TracedPath) -> list[Json]:
+    engine_maneuvers = path.engine_leg["maneuvers"]
+    road_ids = [select_road_ids(path, maneuver) for maneuver in engine_maneuvers]
+    roads = store.get_roads({road_id for ids in road_ids for road_id in ids})
+    roads_by_id = {road.id: road for road in roads}
+    return [
+        build_maneuver(maneuver, [roads_by_id[road_id] for road_id in ids])
+        for maneuver, ids in zip(engine_maneuvers, road_ids, strict=True)
+    ]
+
+
+def select_road_ids(path: TracedPath, engine_maneuver: Json) -> list[int]:
+    """Return the maneuver's first roads. A turn lane or a median crossing can precede the road."""
+    start_index, end_index = (
+        engine_maneuver["begin_shape_index"],
+        engine_maneuver["end_shape_index"],
+    )
+    first = bisect_left(path.edges, start_index, key=lambda edge: edge.start_index)
+    return [edge.road_id for edge in path.edges[first : first + 4] if edge.start_index < end_index]
+
+
+def find_announced_road(engine_maneuver: Json, roads: list[Road]) -> Road | None:
+    """Return the first of `roads` that has one of the names in Valhalla's instruction."""
+    names = engine_maneuver.get("begin_street_names", []) + engine_maneuver.get("street_names", [])
+    for road in roads:
+        # Valhalla appends a direction to a ref: "I 17 North".
+        if road.name in names or any(
+            f"{name} ".startswith(f"{ref} ") for name in names for ref in split_refs(road.ref)
+        ):
+            return road
+    return None
+
+
+def build_maneuver(engine_maneuver: Json, roads: list[Road]) -> Json:
+    road = find_announced_road(engine_maneuver, roads)
+    sign = engine_maneuver.get("sign", {})
+    lanes = [build_lane(lane) for lane in engine_maneuver.get("lanes", [])]
+    branches = get_sign_texts(sign, "exit_branch_elements")
+    return {
+        "type": get_maneuver_type(engine_maneuver).value,
+        "instruction": engine_maneuver["instruction"],
+        "distanceM": round(engine_maneuver["length"] * 1000),
+        "durationS": round(engine_maneuver["time"], 1),
+        "shapeIndex": engine_maneuver["begin_shape_index"],
+        "roadName": road.name if road else next(filterfalse(is_ref, branches), None),
+        "roadRefs": split_refs(road.ref) if road else list(filter(is_ref, branches)),
+        "exitNumber": "/".join(get_sign_texts(sign, "exit_number_elements")) or None,
+        "toward": get_sign_texts(sign, "exit_toward_elements"),
+        "roundaboutExit": engine_maneuver.get("roundabout_exit_count"),
+        "lanes": [";".join(lane["directions"]) for lane in lanes] or None,
+        "laneDetails": lanes,
+    }
+
+
+def is_ref(sign_text: str) -> bool:
+    return bool(re.match(r"[A-Z]{1,3}[ -]\d", sign_text))
+
+
+def get_sign_texts(sign: Json, key: str) -> list[str]:
+    return [element["text"] for element in sign.get(key, [])]
+
+
+def decode_lane_directions(mask: int) -> list[str]:
+    return [direction.value for bit, direction in enumerate(LaneDirection) if mask >> bit & 1]
+
+
+def build_lane(engine_lane: Json) -> Json:
+    usable_mask = engine_lane.get("active", engine_lane.get("valid"))
+    return {
+        "directions": decode_lane_directions(engine_lane["directions"]) or ["none"],
+        "usable": usable_mask is not None,
+        "activeDirection": next(iter(decode_lane_directions(usable_mask or 0)), None),
+    }
+
+
+def name_arrival(maneuver: Json, label: str) -> Json:
+    """Put the stop's `label` into an arrival's instruction. Other maneuvers are unchanged."""
+    side = ARRIVAL_SIDES.get(maneuver["type"])
+    if side is None or not label:
+        return maneuver
+    return {**maneuver, "instruction": f"Arrive at {label}{side}."}

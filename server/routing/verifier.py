@@ -1,0 +1,132 @@
+"""Finds every stored restriction that a line crosses. The engine's own opinion plays no part."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
+from pathlib import Path
+
+import numpy as np
+import shapely
+
+from regions.geometry import (
+    Coordinate,
+    compute_bearing,
+    compute_bearing_at,
+    compute_length,
+    compute_segment_vectors,
+    compute_turn_angle,
+    decode_polyline,
+    locate_point,
+    project_geometry,
+    project_to_meters,
+    slice_line,
+)
+from regions.restrictions import CLOSING_KINDS, Direction, Restriction
+from routing.engine import Edge
+from routing.road_network import RoadNetwork, load_road_network
+from routing.vehicle import Vehicle
+
+# Covers the rounding of a polyline, which is 0.1 m.
+MATCH_TOLERANCE_M = 0.5
+# A line that only touches the end of a stretch does not cross it.
+STRETCH_INSET_M = 1.0
+
+
+@dataclass(frozen=True)
+class Crossing:
+    """A restriction between two indexes of a line, with the edges that carry it."""
+
+    restriction: Restriction
+    start_index: int
+    end_index: int
+    edges: tuple[Edge, ...]
+
+
+def find_crossings(
+    network: RoadNetwork, coordinates: Sequence[Coordinate], edges: Sequence[Edge]
+) -> list[Crossing]:
+    """Return one crossing for each edge and restriction that applies in its travel direction."""
+    restrictions_by_road_id: defaultdict[int, list[Restriction]] = defaultdict(list)
+    for restriction in network.get_restrictions({edge.road_id for edge in edges}):
+        restrictions_by_road_id[restriction.road_id].append(restriction)
+    crossings = []
+    for edge in edges:
+        for restriction in restrictions_by_road_id.get(edge.road_id, ()):
+            line = coordinates[edge.start_index : edge.end_index + 1]
+            overlap = find_overlap(restriction, line)
+            if overlap and applies_in_direction(restriction, line):
+                start_index, end_index = (edge.start_index + index for index in overlap)
+                crossings.append(Crossing(restriction, start_index, end_index, (edge,)))
+    return sorted(crossings, key=lambda crossing: crossing.start_index)
+
+
+def find_overlap(restriction: Restriction, line: Sequence[Coordinate]) -> tuple[int, int] | None:
+    """Return the indexes that enclose the overlap. `line` is a part of the restriction's road."""
+    if restriction.span_m is None:
+        return 0, len(line) - 1
+    restricted: Sequence[Coordinate] = restriction.coordinates
+    length_m = restriction.span_m[1] - restriction.span_m[0]
+    if length_m > 3 * STRETCH_INSET_M:
+        restricted = slice_line(restricted, STRETCH_INSET_M, length_m - STRETCH_INSET_M)
+    points = project_to_meters(line, line[0])
+    segments = shapely.linestrings(np.stack([points[:-1], points[1:]], axis=1))
+    geometry = project_geometry(restricted, line[0])
+    shapely.prepare(geometry)
+    indexes = np.flatnonzero(shapely.dwithin(geometry, segments, MATCH_TOLERANCE_M))
+    return (int(indexes[0]), int(indexes[-1]) + 1) if len(indexes) else None
+
+
+def find_longest_segment(line: Sequence[Coordinate]) -> tuple[Coordinate, float]:
+    """Return a point inside the longest segment of `line`, and that segment's bearing."""
+    index = int(np.argmax(np.hypot(*compute_segment_vectors(line).T)))
+    start, end = line[index], line[index + 1]
+    # Off centre, because the middle of a bridge is often where another road passes under it.
+    point = (0.6 * start[0] + 0.4 * end[0], 0.6 * start[1] + 0.4 * end[1])
+    return point, compute_bearing(start, end)
+
+
+def applies_in_direction(restriction: Restriction, line: Sequence[Coordinate]) -> bool:
+    if restriction.direction is Direction.BOTH:
+        return True
+    point, bearing = find_longest_segment(line)
+    offset_m = locate_point(restriction.coordinates, point)
+    road_bearing = compute_bearing_at(restriction.coordinates, offset_m)
+    is_forward = compute_turn_angle(road_bearing, bearing) < 90
+    return is_forward == (restriction.direction is Direction.FORWARD)
+
+
+def merge_crossings(crossings: Iterable[Crossing]) -> list[Crossing]:
+    """Join touching crossings that a driver sees as one. `crossings` are in travel order."""
+    merged: list[Crossing] = []
+    last_index_by_key: dict[object, int] = {}
+    for crossing in crossings:
+        item = crossing.restriction
+        # A pass or a dirt road is one hazard, however often its name changes.
+        road_name = item.road_name if item.kind in CLOSING_KINDS else None
+        key = (item.kind, item.limit, item.applies_to, item.is_destination_only, road_name)
+        index = last_index_by_key.get(key)
+        if index is None or merged[index].end_index < crossing.start_index:
+            last_index_by_key[key] = len(merged)
+            merged.append(crossing)
+        else:
+            previous = merged[index]
+            end_index = max(previous.end_index, crossing.end_index)
+            merged[index] = replace(
+                previous, end_index=end_index, edges=previous.edges + crossing.edges
+            )
+    return merged
+
+
+def has_length(coordinates: Sequence[Coordinate]) -> bool:
+    return len(coordinates) > 3 or compute_length(coordinates) > MATCH_TOLERANCE_M
+
+
+def find_polyline_violations(
+    region_directory: Path, polyline: str, vehicle: Vehicle
+) -> list[Restriction]:
+    """Return the restrictions on one leg's `polyline` that close their road to `vehicle`."""
+    network = load_road_network(region_directory)
+    with network.region.engine_pool.acquire_engine() as engine:
+        edges = engine.trace_edges(polyline)
+    crossings = merge_crossings(find_crossings(network, decode_polyline(polyline), edges))
+    return [item.restriction for item in crossings if vehicle.violates(item.restriction)]
