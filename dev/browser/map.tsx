@@ -2,9 +2,21 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Asset } from 'expo-asset';
 import type { Feature } from 'geojson';
-import maplibregl, { type GeoJSONSource, type Map as GlMap, type Point } from 'maplibre-gl';
+import maplibregl, {
+  type GeoJSONSource,
+  type Map as GlMap,
+  type Point,
+  type StyleSpecification,
+} from 'maplibre-gl';
 import { createContext, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Layer, Map as ReactMap, type MapRef, Source, useMap } from 'react-map-gl/maplibre';
+import {
+  Layer,
+  type LayerProps,
+  Map as ReactMap,
+  type MapRef,
+  Source,
+  useMap,
+} from 'react-map-gl/maplibre';
 import { StyleSheet, View } from 'react-native';
 
 import { ASSET_PROTOCOL, ASSET_PROTOCOL_URL, createAssetProtocol } from '@/lib/map/assetProtocol';
@@ -65,7 +77,8 @@ function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapVie
       <ReactMap
         ref={mapRef}
         mapLib={maplibregl}
-        mapStyle={mapStyle}
+        // MapLibre GL JS is typed against an older release of the style specification.
+        mapStyle={mapStyle as StyleSpecification}
         initialViewState={{
           latitude: center.lat,
           longitude: center.lng,
@@ -146,7 +159,7 @@ function MapSource({ id, data, layers, slot, cluster, onPress, onClusterPress }:
   return (
     <Source id={id} type="geojson" data={data} {...clusterOptions}>
       {layers.map((layer) => (
-        <Layer key={layer.id} {...layer} source={id} beforeId={getSlotLayerId(slot)} />
+        <Layer key={layer.id} {...(layer as LayerProps)} beforeId={getSlotLayerId(slot)} />
       ))}
     </Source>
   );

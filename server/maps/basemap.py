@@ -47,7 +47,7 @@ class BasemapReport:
 def build_basemap(
     extract_paths: Sequence[Path], region_directory: Path, tippecanoe_path: Path | None = None
 ) -> BasemapReport:
-    """Write the tile archive and the place list into `region_directory`."""
+    """Write the tiles and the place list into `region_directory`. Extracts must not overlap."""
     reader = OsmFeatureReader()
     places: list[Place] = []
     feature_count = 0

@@ -15,15 +15,12 @@ type ClassifiedGeometry = tuple[TileFeature, str]
 
 
 class OsmFeatureReader:
-    """Yields each feature with its GeoJSON geometry text, once even if extracts overlap."""
+    """Yields each feature with its GeoJSON geometry text, and counts the invalid ones."""
 
     def __init__(self) -> None:
         self.invalid_geometry_count = 0
         self._geojson_factory = osmium.geom.GeoJSONFactory()
         self._wkb_factory = osmium.geom.WKBFactory()
-        self._seen_ids: dict[str, osmium.index.IdSet] = {
-            object_type: osmium.index.IdSet() for object_type in "nwa"
-        }
 
     def read_features(self, extract_paths: Sequence[Path]) -> Iterator[ClassifiedGeometry]:
         for extract_path in extract_paths:
@@ -35,24 +32,10 @@ class OsmFeatureReader:
             )
             for osm_object in processor:
                 if isinstance(osm_object, Node | Way | Area):
-                    yield from self._convert_once(osm_object, len(extract_paths) > 1)
-
-    def _convert_once(
-        self, osm_object: Node | Way | Area, may_repeat: bool
-    ) -> list[ClassifiedGeometry]:
-        seen_ids = self._seen_ids[osm_object.type_str()]
-        # Negative ids are local to one file, as in a JOSM export.
-        is_tracked = may_repeat and osm_object.id > 0
-        if is_tracked and seen_ids.get(osm_object.id):
-            return []
-        try:
-            converted = self._convert(osm_object)
-        except (RuntimeError, osmium.InvalidLocationError):
-            self.invalid_geometry_count += 1
-            return []
-        if is_tracked:
-            seen_ids.set(osm_object.id)
-        return converted
+                    try:
+                        yield from self._convert(osm_object)
+                    except (RuntimeError, osmium.InvalidLocationError):
+                        self.invalid_geometry_count += 1
 
     def _convert(self, osm_object: Node | Way | Area) -> list[ClassifiedGeometry]:
         tags = dict(osm_object.tags)

@@ -6,13 +6,15 @@ export function formatCoordinates({ lat, lng }: LatLng): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-export function isValidPosition({ lat, lng }: LatLng): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+/** Returns null unless both values are numbers within their ranges. */
+export function parsePositionParameters(parameters: { lat?: string; lng?: string }): LatLng | null {
+  const lat = Number(parameters.lat || NaN);
+  const lng = Number(parameters.lng || NaN);
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
 
 /** Reads decimal degrees, latitude first, as campground listings give them. */
 export function parseCoordinates(text: string): LatLng | null {
-  const match = COORDINATE_PAIR_PATTERN.exec(text);
-  const position = match && { lat: Number(match[1]), lng: Number(match[2]) };
-  return position && isValidPosition(position) ? position : null;
+  const [, lat, lng] = COORDINATE_PAIR_PATTERN.exec(text) ?? [];
+  return parsePositionParameters({ lat, lng });
 }
