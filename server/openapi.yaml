@@ -1889,6 +1889,244 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /trips:
+    get:
+      operationId: trips_list
+      description: The caller's trips, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTripList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}:
+    get:
+      operationId: trips_retrieve
+      description: Reading, routing, exporting and deleting stay available after Pro
+        expires.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: trips_update
+      description: Create or replace a trip. A stale `version` gets 409 `version_conflict`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TripRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: trips_destroy
+      description: Reading, routing, exporting and deleting stay available after Pro
+        expires.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/detours:
+    post:
+      operationId: trips_detours_create
+      description: Measure the detour to each point. Points without a safe route are
+        omitted.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DetourQueryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DetourList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/gpx:
+    get:
+      operationId: trips_gpx_retrieve
+      description: Export the stops as GPX 1.1.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/gpx+xml:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/route:
+    post:
+      operationId: trips_route_create
+      description: Route the trip for its RV, computing only the legs that changed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripRoute'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/import:
+    post:
+      operationId: trips_import_create
+      description: Create a trip from the stops of a GPX file.
+      tags:
+      - trips
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/GpxUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GpxImport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /verification-requests:
     get:
       operationId: verification_requests_list
@@ -2470,6 +2708,55 @@ components:
       required:
       - campgroundId
       - id
+    Detour:
+      type: object
+      properties:
+        pointIndex:
+          type: integer
+        arrivalDistanceM:
+          type: number
+          format: double
+        arrivalDurationS:
+          type: number
+          format: double
+        addedDistanceM:
+          type: number
+          format: double
+        addedDurationS:
+          type: number
+          format: double
+      required:
+      - addedDistanceM
+      - addedDurationS
+      - arrivalDistanceM
+      - arrivalDurationS
+      - pointIndex
+    DetourList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Detour'
+      required:
+      - results
+    DetourQueryRequest:
+      type: object
+      properties:
+        origin:
+          $ref: '#/components/schemas/TripPositionRequest'
+        destination:
+          $ref: '#/components/schemas/TripPositionRequest'
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripPositionRequest'
+          maxItems: 8
+          minItems: 1
+      required:
+      - destination
+      - origin
+      - points
     Discount:
       enum:
       - goodSam
@@ -2599,6 +2886,25 @@ components:
       - review
       - tip
       type: string
+    GpxImport:
+      type: object
+      properties:
+        trip:
+          $ref: '#/components/schemas/Trip'
+        skippedWaypointCount:
+          type: integer
+          description: The number of waypoints that are not on the file's route.
+      required:
+      - skippedWaypointCount
+      - trip
+    GpxUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Lane:
       type: object
       properties:
@@ -2630,6 +2936,28 @@ components:
       - mergeLeft
       - mergeRight
       type: string
+    LegFailure:
+      type: object
+      properties:
+        origin:
+          $ref: '#/components/schemas/TripPosition'
+        destination:
+          $ref: '#/components/schemas/TripPosition'
+        code:
+          $ref: '#/components/schemas/RouteErrorCode'
+        stopIndex:
+          type: integer
+          description: 'The stop at fault: 0 is the leg''s origin.'
+        limitingRestrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvoidedRestriction'
+      required:
+      - code
+      - destination
+      - limitingRestrictions
+      - origin
+      - stopIndex
     MaintenanceTask:
       type: object
       properties:
@@ -3135,6 +3463,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Tip'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedTripList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Trip'
         next:
           type: string
           nullable: true
@@ -4902,6 +5243,266 @@ components:
       required:
       - noCount
       - yesCount
+    Trip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          minimum: 0
+          description: In a request, the version that was edited; 0 creates the trip.
+        name:
+          type: string
+          pattern: '[\u0000-\u001f\ufffe\uffff]'
+          maxLength: 80
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripStop'
+          maxItems: 50
+        rvId:
+          type: string
+          format: uuid
+          nullable: true
+          description: null selects the active RV.
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        dailyLimitS:
+          type: integer
+          maximum: 86400
+          minimum: 1800
+          nullable: true
+        dailyLimitM:
+          type: integer
+          maximum: 3000000
+          minimum: 10000
+          nullable: true
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        routeSummary:
+          allOf:
+          - $ref: '#/components/schemas/TripRouteSummary'
+          nullable: true
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - dailyLimitM
+      - dailyLimitS
+      - id
+      - name
+      - routeId
+      - routeSummary
+      - rvId
+      - startDate
+      - stops
+      - updatedAt
+      - userId
+      - version
+    TripPosition:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
+    TripPositionRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
+    TripRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          minimum: 0
+          description: In a request, the version that was edited; 0 creates the trip.
+        name:
+          type: string
+          minLength: 1
+          pattern: '[\u0000-\u001f\ufffe\uffff]'
+          maxLength: 80
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripStopRequest'
+          maxItems: 50
+        rvId:
+          type: string
+          format: uuid
+          nullable: true
+          description: null selects the active RV.
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        dailyLimitS:
+          type: integer
+          maximum: 86400
+          minimum: 1800
+          nullable: true
+        dailyLimitM:
+          type: integer
+          maximum: 3000000
+          minimum: 10000
+          nullable: true
+      required:
+      - name
+      - stops
+      - version
+    TripRoute:
+      type: object
+      properties:
+        rvId:
+          type: string
+          format: uuid
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Route'
+          readOnly: true
+          description: One route for each run of consecutive routable legs, in travel
+            order.
+        failures:
+          type: array
+          items:
+            $ref: '#/components/schemas/LegFailure'
+        computedLegCount:
+          type: integer
+          description: The number of legs that were not cached.
+      required:
+      - computedLegCount
+      - failures
+      - rvId
+      - sections
+    TripRouteSummary:
+      type: object
+      properties:
+        distanceM:
+          type: number
+          format: double
+        durationS:
+          type: number
+          format: double
+        outline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripPosition'
+          description: The route, simplified for a thumbnail.
+      required:
+      - distanceM
+      - durationS
+      - outline
+    TripStop:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        id:
+          type: string
+          format: uuid
+        order:
+          type: integer
+          readOnly: true
+        label:
+          type: string
+          pattern: '[\u0000-\u001f\ufffe\uffff]'
+          maxLength: 120
+        campgroundId:
+          type: string
+          format: uuid
+          nullable: true
+        nights:
+          type: integer
+          maximum: 365
+          minimum: 0
+          default: 0
+      required:
+      - campgroundId
+      - id
+      - label
+      - lat
+      - lng
+      - nights
+      - order
+    TripStopRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          minLength: 1
+          pattern: '[\u0000-\u001f\ufffe\uffff]'
+          maxLength: 120
+        campgroundId:
+          type: string
+          format: uuid
+          nullable: true
+        nights:
+          type: integer
+          maximum: 365
+          minimum: 0
+          default: 0
+      required:
+      - id
+      - label
+      - lat
+      - lng
     User:
       type: object
       properties:

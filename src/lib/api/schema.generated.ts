@@ -853,6 +853,110 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/trips": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description The caller's trips, newest first. */
+        get: operations["trips_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Reading, routing, exporting and deleting stay available after Pro expires. */
+        get: operations["trips_retrieve"];
+        /** @description Create or replace a trip. A stale `version` gets 409 `version_conflict`. */
+        put: operations["trips_update"];
+        post?: never;
+        /** @description Reading, routing, exporting and deleting stay available after Pro expires. */
+        delete: operations["trips_destroy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{id}/detours": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Measure the detour to each point. Points without a safe route are omitted. */
+        post: operations["trips_detours_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{id}/gpx": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Export the stops as GPX 1.1. */
+        get: operations["trips_gpx_retrieve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{id}/route": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Route the trip for its RV, computing only the legs that changed. */
+        post: operations["trips_route_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/import": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Create a trip from the stops of a GPX file. */
+        post: operations["trips_import_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/verification-requests": {
         parameters: {
             query?: never;
@@ -1059,6 +1163,25 @@ export interface components {
             campgroundId: string;
             isClosed?: boolean;
         };
+        Detour: {
+            pointIndex: number;
+            /** Format: double */
+            arrivalDistanceM: number;
+            /** Format: double */
+            arrivalDurationS: number;
+            /** Format: double */
+            addedDistanceM: number;
+            /** Format: double */
+            addedDurationS: number;
+        };
+        DetourList: {
+            results: components["schemas"]["Detour"][];
+        };
+        DetourQueryRequest: {
+            origin: components["schemas"]["TripPositionRequest"];
+            destination: components["schemas"]["TripPositionRequest"];
+            points: components["schemas"]["TripPositionRequest"][];
+        };
         /** @enum {string} */
         Discount: "goodSam" | "passportAmerica" | "aaa" | "escapees" | "military";
         ExceededRestriction: {
@@ -1114,6 +1237,15 @@ export interface components {
         FlagState: "open" | "resolved";
         /** @enum {string} */
         FlagTargetType: "review" | "tip";
+        GpxImport: {
+            trip: components["schemas"]["Trip"];
+            /** @description The number of waypoints that are not on the file's route. */
+            skippedWaypointCount: number;
+        };
+        GpxUploadRequest: {
+            /** Format: binary */
+            file: string;
+        };
         Lane: {
             directions: components["schemas"]["LaneDirection"][];
             usable: boolean;
@@ -1121,6 +1253,14 @@ export interface components {
         };
         /** @enum {string} */
         LaneDirection: "none" | "through" | "sharpLeft" | "left" | "slightLeft" | "slightRight" | "right" | "sharpRight" | "uturn" | "mergeLeft" | "mergeRight";
+        LegFailure: {
+            origin: components["schemas"]["TripPosition"];
+            destination: components["schemas"]["TripPosition"];
+            code: components["schemas"]["RouteErrorCode"];
+            /** @description The stop at fault: 0 is the leg's origin. */
+            stopIndex: number;
+            limitingRestrictions: components["schemas"]["AvoidedRestriction"][];
+        };
         MaintenanceTask: {
             /** Format: uuid */
             id: string;
@@ -1288,6 +1428,10 @@ export interface components {
         };
         PaginatedTipList: {
             results: components["schemas"]["Tip"][];
+            next: string | null;
+        };
+        PaginatedTripList: {
+            results: components["schemas"]["Trip"][];
             next: string | null;
         };
         PaginatedVerificationList: {
@@ -1898,6 +2042,101 @@ export interface components {
         TowParkingSummary: {
             yesCount: number;
             noCount: number;
+        };
+        Trip: {
+            /** Format: uuid */
+            readonly id: string;
+            /** Format: uuid */
+            readonly userId: string;
+            /** @description In a request, the version that was edited; 0 creates the trip. */
+            version: number;
+            name: string;
+            stops: components["schemas"]["TripStop"][];
+            /**
+             * Format: uuid
+             * @description null selects the active RV.
+             */
+            rvId: string | null;
+            /** Format: date */
+            startDate: string | null;
+            dailyLimitS: number | null;
+            dailyLimitM: number | null;
+            /** Format: uuid */
+            readonly routeId: string | null;
+            readonly routeSummary: components["schemas"]["TripRouteSummary"] | null;
+            /** Format: date-time */
+            readonly updatedAt: string;
+        };
+        TripPosition: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+        };
+        TripPositionRequest: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+        };
+        TripRequest: {
+            /** @description In a request, the version that was edited; 0 creates the trip. */
+            version: number;
+            name: string;
+            stops: components["schemas"]["TripStopRequest"][];
+            /**
+             * Format: uuid
+             * @description null selects the active RV.
+             */
+            rvId?: string | null;
+            /** Format: date */
+            startDate?: string | null;
+            dailyLimitS?: number | null;
+            dailyLimitM?: number | null;
+        };
+        TripRoute: {
+            /** Format: uuid */
+            rvId: string;
+            /** @description One route for each run of consecutive routable legs, in travel order. */
+            readonly sections: components["schemas"]["Route"][];
+            failures: components["schemas"]["LegFailure"][];
+            /** @description The number of legs that were not cached. */
+            computedLegCount: number;
+        };
+        TripRouteSummary: {
+            /** Format: double */
+            distanceM: number;
+            /** Format: double */
+            durationS: number;
+            /** @description The route, simplified for a thumbnail. */
+            outline: components["schemas"]["TripPosition"][];
+        };
+        TripStop: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /** Format: uuid */
+            id: string;
+            readonly order: number;
+            label: string;
+            /** Format: uuid */
+            campgroundId: string | null;
+            /** @default 0 */
+            nights: number;
+        };
+        TripStopRequest: {
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /** Format: uuid */
+            id: string;
+            label: string;
+            /** Format: uuid */
+            campgroundId?: string | null;
+            /** @default 0 */
+            nights?: number;
         };
         User: {
             /** Format: uuid */
@@ -4029,6 +4268,264 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Tip"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    trips_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedTripList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    trips_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Trip"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    trips_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TripRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Trip"];
+                };
+            };
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Trip"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    trips_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    trips_detours_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DetourQueryRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DetourList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    trips_gpx_retrieve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/gpx+xml": string;
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    trips_route_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TripRoute"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    trips_import_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["GpxUploadRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GpxImport"];
                 };
             };
             /** @description Error */
