@@ -1,7 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('pbf');
 config.resolver.blockList.push(/[\\/]\.(venv|data|tools)[\\/]/);
 
 module.exports = config;

@@ -6,6 +6,6 @@ const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../ass
 module.exports = {
   ...config,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/brand/favicon.png' },
   extra: { apiBaseUrl: process.env.EXPO_PUBLIC_API_BASE_URL },
 };

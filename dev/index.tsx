@@ -6,6 +6,7 @@ import type { Services } from '@/lib/services';
 import { registerApp } from '@/registerApp';
 
 import { DevelopmentOverlay } from './DevelopmentOverlay';
+import { createFakeBilling } from './fakeBilling';
 
 // Native MapLibre throws when a browser imports it, so each platform loads only its own services.
 /* eslint-disable @typescript-eslint/no-require-imports */
@@ -15,4 +16,8 @@ const platformServices: Services =
     : require('@/device/services').createDeviceServices();
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-registerApp({ ...platformServices, Overlay: DevelopmentOverlay });
+registerApp({
+  ...platformServices,
+  createBilling: (api) => createFakeBilling(api, platformServices),
+  Overlay: DevelopmentOverlay,
+});

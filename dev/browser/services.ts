@@ -1,9 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createBilling } from '@/device/billing';
 import { sqlite } from '@/device/sqlite';
 import type { Services } from '@/lib/services';
 
+import { ArticleView } from './articleView';
+import { DatePicker } from './datePicker';
+import { files } from './files';
+import { createBrowserHaptics } from './haptics';
+import { createBrowserLocation } from './location';
+import { createBrowserMapService } from './map';
 import { network } from './network';
+import { photos } from './photos';
+import { share } from './share';
+import { createBrowserSpeech } from './speech';
 
 export function createBrowserServices(): Services {
   return {
@@ -14,5 +24,15 @@ export function createBrowserServices(): Services {
     secureStore: AsyncStorage,
     sqlite,
     network,
+    files,
+    photos,
+    map: createBrowserMapService(),
+    location: createBrowserLocation(),
+    speech: createBrowserSpeech(),
+    haptics: createBrowserHaptics(),
+    share,
+    DatePicker,
+    ArticleView,
+    createBilling,
   };
 }

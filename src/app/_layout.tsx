@@ -1,11 +1,1 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-
-import { RootNavigator } from '@/components/app/RootNavigator';
-
-export default function RootLayout() {
-  return (
-    <GestureHandlerRootView>
-      <RootNavigator />
-    </GestureHandlerRootView>
-  );
-}
+export { RootLayout as default } from '@/components/app/RootLayout';

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { AppState } from 'react-native';
 
@@ -13,6 +14,11 @@ export const network: NetworkService = {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
   openWebSocket: (url) => new WebSocket(url),
-  // React Native's FormData takes a file descriptor where the DOM typings declare a Blob.
-  createFilePart: async ({ uri, name, type }) => ({ uri, name, type }) as unknown as Blob,
+  async createFilePart({ uri, name, type }) {
+    const file = new File(Paths.document, uri);
+    // The request would fail like a lost connection, and be retried for ever.
+    if (!file.exists) throw new Error(`The file to upload does not exist: ${uri}`);
+    // React Native's FormData takes a file descriptor where the DOM typings declare a Blob.
+    return { uri: file.uri, name, type } as unknown as Blob;
+  },
 };

@@ -9,6 +9,7 @@ import { openWriteQueue, type WriteQueue } from './queue/writeQueue';
 import type { Services } from './services';
 import type { KeyValueStore } from './services/keyValueStore';
 import { createSignedOutError } from './session/session';
+import type { SettingsStore } from './settings/settingsStore';
 import { createDatabase, type Database } from './storage/database';
 import { openResponseCache, type ResponseCache } from './storage/responseCache';
 import { createUserKeyValueStore, getUserDatabaseName } from './storage/userStorage';
@@ -16,6 +17,7 @@ import { createUserKeyValueStore, getUserDatabaseName } from './storage/userStor
 /** Everything that belongs to one signed-in user. It lives outside React. */
 export interface App extends Omit<Connection, 'http'> {
   services: Services;
+  settings: SettingsStore;
   userId: string;
   getUser(): User;
   /** Fetches the user's current standing from the server. */
@@ -41,7 +43,12 @@ function createQueryClient(): QueryClient {
   });
 }
 
-export async function openApp(services: Services, connection: Connection, user: User) {
+interface AppOptions extends Pick<App, 'services' | 'settings'> {
+  connection: Connection;
+  user: User;
+}
+
+export async function openApp({ services, settings, connection, user }: AppOptions): Promise<App> {
   const { session, connectivity } = connection;
   const isSignedIn = () => session.store.getState().user?.id === user.id;
   // Work that outlives a sign-out must not run with the next user's token.
@@ -55,6 +62,7 @@ export async function openApp(services: Services, connection: Connection, user: 
 
   const app: App = {
     services,
+    settings,
     session,
     connectivity,
     api,

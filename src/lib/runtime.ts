@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createConnection, type Connection } from './api/connection';
 import { openApp, type App } from './app';
 import type { Services } from './services';
+import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 import { createUserKeyValueStore, getUserDatabaseName } from './storage/userStorage';
 import { startSynchronization } from './synchronization';
 
@@ -14,6 +15,7 @@ export type RuntimeState =
 /** The process-wide state: the connection, and the signed-in user's App. */
 export interface Runtime extends Connection {
   services: Services;
+  settings: SettingsStore;
   store: StoreApi<RuntimeState>;
   start(): Promise<void>;
   /** Opens the signed-in user's storage, or closes it after a sign-out. */
@@ -25,6 +27,7 @@ export interface Runtime extends Connection {
 async function eraseUserData(services: Services, userId: string): Promise<void> {
   const keyValueStore = createUserKeyValueStore(services.keyValueStore, userId);
   for (const key of await keyValueStore.getAllKeys()) await keyValueStore.removeItem(key);
+  await services.files.deleteDirectory(`users/${userId}`);
   await services.sqlite.deleteDatabase(getUserDatabaseName(userId));
 }
 
@@ -32,6 +35,7 @@ export function createRuntime(services: Services): Runtime {
   const connection = createConnection(services);
   const { session, connectivity, api } = connection;
   const store = createStore<RuntimeState>(() => ({ status: 'starting', app: null }));
+  const settings = createSettingsStore(services.keyValueStore);
   const mutex = new Mutex();
 
   function applySession(): Promise<void> {
@@ -43,7 +47,7 @@ export function createRuntime(services: Services): Runtime {
       await previousApp?.close();
       if (user === null) return;
       try {
-        const app = await openApp(services, connection, user);
+        const app = await openApp({ services, settings, connection, user });
         startSynchronization(app);
         store.setState({ status: 'signedIn', app });
       } catch (error) {
@@ -56,10 +60,11 @@ export function createRuntime(services: Services): Runtime {
   return {
     ...connection,
     services,
+    settings,
     store,
     applySession,
     async start() {
-      await session.restore();
+      await Promise.all([session.restore(), settings.persist.rehydrate()]);
       session.store.subscribe(applySession);
       services.network.onChange(connectivity.probeServer);
       void session.revokePendingToken();

@@ -1,4 +1,5 @@
 import type { App } from './app';
+import { watchContributions } from './reviews/watchContributions';
 
 /** Keeps the queue, the user and the visible queries in step with the server. */
 export function startSynchronization(app: App): void {
@@ -22,6 +23,7 @@ export function startSynchronization(app: App): void {
       ),
     ),
   );
+  watchContributions(app);
   app.live.subscribe({
     onEvent: (event) => event.type === 'user.changed' && reloadUser(),
     onSubscribed: reloadUser,

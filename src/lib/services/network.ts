@@ -1,4 +1,5 @@
 export interface UploadFile {
+  /** On a phone, relative to the document directory, which iOS moves on an app update. */
   uri: string;
   name: string;
   type: string;

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, StatusView } from '@/components/ui';
+
+interface FailureScreenProps {
+  kind: 'storage' | 'crash';
+  onRetry(): void;
+}
+
+export function FailureScreen({ kind, onRetry }: FailureScreenProps) {
+  const { t } = useTranslation(['common', 'ui']);
+  const canGoBack = kind === 'crash' && router.canGoBack();
+  return (
+    <Screen title={t('ui:appName')} variant={canGoBack ? 'stack' : 'root'}>
+      <StatusView
+        kind="error"
+        title={t(`${kind}.title`)}
+        message={t(`${kind}.message`)}
+        action={{ label: t('ui:retry'), onPress: onRetry }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { router, Stack, usePathname } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { UiProvider, useTheme, useUiFonts } from '@/components/ui';
+
+import { FailureScreen } from './FailureScreen';
+import { useRuntime } from './runtimeContext';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { ScreenGuard, takeDeferredLink } from './ScreenGuard';
+
+void preventAutoHideAsync();
+
+function RootStack() {
+  const { colors } = useTheme();
+  const isSignedIn = useStore(useRuntime().store, ({ app }) => app !== null);
+  const isOnMap = usePathname() === '/';
+
+  useEffect(() => {
+    const deferredLink = isSignedIn && isOnMap ? takeDeferredLink() : null;
+    if (deferredLink) router.push(deferredLink);
+  }, [isSignedIn, isOnMap]);
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenLayout={({ route, children }) => (
+        <ScreenErrorBoundary>
+          <ScreenGuard routeName={route.name}>{children}</ScreenGuard>
+        </ScreenErrorBoundary>
+      )}
+    />
+  );
+}
+
+export function RootLayout() {
+  const { store, services, settings, applySession } = useRuntime();
+  const status = useStore(store, (state) => state.status);
+  const isReady = useUiFonts() && status !== 'starting';
+
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <UiProvider settings={settings}>
+        {status === 'storageFailed' ? (
+          <FailureScreen kind="storage" onRetry={applySession} />
+        ) : (
+          <RootStack />
+        )}
+        {services.Overlay && <services.Overlay />}
+      </UiProvider>
+    </GestureHandlerRootView>
+  );
+}
