@@ -2213,6 +2213,8 @@ components:
           maxLength: 240
         topic:
           $ref: '#/components/schemas/ArticleTopic'
+        coverUrl:
+          type: string
         readingMinutes:
           type: integer
           maximum: 32767
@@ -2227,6 +2229,7 @@ components:
       required:
       - body
       - bodyHtml
+      - coverUrl
       - id
       - publishedAt
       - readingMinutes
@@ -2247,6 +2250,8 @@ components:
           maxLength: 240
         topic:
           $ref: '#/components/schemas/ArticleTopic'
+        coverUrl:
+          type: string
         readingMinutes:
           type: integer
           maximum: 32767
@@ -2255,6 +2260,7 @@ components:
           type: string
           format: date-time
       required:
+      - coverUrl
       - id
       - publishedAt
       - readingMinutes

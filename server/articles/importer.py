@@ -8,9 +8,10 @@ from django.db import transaction
 from rest_framework import serializers
 
 from articles.models import Article, ArticleTopic
-from articles.rendering import render_html
+from articles.rendering import build_image_url, render_html
 
 WORDS_PER_MINUTE = 200
+MAX_COVER_BYTES = 8_000
 
 
 class ArticleFileError(Exception):
@@ -21,6 +22,7 @@ class FrontMatterSerializer(serializers.Serializer[None]):
     title = serializers.CharField(max_length=120)
     summary = serializers.CharField(max_length=240)
     topic = serializers.ChoiceField(ArticleTopic.choices)
+    cover = serializers.CharField(default="")
     published = serializers.DateTimeField(source="published_at")
 
 
@@ -35,8 +37,11 @@ def read_article(path: Path) -> dict[str, Any]:
         )
     if not body:
         raise ValueError("the body is empty")
+    fields = dict(serializer.validated_data)
+    cover = fields.pop("cover")
     return {
-        **serializer.validated_data,
+        **fields,
+        "cover_url": build_image_url(cover, path.parent, MAX_COVER_BYTES) if cover else "",
         "body": body,
         "body_html": render_html(body, path.parent),
         "reading_minutes": math.ceil(len(body.split()) / WORDS_PER_MINUTE),

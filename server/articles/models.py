@@ -17,6 +17,8 @@ class Article(models.Model):
     title = models.CharField(max_length=120)
     summary = models.CharField(max_length=240)
     topic = models.CharField(max_length=16, choices=ArticleTopic)
+    # A data URL. Lists carry it, so they show it without signal.
+    cover_url = models.TextField(blank=True)
     body = models.TextField()
     body_html = models.TextField()
     reading_minutes = models.PositiveSmallIntegerField()

@@ -19,14 +19,14 @@ IMAGE_TYPES = {
 markdown = MarkdownIt("js-default", {"typographer": True})
 
 
-def build_image_url(source: str, directory: Path) -> str:
+def build_image_url(source: str, directory: Path, max_bytes: int = MAX_IMAGE_BYTES) -> str:
     path = (directory / unquote(source)).resolve()
     if not path.is_relative_to(directory.resolve()) or not path.is_file():
         raise ValueError(f"image {source!r} is not a file inside the article directory")
     if path.suffix.lower() not in IMAGE_TYPES:
         raise ValueError(f"image {source!r} is not JPEG, PNG, SVG or WebP")
-    if path.stat().st_size > MAX_IMAGE_BYTES:
-        raise ValueError(f"image {source!r} exceeds {MAX_IMAGE_BYTES} bytes")
+    if path.stat().st_size > max_bytes:
+        raise ValueError(f"image {source!r} exceeds {max_bytes} bytes")
     encoded_image = base64.b64encode(path.read_bytes()).decode()
     return f"data:{IMAGE_TYPES[path.suffix.lower()]};base64,{encoded_image}"
 

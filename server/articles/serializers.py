@@ -6,8 +6,9 @@ from articles.models import Article, ArticleTopic
 class ArticleSummarySerializer(serializers.ModelSerializer[Article]):
     class Meta:
         model = Article
-        fields = ["id", "title", "summary", "topic", "readingMinutes", "publishedAt"]
+        fields = ["id", "title", "summary", "topic", "coverUrl", "readingMinutes", "publishedAt"]
         extra_kwargs = {
+            "coverUrl": {"source": "cover_url"},
             "readingMinutes": {"source": "reading_minutes"},
             "publishedAt": {"source": "published_at"},
         }

@@ -985,6 +985,7 @@ export interface components {
             title: string;
             summary: string;
             topic: components["schemas"]["ArticleTopic"];
+            coverUrl: string;
             readingMinutes: number;
             /** Format: date-time */
             publishedAt: string;
@@ -997,6 +998,7 @@ export interface components {
             title: string;
             summary: string;
             topic: components["schemas"]["ArticleTopic"];
+            coverUrl: string;
             readingMinutes: number;
             /** Format: date-time */
             publishedAt: string;

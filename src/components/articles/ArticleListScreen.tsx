@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import {
+  Chip,
+  createStyles,
+  ListGap,
+  Screen,
+  SearchField,
+  SkeletonList,
+  StatusView,
+  useListContentStyle,
+} from '@/components/ui';
+import { UnreachableError } from '@/lib/api/errors';
+import { ARTICLE_TOPICS, type ArticleTopic } from '@/lib/articles/articles';
+import { spacing } from '@/lib/theme';
+
+import { ArticleCard } from './ArticleCard';
+import { useArticles } from './useArticles';
+
+const MAX_SEARCH_LENGTH = 100;
+
+export function ArticleListScreen() {
+  const { t } = useTranslation(['articles', 'ui']);
+  const styles = useStyles();
+  const listContentStyle = useListContentStyle();
+  const [topic, setTopic] = useState<ArticleTopic | null>(null);
+  const [search, setSearch] = useState('');
+  const { library, articles, isSearching } = useArticles(topic, search);
+  const isFeatured = (index: number) => index === 0 && search === '';
+
+  function clearFilters(): void {
+    setTopic(null);
+    setSearch('');
+  }
+
+  function renderEmptyState() {
+    if (library.isPending || isSearching) return <SkeletonList />;
+    if (library.isError) {
+      return (
+        <StatusView
+          kind={library.error instanceof UnreachableError ? 'offline' : 'error'}
+          action={{ label: t('ui:retry'), onPress: () => library.refetch() }}
+        />
+      );
+    }
+    if (library.data.length === 0) {
+      return (
+        <StatusView icon="book-outline" title={t('empty.title')} message={t('empty.message')} />
+      );
+    }
+    return (
+      <StatusView
+        icon="search-outline"
+        title={t('noMatch.title')}
+        message={t('noMatch.message')}
+        action={{ label: t('noMatch.action'), onPress: clearFilters }}
+      />
+    );
+  }
+
+  return (
+    <Screen variant="tab" title={t('title')} isScrollable={false}>
+      <View style={styles.search}>
+        <SearchField
+          label={t('search')}
+          value={search}
+          onChangeText={setSearch}
+          maxLength={MAX_SEARCH_LENGTH}
+        />
+      </View>
+      <View role="radiogroup" aria-label={t('topicFilter')}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.topics}
+        >
+          {[null, ...ARTICLE_TOPICS].map((option) => (
+            <Chip
+              key={option ?? 'all'}
+              role="radio"
+              label={t(`topics.${option ?? 'all'}`)}
+              isSelected={option === topic}
+              onPress={() => setTopic(option)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <FlashList
+        key={topic}
+        data={articles}
+        keyExtractor={({ id }) => id}
+        getItemType={(_, index) => (isFeatured(index) ? 'featured' : 'row')}
+        renderItem={({ item, index }) => (
+          <ArticleCard article={item} isFeatured={isFeatured(index)} />
+        )}
+        ItemSeparatorComponent={ListGap}
+        ListEmptyComponent={renderEmptyState()}
+        contentContainerStyle={listContentStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  topics: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+}));

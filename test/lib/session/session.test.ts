@@ -1,0 +1,109 @@
+import { UnreachableError } from '@/lib/api/errors';
+
+import { VALID_CODE } from '../../fakes/api/accounts';
+import { createApiError } from '../../fakes/api/fakeApi';
+import { createTestApp, createTestRuntime } from '../../support/testApp';
+
+type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+
+const TIP = { id: 'tip-1', kind: 'tip', title: 'Tip', method: 'post', url: '/tips' } as const;
+
+const countRequests = ({ fakeApi }: TestApp, url: string) =>
+  fakeApi.requests.filter((request) => request.url === url).length;
+
+function refuseNextRequests({ fakeApi }: TestApp, refusalCount: number) {
+  let remainingCount = refusalCount;
+  fakeApi.handle('get', '/rvs', () => {
+    if (remainingCount-- > 0) throw createApiError(401, 'authentication_failed');
+    return { results: [], next: null };
+  });
+}
+
+async function switchUser({ runtime, account }: TestApp, id: string) {
+  await runtime.session.signOut();
+  account.user = { ...account.user, id };
+  await runtime.session.verifyCode('other@example.com', VALID_CODE);
+  await runtime.applySession();
+  return runtime.store.getState().app!;
+}
+
+test('concurrent requests with an expired token share one refresh', async () => {
+  const context = await createTestApp();
+  refuseNextRequests(context, 2);
+
+  await Promise.all([context.app.api.get('/rvs'), context.app.api.get('/rvs')]);
+
+  expect(countRequests(context, '/auth/refresh')).toBe(1);
+});
+
+test('a restart without signal stays signed in', async () => {
+  const { services, fakeApi } = await createTestApp();
+  fakeApi.isReachable = false;
+
+  const { runtime } = await createTestRuntime({ services, fakeApi });
+  await expect(runtime.api.get('/me')).rejects.toThrow(UnreachableError);
+
+  expect(runtime.store.getState().status).toBe('signedIn');
+});
+
+test('a revoked refresh token signs out', async () => {
+  const context = await createTestApp();
+  refuseNextRequests(context, 1);
+  context.fakeApi.handle('post', '/auth/refresh', () => {
+    throw createApiError(401, 'invalid_refresh_token');
+  });
+
+  await expect(context.app.api.get('/rvs')).rejects.toMatchObject({ status: 401 });
+
+  expect(context.runtime.session.store.getState().user).toBeNull();
+});
+
+test.each([200, 401])('a portal page with status %i counts as offline', async (status) => {
+  const { app, fakeApi } = await createTestApp();
+  const headers = { 'content-type': 'text/html' };
+  fakeApi.handleRaw('get', '/rvs', () => ({ status, data: '<html>Log in</html>', headers }));
+
+  await expect(app.api.get('/rvs')).rejects.toThrow(UnreachableError);
+});
+
+test('a sign-out without signal revokes the token after reconnecting', async () => {
+  const context = await createTestApp();
+  context.setOnline(false);
+  await context.runtime.session.signOut();
+  await context.runtime.applySession();
+
+  context.setOnline(true);
+  await new Promise(setImmediate);
+
+  expect(countRequests(context, '/auth/sign-out')).toBe(1);
+});
+
+test('another user on the same phone sees no response or write of the first', async () => {
+  const context = await createTestApp();
+  await context.app.cache.write(['trips'], ['Private trip']);
+  await context.app.queue.enqueue(TIP);
+
+  const otherApp = await switchUser(context, 'user-2');
+
+  expect(await otherApp.cache.read(['trips'])).toBeNull();
+  expect(otherApp.queue.store.getState().writes).toEqual([]);
+});
+
+test("a signed-out user's late request is not sent as the next user", async () => {
+  const context = await createTestApp();
+  await switchUser(context, 'user-2');
+
+  await expect(context.app.api.get('/rvs')).rejects.toMatchObject({ code: 'signed_out' });
+});
+
+test('account deletion erases the database, files and queue on the phone', async () => {
+  const { app, runtime, services } = await createTestApp();
+  await app.queue.enqueue(TIP);
+  await services.files.writeBytes('users/user-1/photo.jpg', 0, new Uint8Array(1));
+
+  await runtime.deleteAccount();
+
+  expect(services.sqlite.databases.size).toBe(0);
+  expect(await services.files.listDirectory('users')).toEqual([]);
+  expect((await services.keyValueStore.getAllKeys()).join()).not.toContain('user');
+});
