@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.core.files import File
+from django.db import transaction
 from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import ValidationError
 
@@ -31,5 +32,5 @@ def add_photo(user: User, review_id: UUID, photo_id: UUID, file: "File[bytes]") 
 
     photo = create_once(Photo.objects.filter(user=user), photo_id, insert_photo)
     # Also on a replay, which follows a 500 when the broker was unreachable.
-    process_photo.delay_on_commit(str(photo.id))
+    transaction.on_commit(lambda: process_photo.delay(str(photo.id)))
     return photo

@@ -36,7 +36,7 @@ def answer_ticket(ticket_id: UUID, reply: str) -> None:
     ticket.reply = reply
     ticket.replied_at = timezone.now()
     _save_state(ticket, TicketState.ANSWERED)
-    send_reply_email.delay_on_commit(str(ticket.id))
+    transaction.on_commit(lambda: send_reply_email.delay(str(ticket.id)))
 
 
 @transaction.atomic
