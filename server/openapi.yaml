@@ -3166,8 +3166,11 @@ components:
           type: integer
         tickets:
           type: integer
+        reports:
+          type: integer
       required:
       - cases
+      - reports
       - suggestions
       - tickets
       - verifications

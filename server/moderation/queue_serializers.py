@@ -35,6 +35,7 @@ class ModerationCountsSerializer(serializers.Serializer[dict[str, int]]):
     verifications = serializers.IntegerField()
     suggestions = serializers.IntegerField()
     tickets = serializers.IntegerField()
+    reports = serializers.IntegerField()
 
 
 class CaseQuerySerializer(serializers.Serializer[None]):

@@ -22,6 +22,7 @@ from moderation.models import (
     VerificationRequest,
 )
 from reviews.selectors import select_processed_photos
+from routing.models import RestrictionReport, RestrictionReportState
 from support.models import SupportTicket, TicketState
 from support.services import answer_ticket, close_ticket
 
@@ -37,12 +38,14 @@ class CountsView(APIView):
     @extend_schema(responses=serializers.ModerationCountsSerializer)
     def get(self, request: Request) -> Response:
         pending = SubmissionState.PENDING
+        open_reports = RestrictionReport.objects.filter(state=RestrictionReportState.OPEN)
         return Response(
             {
                 "cases": ModerationCase.objects.filter(state=CaseState.OPEN).count(),
                 "verifications": VerificationRequest.objects.filter(state=pending).count(),
                 "suggestions": Suggestion.objects.filter(state=pending).count(),
                 "tickets": SupportTicket.objects.filter(state=TicketState.OPEN).count(),
+                "reports": open_reports.count(),
             }
         )
 

@@ -1328,6 +1328,7 @@ export interface components {
             verifications: number;
             suggestions: number;
             tickets: number;
+            reports: number;
         };
         NearbyRestriction: {
             kind: components["schemas"]["RestrictionKind"];
