@@ -6,7 +6,7 @@ export function convertToLngLat({ lat, lng }: LatLng): [number, number] {
   return [lng, lat];
 }
 
-export function convertToPosition([lng = 0, lat = 0]: readonly number[]): LatLng {
+export function convertToPosition([lng, lat]: readonly number[]): LatLng {
   return { lat, lng };
 }
 

@@ -11,18 +11,22 @@ export const OUTLINE_SOURCE_ID = 'outlines';
 const FADE_START_ZOOM = 8;
 const FADE_END_ZOOM = 10;
 
-export function createOutlineWaterLayer(palette: MapPalette): LayerSpecification {
-  return {
-    id: 'outline-water',
+export function createShorelineLayers(palette: MapPalette): LayerSpecification[] {
+  return ['ocean', 'land', 'lake'].map((kind) => ({
+    id: `outline-${kind}`,
     type: 'fill',
     source: OUTLINE_SOURCE_ID,
     maxzoom: FADE_END_ZOOM,
-    filter: matchKinds('water'),
+    filter: matchKinds(kind),
     paint: {
-      'fill-color': palette.water,
-      'fill-opacity': ['interpolate', ['linear'], ['zoom'], FADE_START_ZOOM, 1, FADE_END_ZOOM, 0],
+      // prettier-ignore
+      'fill-color': [
+        'interpolate', ['linear'], ['zoom'],
+        FADE_START_ZOOM, kind === 'land' ? palette.earth : palette.water,
+        FADE_END_ZOOM, palette.earth,
+      ],
     },
-  };
+  }));
 }
 
 export function createBoundaryLayer(palette: MapPalette): LayerSpecification {

@@ -11,22 +11,22 @@ interface RoadClass {
 }
 
 const WIDTH_ZOOMS = [5, 9, 12, 15, 18];
-const CASING_WIDTHS = [0.6, 1, 1.3, 2, 3];
+const CASING_WIDTHS = [0.8, 1.5, 1.8, 2.2, 3];
 const LINK_WIDTH_RATIO = 0.55;
 
 /** In drawing order, minor to major. */
 const ROAD_CLASSES: RoadClass[] = [
   { kind: 'service', color: 'minorRoad', widths: [0, 0, 0.3, 2.2, 10] },
-  { kind: 'minor_road', color: 'minorRoad', widths: [0, 0.2, 0.9, 5, 20] },
+  { kind: 'minor_road', color: 'minorRoad', widths: [0, 0.2, 1.1, 5, 20] },
   { kind: 'medium_road', color: 'mediumRoad', widths: [0.2, 0.8, 2.4, 8, 26] },
-  { kind: 'major_road', color: 'majorRoad', widths: [0.5, 1.8, 3.4, 10, 30] },
-  { kind: 'highway', color: 'highway', widths: [0.9, 2.4, 4, 10, 30] },
+  { kind: 'major_road', color: 'majorRoad', widths: [0.6, 2, 3.6, 10, 30] },
+  { kind: 'highway', color: 'highway', widths: [1.2, 2.8, 4.2, 10, 30] },
 ];
 
 function createWidthExpression(widths: number[], isCasing: boolean): ExpressionSpecification {
   const stops = WIDTH_ZOOMS.flatMap((zoom, index): [number, ExpressionSpecification] => {
-    const width = widths[index] ?? 0;
-    const casingWidth = isCasing ? (CASING_WIDTHS[index] ?? 0) : 0;
+    const width = widths[index];
+    const casingWidth = isCasing ? CASING_WIDTHS[index] : 0;
     const linkWidth = width * LINK_WIDTH_RATIO;
     return [zoom, ['case', ['has', 'is_link'], linkWidth + casingWidth, width + casingWidth]];
   });

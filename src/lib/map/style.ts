@@ -12,7 +12,7 @@ import { createLabelLayers } from './labelLayers';
 import {
   createBoundaryLayer,
   createOutlineLabelLayers,
-  createOutlineWaterLayer,
+  createShorelineLayers,
   OUTLINE_SOURCE_ID,
 } from './outlineLayers';
 import { MAP_PALETTES, type MapColorScheme } from './palette';
@@ -84,7 +84,7 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
     },
     layers: [
       { id: 'earth', type: 'background', paint: { 'background-color': palette.earth } },
-      createOutlineWaterLayer(palette),
+      ...createShorelineLayers(palette),
       ...bindToSources(createGroundLayers(palette)),
       createBoundaryLayer(palette),
       ...bindToSources(createRoadLayers(palette)),

@@ -1,0 +1,71 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Feature, GeoJSON } from 'geojson';
+import type { GeoJSONSource, Map as GlMap } from 'maplibre-gl';
+
+import type { LatLng } from '../../src/lib/geo/geometry';
+
+const LONG_PRESS_DURATION_MS = 800;
+
+/** The browser's map stand-in attaches its map to the container once the style has loaded. */
+type MapContainer = HTMLElement & { glMap: GlMap };
+
+/** Screens lower in the stack keep their maps, hidden. */
+function locateMap(page: Page): Locator {
+  return page.locator('.maplibregl-map:visible').last();
+}
+
+export async function waitForMapIdle(page: Page): Promise<void> {
+  const isIdle = ({ glMap }: MapContainer) => Boolean(glMap?.loaded() && !glMap.isMoving());
+  await expect.poll(() => locateMap(page).evaluate(isIdle)).toBe(true);
+}
+
+/** Returns the data of a `MapOverlay`, before clustering. */
+export async function getOverlayFeatures(page: Page, overlayId: string): Promise<Feature[]> {
+  const data: GeoJSON | undefined = await locateMap(page).evaluate(
+    ({ glMap }: MapContainer, id) => glMap?.getSource<GeoJSONSource>(id)?.getData(),
+    overlayId,
+  );
+  if (data?.type === 'FeatureCollection') return data.features;
+  return data?.type === 'Feature' ? [data] : [];
+}
+
+/** Returns the names and route numbers that the map currently draws. */
+export function getRenderedLabels(page: Page): Promise<string[]> {
+  return locateMap(page).evaluate(({ glMap }: MapContainer) =>
+    glMap
+      .queryRenderedFeatures()
+      .filter(({ layer }) => layer.type === 'symbol')
+      .flatMap(({ properties }) => [properties.name, properties.shield_text, properties.label])
+      .filter(Boolean),
+  );
+}
+
+export async function jumpMapTo(page: Page, center: LatLng, zoom: number): Promise<void> {
+  await waitForMapIdle(page);
+  await locateMap(page).evaluate(({ glMap }: MapContainer, camera) => void glMap.jumpTo(camera), {
+    center: { lat: center.lat, lng: center.lng },
+    zoom,
+  });
+  await waitForMapIdle(page);
+}
+
+async function clickMapAt(page: Page, { lat, lng }: LatLng, delay: number): Promise<void> {
+  await waitForMapIdle(page);
+  const map = locateMap(page);
+  const position = await map.evaluate(
+    ({ glMap }: MapContainer, lngLat) => {
+      const { x, y } = glMap.project(lngLat);
+      return { x, y };
+    },
+    { lat, lng },
+  );
+  await map.click({ position, delay });
+}
+
+export function pressMapAt(page: Page, position: LatLng): Promise<void> {
+  return clickMapAt(page, position, 0);
+}
+
+export function longPressMapAt(page: Page, position: LatLng): Promise<void> {
+  return clickMapAt(page, position, LONG_PRESS_DURATION_MS);
+}
