@@ -1,0 +1,95 @@
+/** Chooses a leg's path: the pass rule, the exit from a closed road, and why there is no path. */
+import type { RoadNetwork } from '../graph/roadNetwork';
+import type { EdgePosition } from '../graph/snapping';
+import { getRuleKey } from '../graph/tileRestrictions';
+import { OfflineRouteError } from '../offlineRouteError';
+import { isClosedByMarginOnly, isRestrictionViolated } from '../restrictions';
+import type { LimitingRestriction, Restriction } from '../types';
+import { type Costing, DEAD_END_TURN_PENALTY_S, isPhysicalBarrier, type Stretch } from './costing';
+import { type Path, type PathQuery, PathSearch } from './pathSearch';
+import { listSteps } from './pathStep';
+
+const MAX_PASS_DURATION_RATIO = 1.5;
+/** A detour that costs this much more breaks a rule that ranks above the pass rule. */
+const RULE_PENALTY_THRESHOLD_S = DEAD_END_TURN_PENALTY_S / 2;
+
+export async function planPath(
+  network: RoadNetwork,
+  costing: Costing,
+  query: PathQuery,
+  legIndex: number,
+): Promise<Path> {
+  const path = await new PathSearch(network, costing, query).findPath();
+  if (!path) throw await explainFailure(network, costing, query, legIndex);
+  const restrictions = findRestrictions(costing, listSteps(path.lastStep));
+  if (!restrictions.some(({ kind }) => kind === 'hazardousPass')) return path;
+
+  const detourCosting = costing.withOptions({ avoidsPasses: true });
+  const maxDurationS = path.durationS * MAX_PASS_DURATION_RATIO;
+  const detour = await new PathSearch(network, detourCosting, query, maxDurationS).findPath();
+  return detour && detour.cost - path.cost < RULE_PENALTY_THRESHOLD_S ? detour : path;
+}
+
+/** True if the road is closed, at the position itself, in every direction that a car could take. */
+export function isOnClosedRoad(costing: Costing, positions: EdgePosition[]): boolean {
+  return positions.every(({ tile, edge, offsetM }) =>
+    isClosed(costing, { tile, edge, startM: offsetM, endM: offsetM, zones: 0 }),
+  );
+}
+
+function isClosed(costing: Costing, stretch: Stretch): boolean {
+  return costing.findSpans(stretch).some((span) => span.isClosed);
+}
+
+function findRestrictions(costing: Costing, stretches: Stretch[]): Restriction[] {
+  return stretches
+    .flatMap((stretch) => costing.findSpans(stretch))
+    .flatMap(({ restriction }) => restriction ?? []);
+}
+
+/** Searches again for the path that crosses the fewest closures, and names those. */
+async function explainFailure(
+  network: RoadNetwork,
+  costing: Costing,
+  query: PathQuery,
+  legIndex: number,
+): Promise<OfflineRouteError> {
+  const explainingCosting = costing.withOptions({ crossesClosures: true });
+  const search = new PathSearch(network, explainingCosting, {
+    ...query,
+    startsOnClosedRoad: false,
+  });
+  const path = await search.findPath();
+  if (!path) {
+    const isCutOff = search.reachedPackBorder || query.destinations.length === 0;
+    return new OfflineRouteError(isCutOff ? 'outside_packs' : 'no_safe_route');
+  }
+
+  const steps = listSteps(path.lastStep);
+  const openIndex = steps.findIndex((step) => !isClosed(costing, step));
+  const exitSteps = query.startsOnClosedRoad && openIndex >= 0 ? steps.slice(0, openIndex) : [];
+  const listLimits = (stretches: Stretch[]) =>
+    listLimitingRestrictions(findRestrictions(costing, stretches), costing, legIndex);
+  const barriers = listLimits(exitSteps).filter(isPhysicalBarrier);
+  if (barriers.length > 0) return new OfflineRouteError('no_safe_exit', barriers);
+  const onwardLimits = listLimits(steps.slice(exitSteps.length));
+  return new OfflineRouteError(
+    'no_safe_route',
+    onwardLimits.length > 0 ? onwardLimits : listLimits(steps),
+  );
+}
+
+function listLimitingRestrictions(
+  restrictions: Restriction[],
+  { request }: Costing,
+  legIndex: number,
+): LimitingRestriction[] {
+  const byRule = new Map<string, LimitingRestriction>();
+  for (const restriction of restrictions) {
+    const key = getRuleKey(restriction);
+    if (!isRestrictionViolated(restriction, request) || byRule.has(key)) continue;
+    const marginOnly = isClosedByMarginOnly(restriction, request);
+    byRule.set(key, { ...restriction, legIndex, marginOnly });
+  }
+  return [...byRule.values()];
+}
