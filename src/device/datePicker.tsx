@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePickerProps } from '@/lib/services/datePicker';
@@ -16,24 +16,25 @@ export function DatePicker({
   onChange,
   onClose,
 }: DatePickerProps) {
-  const maximum = useMemo(
-    () => (maximumDate === undefined ? undefined : parseISO(maximumDate)),
-    [maximumDate],
+  // Android resets its open dialog whenever this callback's identity changes.
+  const selectDate = useCallback(
+    (_event: unknown, date: Date) => {
+      if (Platform.OS === 'android') onClose();
+      onChange(toCalendarDate(date));
+    },
+    [onChange, onClose],
   );
+
   return (
     <DateTimePicker
       aria-label={label}
       mode="date"
       display={Platform.select({ ios: 'inline', default: 'default' })}
       value={parseISO(value)}
-      maximumDate={maximum}
+      maximumDate={maximumDate === undefined ? undefined : parseISO(maximumDate)}
       themeVariant={colorScheme}
       accentColor={palettes[colorScheme].accentText}
-      onValueChange={(_, date) => {
-        // Android's dialog has closed by now, and would reopen if the picker stayed mounted.
-        if (Platform.OS === 'android') onClose();
-        onChange(toCalendarDate(date));
-      }}
+      onValueChange={selectDate}
       onDismiss={onClose}
     />
   );

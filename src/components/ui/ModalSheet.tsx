@@ -11,29 +11,44 @@ import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { createStyles } from './theme';
+import { useConfirmDiscard } from './useUnsavedChangesGuard';
 
 interface ModalSheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  /** While true, closing the sheet asks whether to discard the input. */
+  hasUnsavedChanges?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function ModalSheet({ isVisible, title, onClose, footer, children }: ModalSheetProps) {
+export function ModalSheet({
+  isVisible,
+  title,
+  onClose,
+  hasUnsavedChanges,
+  footer,
+  children,
+}: ModalSheetProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
   if (!isVisible) return null;
 
+  async function requestClose() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <ModalLayer label={title} placement="bottom" onClose={onClose}>
+    <ModalLayer label={title} placement="bottom" onClose={requestClose}>
       <View style={[styles.sheet, { marginTop: insets.top + spacing.xl }]}>
         <View style={styles.header}>
           <Text variant="sheet" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>
-          <IconButton icon="close" variant="filled" label={t('close')} onPress={onClose} />
+          <IconButton icon="close" variant="filled" label={t('close')} onPress={requestClose} />
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"

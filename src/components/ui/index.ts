@@ -41,3 +41,4 @@ export { describeRequestError } from './describeRequestError';
 export { QueryStatus } from './QueryStatus';
 export { UnitSystemControl } from './UnitSystemControl';
 export { SubmitButton } from './SubmitButton';
+export { FormDateField } from './FormDateField';

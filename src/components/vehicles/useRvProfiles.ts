@@ -4,7 +4,7 @@ import { useApp } from '@/components/app/runtimeContext';
 import { useCachedQuery } from '@/components/app/useCachedQuery';
 import { useQueuedWrites } from '@/components/app/useQueuedWrites';
 import {
-  applyRvWrite,
+  applyPendingRvWrites,
   fetchRvs,
   RV_WRITE_PREFIX,
   RVS_QUERY_KEY,
@@ -29,7 +29,7 @@ export function useRvProfiles() {
   const { data: storedRvs, error, refetch } = useStoredRvs();
   const writes = useQueuedWrites(RV_WRITE_PREFIX);
   const data = useMemo(
-    () => storedRvs && writes.filter(({ failure }) => !failure).reduce(applyRvWrite, storedRvs),
+    () => storedRvs && applyPendingRvWrites(storedRvs, writes),
     [storedRvs, writes],
   );
   return { data, error, refetch, isPending: !data && !error };

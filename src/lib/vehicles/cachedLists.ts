@@ -12,8 +12,10 @@ export async function updateCachedList<Item>(
   update: (items: Item[]) => Item[],
 ): Promise<void> {
   const { cache, queryClient } = app;
+  const storedItems = (await cache.read<Item[]>(queryKey)) ?? [];
+  const items = update(storedItems);
+  if (items === storedItems) return;
   await queryClient.cancelQueries({ queryKey });
-  const items = update((await cache.read<Item[]>(queryKey)) ?? []);
   await cache.write(queryKey, items);
   queryClient.setQueryData(queryKey, items);
   void queryClient.invalidateQueries({ queryKey });

@@ -70,11 +70,23 @@ export function applyRvWrite(rvs: RvProfile[], { kind, url, body }: QueuedWrite)
   return rvs.map((rv) => (rv.id === getUrlRecordId(url) ? { ...rv, ...(body as RvChanges) } : rv));
 }
 
+export function applyPendingRvWrites(rvs: RvProfile[], writes: QueuedWrite[]): RvProfile[] {
+  return writes.filter(({ failure }) => !failure).reduce(applyRvWrite, rvs);
+}
+
 export function getActiveRvId(user: User, writes: QueuedWrite[]): string | null {
   const activation = writes
     .filter(({ kind, failure }) => kind === ACTIVATE_KIND && !failure)
     .at(-1);
   return activation ? (activation.body as { id: string }).id : user.activeRvId;
+}
+
+/** Reads the active RV from the phone's storage, for code outside React. */
+export async function readActiveRv(app: App): Promise<RvProfile | null> {
+  const storedRvs = (await app.cache.read<RvProfile[]>(RVS_QUERY_KEY)) ?? [];
+  const { writes } = app.queue.store.getState();
+  const activeRvId = getActiveRvId(app.getUser(), writes);
+  return applyPendingRvWrites(storedRvs, writes).find(({ id }) => id === activeRvId) ?? null;
 }
 
 /** Stores the result of each accepted RV write. Calls after the first have no effect. */
