@@ -1,5 +1,4 @@
 import uuid
-from datetime import date
 
 from django.db import models
 
@@ -22,10 +21,6 @@ class MaintenanceTask(models.Model):
     initial_odometer_km = models.PositiveIntegerField(null=True)
     notes = models.TextField(blank=True)
     created_at = models.DateTimeField(auto_now_add=True)
-
-    # Annotated by `selectors.select_tasks`.
-    last_done_at: date
-    last_odometer_km: int | None
 
     class Meta:
         constraints = (

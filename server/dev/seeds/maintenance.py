@@ -5,8 +5,11 @@ from django.utils import timezone
 from dev.demo_accounts import get_demo_user
 from maintenance.models import MaintenanceTask, ServiceLog
 
-# Name, interval in days, interval in km, and services as (days ago, km ago, cost in cents, notes).
-DEMO_TASKS = [
+# Days ago, km ago, cost in cents and notes.
+type DemoService = tuple[int, int, int | None, str]
+
+# Name, interval in days, interval in km and services.
+DEMO_TASKS: list[tuple[str, int, int | None, list[DemoService]]] = [
     (
         "Inspect roof seals",
         90,

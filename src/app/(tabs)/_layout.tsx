@@ -1,12 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { TabBar } from '@/components/ui/TabBar';
+import { TabBarWithDueCount } from '@/components/maintenance/TabBarWithDueCount';
 
 export default function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} dueTaskCount={0} />}
+      tabBar={(props) => <TabBarWithDueCount {...props} />}
     />
   );
 }
