@@ -8,6 +8,7 @@ import { EMPTY_FILTERS, type CampgroundFilters } from './filters';
 import type { SortOrder } from './sorting';
 
 const CAMPGROUND_ZOOM = 13;
+export const VISIBLE_MAP_PADDING = { top: 170, right: 40, bottom: 260, left: 40 };
 
 export type MapSelection =
   { type: 'campground'; campgroundId: string } | ({ type: 'destination'; label?: string } & LatLng);
@@ -21,6 +22,8 @@ export interface BrowseState {
   selection: MapSelection | null;
   /** The camera moves whenever this is replaced. */
   camera: CameraTarget | undefined;
+  /** Whether the camera goes to the next GPS fix: true at launch, until the user looks elsewhere. */
+  isAwaitingFix: boolean;
   /** The user's position, updated only after a noticeable move. */
   position: LatLng | null;
 }
@@ -35,6 +38,7 @@ function createBrowseStore({ keyValueStore }: App) {
         region: null,
         selection: null,
         camera: undefined,
+        isAwaitingFix: true,
         position: null,
       }),
       {
@@ -52,9 +56,20 @@ function createBrowseStore({ keyValueStore }: App) {
 
 export const getBrowseStore = defineAppResource(createBrowseStore);
 
-export function showCampgroundOnMap(app: App, campgroundId: string, { lat, lng }: LatLng): void {
+/** Centres `position` in the part of the map that the header and the sheet leave visible. */
+export function focusMap(
+  app: App,
+  { lat, lng }: LatLng,
+  zoom: number,
+  selection: MapSelection | null,
+): void {
   getBrowseStore(app).setState({
-    selection: { type: 'campground', campgroundId },
-    camera: { center: { lat, lng }, zoom: CAMPGROUND_ZOOM },
+    camera: { center: { lat, lng }, zoom, padding: VISIBLE_MAP_PADDING },
+    isAwaitingFix: false,
+    selection,
   });
+}
+
+export function showCampgroundOnMap(app: App, campgroundId: string, position: LatLng): void {
+  focusMap(app, position, CAMPGROUND_ZOOM, { type: 'campground', campgroundId });
 }

@@ -37,14 +37,12 @@ export function describeSiteFit(
   });
 }
 
-/** "None" needs every hookup to be known as absent. */
-export function describeHookups(amenities: Amenity[], absentAmenities: Amenity[]): string {
+/** Null when unknown: "None" needs every hookup to be known as absent. */
+export function describeHookups(amenities: Amenity[], absentAmenities: Amenity[]): string | null {
   const hookups = HOOKUPS.filter((hookup) => amenities.includes(hookup));
   if (hookups.length === HOOKUPS.length) return t('hookups.full');
   if (hookups.length > 0) return t('hookups.partial');
-  return HOOKUPS.every((hookup) => absentAmenities.includes(hookup))
-    ? t('hookups.none')
-    : t('unknown');
+  return HOOKUPS.every((hookup) => absentAmenities.includes(hookup)) ? t('hookups.none') : null;
 }
 
 export function formatDownloadSpeed(downMbps: number): string {

@@ -110,6 +110,8 @@ const parkFactsShape = {
   note: createTextSchema('note'),
 };
 
+export type ParkFactsValues = z.input<z.ZodObject<typeof parkFactsShape>>;
+
 export const suggestionSchema = z.object({
   ...parkFactsShape,
   name: createTextSchema('name'),

@@ -1,0 +1,1 @@
+export { SavedParksScreen as default } from '@/components/campgrounds/SavedParksScreen';

@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListGap, Screen, StatusView, useListContentStyle } from '@/components/ui';
+
+import { CampgroundCard, CampgroundCardSkeletons } from './CampgroundCard';
+import { LoadFailure } from './LoadFailure';
+import { useBrowseState } from './useBrowseState';
+import { useDirectory } from './useCampgroundIndex';
+import { useSavedCampgrounds } from './useSavedCampgrounds';
+
+export function SavedParksScreen() {
+  const { t } = useTranslation('campgrounds');
+  const { index, status, syncError, synchronize } = useDirectory();
+  const { query, savedIds } = useSavedCampgrounds();
+  const position = useBrowseState((state) => state.position);
+  const contentStyle = useListContentStyle();
+  const campgrounds = savedIds.flatMap((id) => index.getById(id) ?? []);
+
+  function renderEmptyState() {
+    const isMissingSummaries = savedIds.length > 0 && status !== 'complete';
+    if (query.error) return <LoadFailure error={query.error} onRetry={query.refetch} />;
+    if (isMissingSummaries && syncError)
+      return <LoadFailure error={syncError} onRetry={synchronize} />;
+    if (query.isPending || isMissingSummaries) return <CampgroundCardSkeletons />;
+    return (
+      <StatusView
+        icon="bookmark-outline"
+        title={t('saved.emptyTitle')}
+        message={t('saved.emptyMessage')}
+        action={{ label: t('saved.browse'), onPress: () => router.dismissTo('/') }}
+      />
+    );
+  }
+
+  if (campgrounds.length === 0)
+    return <Screen title={t('saved.title')}>{renderEmptyState()}</Screen>;
+  return (
+    <Screen
+      title={t('saved.title')}
+      subtitle={t('list.count', { count: campgrounds.length })}
+      isScrollable={false}
+    >
+      <FlashList
+        data={campgrounds}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <CampgroundCard campground={item} origin={position} />}
+        ItemSeparatorComponent={ListGap}
+        contentContainerStyle={contentStyle}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { BaseMap } from '@/components/map/BaseMap';
+import { DestinationMarker } from '@/components/map/DestinationMarker';
+import { createStyles } from '@/components/ui';
+import { spacing } from '@/lib/theme';
+
+import { useBrowseState, useSetBrowseState } from '../useBrowseState';
+import { useCampgroundIndex } from '../useCampgroundIndex';
+import { CampgroundPins } from './CampgroundPins';
+import { CampgroundSheet, COLLAPSED_SHEET_FRACTION } from './CampgroundSheet';
+import { LocateButton, UserLocation } from './UserLocation';
+import { MapHeader } from './MapHeader';
+import { SelectionCard } from './SelectionCard';
+
+function HydratedMapScreen() {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const index = useCampgroundIndex();
+  const region = useBrowseState((state) => state.region);
+  const camera = useBrowseState((state) => state.camera);
+  const selection = useBrowseState((state) => state.selection);
+  const setBrowseState = useSetBrowseState();
+  const [initialCamera] = useState(
+    region ? { center: region.center, zoom: region.zoom } : undefined,
+  );
+  const [screenHeight, setScreenHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
+
+  const campground =
+    selection?.type === 'campground' ? index.getById(selection.campgroundId) : undefined;
+  const destination = selection?.type === 'destination' ? selection : undefined;
+  const hasCard = campground !== undefined || destination !== undefined;
+  const coveredHeight = hasCard ? cardHeight : screenHeight * COLLAPSED_SHEET_FRACTION;
+
+  return (
+    <View
+      testID="map-screen"
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height)}
+    >
+      <BaseMap
+        initialCamera={initialCamera}
+        camera={camera}
+        bottomInset={coveredHeight}
+        onRegionChange={(newRegion) => setBrowseState({ region: newRegion })}
+        onUserGesture={() => setBrowseState({ isAwaitingFix: false })}
+        onPress={() => setBrowseState({ selection: null })}
+        onLongPress={(position) =>
+          setBrowseState({ selection: { type: 'destination', ...position } })
+        }
+      >
+        <CampgroundPins selectedCampground={campground} />
+        {destination && <DestinationMarker position={destination} />}
+        {isFocused && <UserLocation />}
+      </BaseMap>
+      <MapHeader />
+      <View style={[styles.locateButton, { bottom: coveredHeight + spacing.md }]}>
+        <LocateButton />
+      </View>
+      {hasCard ? (
+        <SelectionCard
+          campground={campground}
+          destination={destination}
+          onHeightChange={setCardHeight}
+        />
+      ) : (
+        <CampgroundSheet />
+      )}
+    </View>
+  );
+}
+
+export function MapScreen() {
+  const styles = useStyles();
+  const isHydrated = useBrowseState((state) => state.isHydrated);
+  return isHydrated ? <HydratedMapScreen /> : <View style={styles.screen} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  locateButton: { position: 'absolute', right: spacing.gutter },
+}));
