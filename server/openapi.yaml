@@ -1889,6 +1889,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /traffic:
+    get:
+      operationId: traffic_list
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          minLength: 1
+        description: west,south,east,north in degrees
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - traffic
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTrafficAlertList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: traffic_create
+      tags:
+      - traffic
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrafficReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrafficAlert'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /traffic/{id}/vote:
+    put:
+      operationId: traffic_vote_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - traffic
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrafficVoteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /trips:
     get:
       operationId: trips_list
@@ -3472,6 +3560,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Tip'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedTrafficAlertList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrafficAlert'
         next:
           type: string
           nullable: true
@@ -5252,6 +5353,104 @@ components:
       required:
       - noCount
       - yesCount
+    TrafficAlert:
+      type: object
+      description: An alert as every client sees it. It never identifies the reporter.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/TrafficKind'
+        source:
+          $ref: '#/components/schemas/TrafficSource'
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        headingDeg:
+          type: number
+          format: double
+          nullable: true
+          description: Null applies to both directions.
+        roadName:
+          type: string
+          maxLength: 200
+        delayS:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        isConfirmed:
+          type: boolean
+          description: Only a confirmed closure reroutes drivers.
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - delayS
+      - expiresAt
+      - headingDeg
+      - id
+      - isConfirmed
+      - kind
+      - lat
+      - lng
+      - roadName
+      - source
+    TrafficKind:
+      enum:
+      - jam
+      - closure
+      - incident
+      type: string
+    TrafficReportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/TrafficKind'
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        headingDeg:
+          type: number
+          format: double
+          maximum: 360
+          minimum: 0
+          nullable: true
+        roadName:
+          type: string
+          default: ''
+          maxLength: 200
+      required:
+      - id
+      - kind
+      - lat
+      - lng
+    TrafficSource:
+      enum:
+      - driver
+      - moderator
+      - workZone
+      type: string
+    TrafficVoteRequest:
+      type: object
+      properties:
+        isPresent:
+          type: boolean
+      required:
+      - isPresent
     Trip:
       type: object
       properties:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from traffic import views
+
+urlpatterns = [
+    path("traffic", views.TrafficListView.as_view()),
+    path("traffic/<uuid:id>/vote", views.TrafficVoteView.as_view()),
+]

@@ -853,6 +853,38 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/traffic": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["traffic_list"];
+        put?: never;
+        post: operations["traffic_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/traffic/{id}/vote": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: operations["traffic_vote_update"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/trips": {
         parameters: {
             query?: never;
@@ -1431,6 +1463,10 @@ export interface components {
         };
         PaginatedTipList: {
             results: components["schemas"]["Tip"][];
+            next: string | null;
+        };
+        PaginatedTrafficAlertList: {
+            results: components["schemas"]["TrafficAlert"][];
             next: string | null;
         };
         PaginatedTripList: {
@@ -2045,6 +2081,48 @@ export interface components {
         TowParkingSummary: {
             yesCount: number;
             noCount: number;
+        };
+        /** @description An alert as every client sees it. It never identifies the reporter. */
+        TrafficAlert: {
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["TrafficKind"];
+            source: components["schemas"]["TrafficSource"];
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /**
+             * Format: double
+             * @description Null applies to both directions.
+             */
+            headingDeg: number | null;
+            roadName: string;
+            delayS: number;
+            /** @description Only a confirmed closure reroutes drivers. */
+            isConfirmed: boolean;
+            /** Format: date-time */
+            expiresAt: string;
+        };
+        /** @enum {string} */
+        TrafficKind: "jam" | "closure" | "incident";
+        TrafficReportRequest: {
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["TrafficKind"];
+            /** Format: double */
+            lat: number;
+            /** Format: double */
+            lng: number;
+            /** Format: double */
+            headingDeg?: number | null;
+            /** @default  */
+            roadName?: string;
+        };
+        /** @enum {string} */
+        TrafficSource: "driver" | "moderator" | "workZone";
+        TrafficVoteRequest: {
+            isPresent: boolean;
         };
         Trip: {
             /** Format: uuid */
@@ -4272,6 +4350,104 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Tip"];
                 };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    traffic_list: {
+        parameters: {
+            query: {
+                /** @description west,south,east,north in degrees */
+                bbox: string;
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedTrafficAlertList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    traffic_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TrafficReportRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TrafficAlert"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    traffic_vote_update: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TrafficVoteRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Error */
             default: {

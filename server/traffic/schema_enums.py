@@ -1,0 +1,4 @@
+ENUM_NAMES = {
+    "TrafficKind": "traffic.models.TrafficKind",
+    "TrafficSource": "traffic.models.TrafficSource",
+}
