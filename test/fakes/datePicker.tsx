@@ -1,7 +1,8 @@
-import { TextInput } from 'react-native';
+import { createElement } from 'react';
 
 import type { DatePickerProps } from '@/lib/services/datePicker';
 
+/** A host element, because the Node tests load this module and cannot import React Native. */
 export function FakeDatePicker({ value, onChange }: DatePickerProps) {
-  return <TextInput testID="date-picker" value={value} onChangeText={onChange} />;
+  return createElement('TextInput', { testID: 'date-picker', value, onChangeText: onChange });
 }
