@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '@/components/app/runtimeContext';
 import { Banner, Button, Text } from '@/components/ui';
 import { hasErrorStatus } from '@/lib/api/errors';
+import { isRetryable } from '@/lib/auth/signInErrors';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
-import { isRetryable, SignInErrorBanner } from './signInErrors';
+import { SignInErrorBanner } from './SignInErrorBanner';
 import { useRequest } from './useRequest';
 
 const RESEND_DELAY_MS = 30_000;

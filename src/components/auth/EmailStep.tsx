@@ -6,8 +6,9 @@ import { z } from 'zod';
 import { useRuntime } from '@/components/app/runtimeContext';
 import { Button, FormTextField, Text } from '@/components/ui';
 import { hasErrorStatus } from '@/lib/api/errors';
+import { isRetryable } from '@/lib/auth/signInErrors';
 
-import { isRetryable, SignInErrorBanner } from './signInErrors';
+import { SignInErrorBanner } from './SignInErrorBanner';
 import { useRequest } from './useRequest';
 
 interface EmailStepProps {

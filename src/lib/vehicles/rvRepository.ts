@@ -15,7 +15,7 @@ const ACTIVATE_KIND = 'rv.activate';
 
 export type RvChanges = Partial<Omit<RvProfile, 'id' | 'userId'>>;
 
-export function fetchRvs({ api }: App, signal?: AbortSignal): Promise<RvProfile[]> {
+export function fetchRvs({ api }: Pick<App, 'api'>, signal?: AbortSignal): Promise<RvProfile[]> {
   return fetchAllPages((cursor) => api.get('/rvs', { query: { cursor }, signal }));
 }
 

@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
-import { Banner } from '@/components/ui';
 import { hasErrorStatus, UnreachableError } from '@/lib/api/errors';
+import { i18n } from '@/lib/i18n';
 import { formatDuration } from '@/lib/units';
 
 const DEFAULT_THROTTLE_DELAY_S = 60;
 
-function classifyError(error: Error) {
+function classifyError(error: unknown) {
   if (error instanceof UnreachableError) return 'unreachable';
   if (hasErrorStatus(error, 401)) return 'invalidCode';
   return hasErrorStatus(error, 429) ? 'throttled' : 'failed';
@@ -17,16 +15,12 @@ export function isRetryable(error: Error | null): boolean {
   return error !== null && ['unreachable', 'failed'].includes(classifyError(error));
 }
 
-export function SignInErrorBanner({ error }: { error: Error }) {
-  const { t } = useTranslation('auth', { keyPrefix: 'errors' });
+export function describeSignInError(error: unknown) {
   const kind = classifyError(error);
   const delayS = (hasErrorStatus(error, 429) && error.retryAfterS) || DEFAULT_THROTTLE_DELAY_S;
-  return (
-    <Banner
-      tone="error"
-      icon={kind === 'unreachable' ? 'cloud-offline-outline' : undefined}
-      title={t(`${kind}.title`)}
-      message={t(`${kind}.message`, { delay: formatDuration(delayS) })}
-    />
-  );
+  return {
+    kind,
+    title: i18n.t(`auth:errors.${kind}.title`),
+    message: i18n.t(`auth:errors.${kind}.message`, { delay: formatDuration(delayS) }),
+  };
 }
