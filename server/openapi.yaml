@@ -1028,6 +1028,127 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /packs:
+    post:
+      operationId: packs_create
+      tags:
+      - packs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PackTripRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfflinePack'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{pack_id}:
+    get:
+      operationId: packs_retrieve
+      parameters:
+      - in: path
+        name: pack_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfflinePack'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/{pack_id}/file:
+    get:
+      operationId: packs_file_retrieve
+      description: Honours Range and If-Range. The ETag is the pack's id, in double
+        quotes.
+      parameters:
+      - in: path
+        name: pack_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '302':
+          description: No response body
+        '416':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /packs/estimate:
+    get:
+      operationId: packs_estimate_retrieve
+      parameters:
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - packs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PackEstimate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /photos/{id}:
     get:
       operationId: photos_retrieve
@@ -3388,6 +3509,47 @@ components:
       - rvId
       - taskId
       - taskName
+    OfflinePack:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+        routeId:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/OfflinePackState'
+        bbox:
+          type: array
+          items:
+            type: number
+            format: double
+          maxItems: 4
+          minItems: 4
+        sizeBytes:
+          type: integer
+        manifest:
+          allOf:
+          - $ref: '#/components/schemas/PackManifest'
+          nullable: true
+      required:
+      - bbox
+      - id
+      - manifest
+      - routeId
+      - sizeBytes
+      - state
+      - tripId
+    OfflinePackState:
+      enum:
+      - queued
+      - ready
+      - failed
+      type: string
     OverrideKind:
       enum:
       - height
@@ -3397,6 +3559,75 @@ components:
       - hazardousPass
       - notHazardousPass
       type: string
+    PackEstimate:
+      type: object
+      properties:
+        routeId:
+          type: string
+          format: uuid
+        bbox:
+          type: array
+          items:
+            type: number
+            format: double
+          maxItems: 4
+          minItems: 4
+        sizeBytes:
+          type: integer
+      required:
+      - bbox
+      - routeId
+      - sizeBytes
+    PackManifest:
+      type: object
+      properties:
+        formatVersion:
+          type: integer
+        chunkSizeBytes:
+          type: integer
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/PackSection'
+      required:
+      - chunkSizeBytes
+      - formatVersion
+      - sections
+    PackSection:
+      type: object
+      properties:
+        name:
+          $ref: '#/components/schemas/PackSectionName'
+        offset:
+          type: integer
+        length:
+          type: integer
+        chunkHashes:
+          type: array
+          items:
+            type: string
+          description: The SHA-256 of each chunk, in hexadecimal.
+      required:
+      - chunkHashes
+      - length
+      - name
+      - offset
+    PackSectionName:
+      enum:
+      - tiles
+      - roadGraph
+      - route
+      - campgrounds
+      - places
+      type: string
+    PackTripRequest:
+      type: object
+      properties:
+        tripId:
+          type: string
+          format: uuid
+      required:
+      - tripId
     PaginatedArticleSummaryList:
       type: object
       properties:

@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { createElement, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 
 import type { CameraMove, MapService, MapSourceProps, MapViewProps } from '@/lib/services/map';
 
@@ -8,7 +7,7 @@ export interface FakeMapService extends MapService {
 }
 
 function MapSource(props: MapSourceProps) {
-  return <View testID={`map-overlay-${props.id}`} {...props} />;
+  return createElement('View', { testID: `map-overlay-${props.id}`, ...props });
 }
 
 /** Renders plain views that carry the map's props, so tests can read them and fire their events. */
@@ -19,7 +18,7 @@ export function createFakeMapService(): FakeMapService {
     useImperativeHandle(ref, () => ({ moveCamera: (move) => void cameraMoves.push(move) }));
     const reportReady = useEffectEvent(onReady);
     useEffect(() => reportReady(), []);
-    return <View testID="map" {...props} />;
+    return createElement('View', { testID: 'map', ...props });
   }
 
   return { MapView, MapSource, loadAssets: () => Promise.resolve('file:///assets'), cameraMoves };

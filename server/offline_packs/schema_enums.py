@@ -1,0 +1,4 @@
+ENUM_NAMES = {
+    "OfflinePackState": "offline_packs.models.OfflinePackState",
+    "PackSectionName": "offline_packs.pack_format.PackSectionName",
+}
