@@ -2,11 +2,29 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useQueuedWrites } from '@/components/app/useQueuedWrites';
 import { ListRow, Screen, Section, Text } from '@/components/ui';
 
+import { MembershipSection } from './MembershipSection';
 import { ProfileCard } from './ProfileCard';
 import { SettingsSection } from './SettingsSection';
 import { useSignOut } from './useSignOut';
+
+function SyncRow() {
+  const { t } = useTranslation('account', { keyPrefix: 'sync' });
+  const writes = useQueuedWrites();
+  const failedCount = writes.filter(({ failure }) => failure).length;
+  const pendingStatus = writes.length > 0 ? t('pending', { count: writes.length }) : t('upToDate');
+  return (
+    <ListRow
+      icon="sync-outline"
+      tone={failedCount > 0 ? 'error' : 'neutral'}
+      title={t('title')}
+      value={failedCount > 0 ? t('failed', { count: failedCount }) : pendingStatus}
+      onPress={() => router.push('/sync')}
+    />
+  );
+}
 
 export function AccountScreen() {
   const { t } = useTranslation('account');
@@ -14,6 +32,15 @@ export function AccountScreen() {
   return (
     <Screen variant="tab" title={t('title')}>
       <ProfileCard />
+      <MembershipSection />
+      <Section title={t('content.title')}>
+        <ListRow
+          icon="bookmark-outline"
+          title={t('content.savedParks')}
+          onPress={() => router.push('/saved-parks')}
+        />
+        <SyncRow />
+      </Section>
       <SettingsSection />
       <Section title={t('help.title')}>
         <ListRow
