@@ -17,6 +17,7 @@ if (!process.env.E2E_KEEP_REGION) {
   rmSync(process.env.DATA_DIRECTORY, { recursive: true, force: true });
 }
 
+spawnSync('npm', ['run', 'build:planner'], { stdio: 'inherit' });
 runManagementCommand('drop_development_database');
 runManagementCommand('prepare_development');
 spawnSync(getApiCommand('127.0.0.1', API_PORT), {

@@ -2,8 +2,8 @@ import type { Database, InitSqlJsStatic } from 'sql.js';
 
 import type { SqliteService, SqlValue } from '@/lib/services/sqlite';
 
-// The asm.js build loads without a WebAssembly file, under every Jest preset.
-const initSqlJs = jest.requireActual<InitSqlJsStatic>('sql.js/dist/sql-asm-memory-growth.js');
+// This build embeds its WebAssembly, so it loads under every Jest preset.
+const initSqlJs = jest.requireActual<InitSqlJsStatic>('sql.js/dist/sql-wasm-inline.js');
 
 /** Real SQLite in memory. A database survives closing, as a file does. */
 export function createFakeSqlite(): SqliteService & { databases: Map<string, Database> } {

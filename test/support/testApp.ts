@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { User } from '@/lib/api/types';
 import { createRuntime } from '@/lib/runtime';
 
@@ -13,12 +15,22 @@ interface TestOptions {
   fakeApi?: FakeApi;
 }
 
+/** The collector's five-minute timers would keep Jest running after the last test. */
+function disableGarbageCollection(queryClient: QueryClient) {
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+}
+
 /** The real runtime on fake services and a fake server, with nobody signed in yet. */
 export async function createTestRuntime(options: TestOptions = {}) {
   const { services = createFakeServices(), fakeApi = new FakeApi() } = options;
   const account = addAccountEndpoints(fakeApi, buildUser(options.user));
   const runtime = createRuntime(services);
   runtime.http.defaults.adapter = fakeApi.adapter;
+  runtime.store.subscribe(({ app }) => app && disableGarbageCollection(app.queryClient));
   addCleanup(async () => {
     fakeApi.isReachable = true;
     await runtime.store.getState().app?.close();
