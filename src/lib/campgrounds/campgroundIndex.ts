@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 
 import type { BoundingBox, LatLng } from '../geo/geometry';
+import { expandWord, hasWordWithPrefix, splitWords } from '../search/searchWords';
 import { createFilterPredicate, type CampgroundFilters, type RvSize } from './filters';
 import { sortCampgrounds, type SortOrder } from './sorting';
 import type { Campground } from './types';
@@ -20,16 +21,6 @@ export interface CampgroundIndex {
   findByName(query: string, near: LatLng | null | undefined, limit: number): Campground[];
 }
 
-function normalizeWords(text: string): string {
-  return ` ${text} `
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[^a-z0-9]+/g, ' ')
-    .replace(/ saint /g, ' st ')
-    .replace(/ mount /g, ' mt ');
-}
-
 function buildTree(campgrounds: readonly Campground[]): Flatbush | null {
   if (campgrounds.length === 0) return null;
   const tree = new Flatbush(campgrounds.length);
@@ -42,7 +33,7 @@ export function createCampgroundIndex(campgrounds: readonly Campground[]): Campg
   const tree = buildTree(campgrounds);
   const campgroundsById = new Map<string, Campground>();
   campgrounds.forEach((campground) => campgroundsById.set(campground.id, campground));
-  let searchTexts: string[] | undefined;
+  let searchWords: string[][] | undefined;
 
   const getCampgrounds = (indexes: number[] = []) => indexes.map((index) => campgrounds[index]);
 
@@ -65,13 +56,13 @@ export function createCampgroundIndex(campgrounds: readonly Campground[]): Campg
       return sortCampgrounds(getCampgrounds(indexes), 'distance', origin).slice(0, limit);
     },
     findByName(query, near, limit) {
-      const prefixes = normalizeWords(query).match(/ \w+/g);
-      if (prefixes === null) return [];
-      const texts = (searchTexts ??= campgrounds.map(({ name, locality }) =>
-        normalizeWords(`${name} ${locality}`),
+      const prefixes = splitWords(query);
+      if (prefixes.length === 0) return [];
+      const words = (searchWords ??= campgrounds.map(({ name, locality }) =>
+        splitWords(`${name} ${locality}`).map(expandWord),
       ));
       const matches = campgrounds.filter((_, index) =>
-        prefixes.every((prefix) => texts[index].includes(prefix)),
+        prefixes.every((prefix) => hasWordWithPrefix(words[index], prefix)),
       );
       return (near ? sortCampgrounds(matches, 'distance', near) : matches).slice(0, limit);
     },

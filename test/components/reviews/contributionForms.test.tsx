@@ -1,0 +1,132 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createDirectoryApp } from '../../support/directoryApp';
+import { renderApp } from '../../support/renderApp';
+
+const PARK_URL = '/campgrounds/park-1';
+const TEXT = 'Level sites and very quiet nights.';
+
+const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const typeText = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function fillReview(text = TEXT) {
+  await pressButton('Write review');
+  await typeText('Your review', text);
+  fireEvent.press(screen.getByRole('radio', { name: 'Overall: 4 stars' }));
+}
+
+test('an unverified user asks for verification, and the request shows as pending', async () => {
+  renderApp(await createDirectoryApp({ verified: false }), PARK_URL);
+  await pressButton('Add tip');
+  await pressButton('Request verification');
+
+  await typeText('How do you RV?', 'Full time in a fifth wheel.');
+  await pressButton('Send request');
+
+  expect(await screen.findByText('Your request is in')).toBeOnTheScreen();
+});
+
+test('text that is too short names the field and stays', async () => {
+  renderApp(await createDirectoryApp(), PARK_URL);
+  await fillReview('Nice');
+
+  await pressButton('Post review');
+
+  expect(await screen.findByText('Your review needs at least 20 characters.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Nice')).toBeOnTheScreen();
+});
+
+test('a draft survives a restart', async () => {
+  const context = await createDirectoryApp();
+  const { unmount } = renderApp(context, PARK_URL);
+  await fillReview();
+  unmount();
+
+  renderApp(await context.restartApp(), `${PARK_URL}/review`);
+
+  expect(await screen.findByDisplayValue(TEXT)).toBeOnTheScreen();
+});
+
+test('a posted tip leaves no draft', async () => {
+  const context = await createDirectoryApp();
+  renderApp(context, PARK_URL);
+  await pressButton('Add tip');
+  await typeText('Your tip', 'Try the diner.');
+  await pressButton('Post tip');
+  await screen.findByTestId('tip-card');
+
+  await pressButton('Add tip');
+
+  expect(await screen.findByLabelText('Your tip')).toHaveDisplayValue('');
+});
+
+test('a review posted offline is Pending until the connection returns', async () => {
+  const context = await createDirectoryApp();
+  renderApp(context, PARK_URL);
+  await fillReview();
+  act(() => context.setOnline(false));
+
+  await pressButton('Post review');
+  await screen.findByText('Pending');
+  act(() => context.setOnline(true));
+
+  await screen.findByTestId('rating-summary');
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+});
+
+test('a refused review keeps its text, and an edit sends it again', async () => {
+  const context = await createDirectoryApp();
+  renderApp(context, PARK_URL);
+  await fillReview();
+  const earlierReview = context.server.addReview({ campgroundId: 'park-1', userId: 'user-1' });
+  await pressButton('Post review');
+
+  await pressButton('Edit');
+  fireEvent.changeText(await screen.findByDisplayValue(TEXT), `${TEXT} Edited.`);
+  earlierReview.createdAt = '2020-01-01T00:00:00Z';
+  await pressButton('Send again');
+
+  await waitFor(() => expect(context.server.reviews[0].text).toBe(`${TEXT} Edited.`));
+});
+
+test('a second review within 30 days gets a date instead of the form', async () => {
+  const context = await createDirectoryApp();
+  context.server.addReview({ campgroundId: 'park-1', userId: 'user-1' });
+  renderApp(context, PARK_URL);
+  await screen.findByText('Internet speed');
+
+  await pressButton('Write review');
+
+  expect(await screen.findByText(/You can post a new review on/)).toBeOnTheScreen();
+});
+
+test('a photo that is too large is refused with the limits', async () => {
+  const context = await createDirectoryApp();
+  context.services.photos.state.nextSelection = { paths: [], refusals: ['tooLarge'] };
+  renderApp(context, `${PARK_URL}/review`);
+
+  await pressButton('Add photos');
+
+  expect(await screen.findByText(/under 15 MB and 50 megapixels/)).toBeOnTheScreen();
+});
+
+test('a correction sends the changed field', async () => {
+  const context = await createDirectoryApp();
+  renderApp(context, `${PARK_URL}/correction`);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Good Sam' }));
+  await pressButton('Send correction');
+
+  await waitFor(() => expect(context.server.corrections).toEqual([{ id: expect.any(String), campgroundId: 'park-1', discounts: ['goodSam'] }]));
+});
+
+test('a suggestion sends the point that was tapped', async () => {
+  const context = await createDirectoryApp();
+  renderApp(context, '/campgrounds/suggest');
+
+  await typeText('Park name', 'Willow RV Park');
+  fireEvent(await screen.findByTestId('map'), 'press', { lat: 38.7, lng: -116.1 });
+  await pressButton('Send suggestion');
+
+  await waitFor(() => expect(context.server.suggestions).toMatchObject([{ name: 'Willow RV Park', lat: 38.7, lng: -116.1 }]));
+});
