@@ -10,7 +10,8 @@ import { renderApp } from '../../support/renderApp';
 
 const PARK_URL = '/campgrounds/park-1';
 
-const openReviews = async () => fireEvent.press(await screen.findByRole('tab', { name: /Reviews/ }));
+const openReviews = async () =>
+  fireEvent.press(await screen.findByRole('tab', { name: /Reviews/ }));
 
 test('facts without data read Unknown', async () => {
   renderApp(await createDirectoryApp(), PARK_URL);
@@ -25,7 +26,9 @@ test('a live event shows another user’s review', async () => {
   await screen.findByText(/Be the first/);
 
   context.server.addReview({ campgroundId: 'park-1', text: 'Posted from another phone.' });
-  act(() => context.services.network.emitLiveEvent({ type: 'campground.changed', campgroundId: 'park-1' }));
+  act(() =>
+    context.services.network.emitLiveEvent({ type: 'campground.changed', campgroundId: 'park-1' }),
+  );
 
   expect(await screen.findByText('Posted from another phone.')).toBeOnTheScreen();
 });
@@ -37,9 +40,13 @@ test('a newer detail updates the stored summary', async () => {
   await screen.findByText('Internet speed');
 
   context.server.addReview({ campgroundId: 'park-1', overall: 2 });
-  act(() => context.services.network.emitLiveEvent({ type: 'campground.changed', campgroundId: 'park-1' }));
+  act(() =>
+    context.services.network.emitLiveEvent({ type: 'campground.changed', campgroundId: 'park-1' }),
+  );
 
-  await waitFor(() => expect(directory.store.getState().index.getById('park-1')?.avgRating).toBe(2));
+  await waitFor(() =>
+    expect(directory.store.getState().index.getById('park-1')?.avgRating).toBe(2),
+  );
 });
 
 test('a detail from an offline pack opens without signal', async () => {
@@ -95,5 +102,9 @@ test('a report reaches the server in plain words', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Spam or advertising' }));
   fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
 
-  await waitFor(() => expect(context.server.flags).toMatchObject([{ targetId: review.id, reason: 'Spam or advertising' }]));
+  await waitFor(() =>
+    expect(context.server.flags).toMatchObject([
+      { targetId: review.id, reason: 'Spam or advertising' },
+    ]),
+  );
 });

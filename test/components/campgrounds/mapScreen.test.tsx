@@ -3,11 +3,24 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { createDirectoryApp } from '../../support/directoryApp';
 import { renderApp } from '../../support/renderApp';
 
-const REGION = { center: { lat: 38.6, lng: -116.2 }, zoom: 10, bearing: 0, bbox: [-117, 38, -115, 39] };
+const REGION = {
+  center: { lat: 38.6, lng: -116.2 },
+  zoom: 10,
+  bearing: 0,
+  bbox: [-117, 38, -115, 39],
+};
 
 async function createMapApp() {
   const context = await createDirectoryApp();
-  context.server.saveCampground({ id: 'blm', name: 'Dry Wells', lat: 38.8, types: ['blm'], avgRating: 4.5, reviewCount: 2, maxSiteLengthM: 9 });
+  context.server.saveCampground({
+    id: 'blm',
+    name: 'Dry Wells',
+    lat: 38.8,
+    types: ['blm'],
+    avgRating: 4.5,
+    reviewCount: 2,
+    maxSiteLengthM: 9,
+  });
   context.server.saveCampground({ id: 'distant', name: 'Maple Grove', lat: 44, lng: -72 });
   return context;
 }
@@ -18,8 +31,12 @@ async function showMap(context: Parameters<typeof renderApp>[0]) {
   return result;
 }
 
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
-const getListedNames = () => screen.getAllByTestId('campground-card').map((card) => within(card).getByText(/Juniper RV|Wells|Maple/).props.children);
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const getListedNames = () =>
+  screen
+    .getAllByTestId('campground-card')
+    .map((card) => within(card).getByText(/Juniper RV|Wells|Maple/).props.children);
 
 async function applyFilter(name: string) {
   await pressButton(/^Filters/);

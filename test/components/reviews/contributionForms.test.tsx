@@ -6,8 +6,10 @@ import { renderApp } from '../../support/renderApp';
 const PARK_URL = '/campgrounds/park-1';
 const TEXT = 'Level sites and very quiet nights.';
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
-const typeText = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const pressButton = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const typeText = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function fillReview(text = TEXT) {
   await pressButton('Write review');
@@ -117,7 +119,11 @@ test('a correction sends the changed field', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Good Sam' }));
   await pressButton('Send correction');
 
-  await waitFor(() => expect(context.server.corrections).toEqual([{ id: expect.any(String), campgroundId: 'park-1', discounts: ['goodSam'] }]));
+  await waitFor(() =>
+    expect(context.server.corrections).toEqual([
+      { id: expect.any(String), campgroundId: 'park-1', discounts: ['goodSam'] },
+    ]),
+  );
 });
 
 test('a suggestion sends the point that was tapped', async () => {
@@ -128,5 +134,9 @@ test('a suggestion sends the point that was tapped', async () => {
   fireEvent(await screen.findByTestId('map'), 'press', { lat: 38.7, lng: -116.1 });
   await pressButton('Send suggestion');
 
-  await waitFor(() => expect(context.server.suggestions).toMatchObject([{ name: 'Willow RV Park', lat: 38.7, lng: -116.1 }]));
+  await waitFor(() =>
+    expect(context.server.suggestions).toMatchObject([
+      { name: 'Willow RV Park', lat: 38.7, lng: -116.1 },
+    ]),
+  );
 });

@@ -40,7 +40,11 @@ export class FakeDirectory {
   /** Adds a campground or changes some of its fields, and puts it at the end of the change feed. */
   saveCampground(values: Partial<Campground> & { id: string }): Campground {
     const updatedAt = new Date(++this.clockMs).toISOString();
-    const campground = buildCampground({ ...this.campgrounds.get(values.id), ...values, updatedAt });
+    const campground = buildCampground({
+      ...this.campgrounds.get(values.id),
+      ...values,
+      updatedAt,
+    });
     this.campgrounds.delete(values.id);
     this.campgrounds.set(values.id, campground);
     return campground;
@@ -56,7 +60,11 @@ export class FakeDirectory {
     this.reviews.unshift(review);
     const scores = this.findReviews(review.campgroundId).map(({ overall }) => overall);
     const mean = scores.reduce((sum, score) => sum + score) / scores.length;
-    this.saveCampground({ id: review.campgroundId, avgRating: Math.round(mean * 10) / 10, reviewCount: scores.length });
+    this.saveCampground({
+      id: review.campgroundId,
+      avgRating: Math.round(mean * 10) / 10,
+      reviewCount: scores.length,
+    });
     return review;
   }
 
@@ -75,7 +83,9 @@ export class FakeDirectory {
   }
 
   private getNextReviewTime(campgroundId: string): string | null {
-    const latest = this.findReviews(campgroundId).find(({ userId }) => userId === this.account.user.id);
+    const latest = this.findReviews(campgroundId).find(
+      ({ userId }) => userId === this.account.user.id,
+    );
     const allowedAt = latest && addDays(latest.createdAt, REVIEW_INTERVAL_DAYS);
     return allowedAt && isFuture(allowedAt) ? allowedAt.toISOString() : null;
   }
@@ -86,7 +96,9 @@ export class FakeDirectory {
       ...this.getListedCampground(id),
       reviews: reviews.slice(0, DETAIL_ITEM_COUNT),
       hasMoreReviews: reviews.length > DETAIL_ITEM_COUNT,
-      ratingCounts: [1, 2, 3, 4, 5].map((score) => reviews.filter(({ overall }) => overall === score).length),
+      ratingCounts: [1, 2, 3, 4, 5].map(
+        (score) => reviews.filter(({ overall }) => overall === score).length,
+      ),
       photos: reviews.flatMap(({ photos }) => photos),
       tips: this.findTips(id),
       nextReviewAllowedAt: this.getNextReviewTime(id),
@@ -97,20 +109,28 @@ export class FakeDirectory {
   private getAuthorFields() {
     const { id, displayName, verified } = this.account.user;
     if (!verified) throw createApiError(403, 'not_verified');
-    return { userId: id, authorName: displayName, status: 'visible' as const, createdAt: new Date().toISOString() };
+    return {
+      userId: id,
+      authorName: displayName,
+      status: 'visible' as const,
+      createdAt: new Date().toISOString(),
+    };
   }
 
   private addReadEndpoints(api: FakeApi): void {
     api.handle('get', '/campgrounds', ({ query: { bbox = '-180,-90,180,90' } }) => {
       const [west, south, east, north] = bbox.split(',').map(Number);
       const results = [...this.campgrounds.values()].filter(
-        ({ id, lat, lng }) => !this.unlistedIds.has(id) && lng >= west && lng <= east && lat >= south && lat <= north,
+        ({ id, lat, lng }) =>
+          !this.unlistedIds.has(id) && lng >= west && lng <= east && lat >= south && lat <= north,
       );
       return { results, next: null };
     });
     api.handle('get', '/campgrounds/{id}', ({ path }) => this.getDetail(path.id));
     api.handle('get', '/campgrounds/changes', ({ query: { updatedSince = '' } }) => {
-      const changed = [...this.campgrounds.values()].filter(({ updatedAt }) => updatedAt > updatedSince);
+      const changed = [...this.campgrounds.values()].filter(
+        ({ updatedAt }) => updatedAt > updatedSince,
+      );
       const page = changed.slice(0, this.changesPageSize);
       return {
         results: page.filter(({ id }) => !this.unlistedIds.has(id)),
@@ -119,11 +139,23 @@ export class FakeDirectory {
         hasMore: changed.length > page.length,
       };
     });
-    api.handle('get', '/campgrounds/{id}/reviews', ({ path }) => ({ results: this.findReviews(path.id), next: null }));
-    api.handle('get', '/campgrounds/{id}/tips', ({ path }) => ({ results: this.findTips(path.id), next: null }));
-    api.handle('get', '/saved-campgrounds', () => ({ campgroundIds: [...this.savedIds].reverse() }));
+    api.handle('get', '/campgrounds/{id}/reviews', ({ path }) => ({
+      results: this.findReviews(path.id),
+      next: null,
+    }));
+    api.handle('get', '/campgrounds/{id}/tips', ({ path }) => ({
+      results: this.findTips(path.id),
+      next: null,
+    }));
+    api.handle('get', '/saved-campgrounds', () => ({
+      campgroundIds: [...this.savedIds].reverse(),
+    }));
     api.handle('put', '/saved-campgrounds/{id}', ({ path }) => void this.savedIds.add(path.id));
-    api.handle('delete', '/saved-campgrounds/{id}', ({ path }) => void this.savedIds.delete(path.id));
+    api.handle(
+      'delete',
+      '/saved-campgrounds/{id}',
+      ({ path }) => void this.savedIds.delete(path.id),
+    );
   }
 
   private addReviewEndpoints(api: FakeApi): void {
@@ -138,10 +170,21 @@ export class FakeDirectory {
       const review = this.reviews.find(({ id }) => id === path.id);
       if (!review) throw createApiError(404, 'not_found');
       const id = String((body as unknown as FormData).get('id'));
-      return insertOnce(review.photos, { id, path: `/photos/${id}`, thumbnailPath: `/photos/${id}/thumbnail`, width: 4, height: 3 });
+      return insertOnce(review.photos, {
+        id,
+        path: `/photos/${id}`,
+        thumbnailPath: `/photos/${id}/thumbnail`,
+        width: 4,
+        height: 3,
+      });
     });
-    api.handle('post', '/tips', ({ body }) => insertOnce(this.tips, { ...body, ...this.getAuthorFields() }));
-    api.handle('post', '/flags', ({ body }) => ({ ...insertOnce(this.flags, body), state: 'open' as const }));
+    api.handle('post', '/tips', ({ body }) =>
+      insertOnce(this.tips, { ...body, ...this.getAuthorFields() }),
+    );
+    api.handle('post', '/flags', ({ body }) => ({
+      ...insertOnce(this.flags, body),
+      state: 'open' as const,
+    }));
   }
 
   private addSubmissionEndpoints(api: FakeApi): void {
@@ -154,10 +197,17 @@ export class FakeDirectory {
       const { createdAt } = this.getAuthorFields();
       return { id: insertOnce(this.corrections, body).id, state, createdAt };
     });
-    api.handle('get', '/verification-requests', () => ({ results: this.verifications, next: null }));
+    api.handle('get', '/verification-requests', () => ({
+      results: this.verifications,
+      next: null,
+    }));
     api.handle('post', '/verification-requests', ({ body }) => {
       this.account.user = { ...this.account.user, verificationRequested: true };
-      return insertOnce(this.verifications, { ...body, state, createdAt: new Date().toISOString() });
+      return insertOnce(this.verifications, {
+        ...body,
+        state,
+        createdAt: new Date().toISOString(),
+      });
     });
   }
 }

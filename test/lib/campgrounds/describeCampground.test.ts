@@ -17,7 +17,9 @@ test.each<[Amenity[], Amenity[], string | null]>([
 test('freshness keeps ageing in a stored summary', () => {
   const campground = buildCampground({ dataChangedAt: '2027-01-01T00:00:00Z', tabletWeeks: 0 });
 
-  expect(describeFreshness(campground, new Date('2027-01-23T00:00:00Z'))).toBe('Updated 3 weeks ago');
+  expect(describeFreshness(campground, new Date('2027-01-23T00:00:00Z'))).toBe(
+    'Updated 3 weeks ago',
+  );
 });
 
 test('a pin shows the rating with one decimal, and no figure when unrated', () => {
@@ -27,13 +29,19 @@ test('a pin shows the rating with one decimal, and no figure when unrated', () =
 });
 
 test('a park keeps its landscape when its rating changes', () => {
-  expect(createLandscape(buildCampground({ avgRating: 4 }))).toEqual(createLandscape(buildCampground()));
+  expect(createLandscape(buildCampground({ avgRating: 4 }))).toEqual(
+    createLandscape(buildCampground()),
+  );
 });
 
 test('two parks get different landscapes', () => {
-  expect(createLandscape(buildCampground({ name: 'Aspen Glen' }))).not.toEqual(createLandscape(buildCampground()));
+  expect(createLandscape(buildCampground({ name: 'Aspen Glen' }))).not.toEqual(
+    createLandscape(buildCampground()),
+  );
 });
 
 test('a park in Vermont is not drawn in a desert', () => {
-  expect(chooseTerrain(buildCampground({ name: 'Dry Rock Camp', lat: 43, lng: -72.6 }))).toBe('hills');
+  expect(chooseTerrain(buildCampground({ name: 'Dry Rock Camp', lat: 43, lng: -72.6 }))).toBe(
+    'hills',
+  );
 });

@@ -4,7 +4,10 @@ import { getDirectory } from '@/lib/campgrounds/directory';
 import { createDirectoryApp } from '../../support/directoryApp';
 
 function getParkIds(app: App): string[] {
-  return getDirectory(app).store.getState().index.campgrounds.map(({ id }) => id).sort();
+  return getDirectory(app)
+    .store.getState()
+    .index.campgrounds.map(({ id }) => id)
+    .sort();
 }
 
 async function createPagedDirectory() {
@@ -39,7 +42,9 @@ test('a later sync applies changes and deletions, also to the stored copy', asyn
 
   expect(getParkIds(app)).toEqual(['park-1', 'park-3', 'park-4', 'park-5']);
   expect(getParkIds(restartedApp)).toEqual(getParkIds(app));
-  expect(getDirectory(restartedApp).store.getState().index.getById('park-1')?.name).toBe('Bob’s "RV" Park; --');
+  expect(getDirectory(restartedApp).store.getState().index.getById('park-1')?.name).toBe(
+    'Bob’s "RV" Park; --',
+  );
 });
 
 test('a sync that dies while storing a page resumes at that page', async () => {
@@ -60,7 +65,9 @@ test('a sync that dies while storing a page resumes at that page', async () => {
   fakeApi.requests.length = 0;
   await getDirectory(restartedApp).synchronize();
 
-  expect(fakeApi.requests.find(({ url }) => url === '/campgrounds/changes')).toEqual(interruptedRequest);
+  expect(fakeApi.requests.find(({ url }) => url === '/campgrounds/changes')).toEqual(
+    interruptedRequest,
+  );
   expect(getParkIds(restartedApp)).toHaveLength(5);
 });
 

@@ -1,5 +1,11 @@
 import { listAppliedFilters } from '@/lib/campgrounds/appliedFilters';
-import { createFilterPredicate, EMPTY_FILTERS, getSiteFit, type CampgroundFilters, type RvSize } from '@/lib/campgrounds/filters';
+import {
+  createFilterPredicate,
+  EMPTY_FILTERS,
+  getSiteFit,
+  type CampgroundFilters,
+  type RvSize,
+} from '@/lib/campgrounds/filters';
 import { stepSiteLength } from '@/lib/campgrounds/siteLength';
 import type { Campground } from '@/lib/campgrounds/types';
 import { METERS_PER_FOOT } from '@/lib/units';
@@ -13,8 +19,18 @@ test.each<[string, Partial<CampgroundFilters>, Partial<Campground>, boolean]>([
   ['no filter matches a park without data', {}, {}, true],
   ['one of the types is enough', { types: ['blm', 'koa'] }, { types: ['koa'] }, true],
   ['an unknown type matches no type', { types: ['blm'] }, {}, false],
-  ['one of the discounts is enough', { discounts: ['aaa', 'goodSam'] }, { discounts: ['aaa'] }, true],
-  ['a type does not replace a discount', { types: ['blm'], discounts: ['aaa'] }, { types: ['blm'] }, false],
+  [
+    'one of the discounts is enough',
+    { discounts: ['aaa', 'goodSam'] },
+    { discounts: ['aaa'] },
+    true,
+  ],
+  [
+    'a type does not replace a discount',
+    { types: ['blm'], discounts: ['aaa'] },
+    { types: ['blm'] },
+    false,
+  ],
   ['every amenity is required', { amenities: ['wifi', 'pool'] }, { amenities: ['wifi'] }, false],
   ['the minimum rating itself matches', { minRating: 4 }, { avgRating: 4 }, true],
   ['a lower rating does not match', { minRating: 4 }, { avgRating: 3.9 }, false],
@@ -22,7 +38,12 @@ test.each<[string, Partial<CampgroundFilters>, Partial<Campground>, boolean]>([
   ['a short site is hidden', { fitsRv: true }, { maxSiteLengthM: 12 }, false],
   ['a short site stays while the switch is off', {}, { maxSiteLengthM: 12 }, true],
   ['an unknown site length stays', { fitsRv: true }, {}, true],
-  ['a chosen length replaces the RV length', { fitsRv: true, minSiteLengthM: 20 }, { maxSiteLengthM: 15 }, false],
+  [
+    'a chosen length replaces the RV length',
+    { fitsRv: true, minSiteLengthM: 20 },
+    { maxSiteLengthM: 15 },
+    false,
+  ],
 ])('%s', (_, filters, campground, expected) => {
   const isMatch = createFilterPredicate({ ...EMPTY_FILTERS, ...filters }, MOTORHOME);
 
@@ -36,7 +57,10 @@ test('a 40 ft RV fits a 40 ft site that was rounded to centimetres', () => {
 test('the trailer limit applies only to trailers', () => {
   const campground = buildCampground({ maxSiteLengthM: 15, maxTrailerLengthM: 9 });
 
-  expect([getSiteFit(campground, MOTORHOME), getSiteFit(campground, TRAILER)]).toEqual(['fits', 'tooShort']);
+  expect([getSiteFit(campground, MOTORHOME), getSiteFit(campground, TRAILER)]).toEqual([
+    'fits',
+    'tooShort',
+  ]);
 });
 
 test('removing an applied filter leaves the others', () => {
@@ -53,6 +77,9 @@ test.each([
   [12.19, 1, 'imperial', 41 * METERS_PER_FOOT],
   [11, -1, 'metric', 10.5],
   [60, 1, 'metric', null],
-] as const)('a step from %d m in direction %d (%s) gives %p', (lengthM, direction, unitSystem, expected) => {
-  expect(stepSiteLength(lengthM, direction, unitSystem)).toBe(expected);
-});
+] as const)(
+  'a step from %d m in direction %d (%s) gives %p',
+  (lengthM, direction, unitSystem, expected) => {
+    expect(stepSiteLength(lengthM, direction, unitSystem)).toBe(expected);
+  },
+);

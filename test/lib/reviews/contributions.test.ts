@@ -6,7 +6,12 @@ import { buildReview } from '../../fakes/api/directoryBuilders';
 import { createDirectoryApp } from '../../support/directoryApp';
 
 const PHOTOS = [1, 2].map((number) => ({ id: `photo-${number}`, path: `${number}.jpg` }));
-const REVIEW = createReviewSchema('imperial').parse({ ...getReviewValues(), overall: 4, text: 'Level sites and quiet nights.', photos: PHOTOS });
+const REVIEW = createReviewSchema('imperial').parse({
+  ...getReviewValues(),
+  overall: 4,
+  text: 'Level sites and quiet nights.',
+  photos: PHOTOS,
+});
 
 async function queueReviewOffline() {
   const context = await createDirectoryApp();
@@ -38,7 +43,11 @@ test('a review and its photos arrive after a restart, and the files are deleted'
 test('the photos of a refused review wait for it', async () => {
   const { getWrites } = await queueRefusedReview();
 
-  expect(getWrites().map(({ failure }) => failure?.code)).toEqual(['review_too_soon', undefined, undefined]);
+  expect(getWrites().map(({ failure }) => failure?.code)).toEqual([
+    'review_too_soon',
+    undefined,
+    undefined,
+  ]);
 });
 
 test('discarding a refused review discards its photos', async () => {
@@ -62,7 +71,9 @@ test('an edit that drops a photo deletes only that file', async () => {
 test('a queued review shows only on its own park', async () => {
   const { app, getWrites } = await queueReviewOffline();
 
-  const counts = ['park-1', 'park-2'].map((id) => overlayReviews([], getWrites(), id, app.getUser()).length);
+  const counts = ['park-1', 'park-2'].map(
+    (id) => overlayReviews([], getWrites(), id, app.getUser()).length,
+  );
 
   expect(counts).toEqual([1, 0]);
 });
@@ -71,5 +82,7 @@ test('a review whose response was lost shows once', async () => {
   const { app, getWrites } = await queueReviewOffline();
   const storedReview = buildReview({ id: 'mine' });
 
-  expect(overlayReviews([storedReview], getWrites(), 'park-1', app.getUser())).toEqual([{ item: storedReview }]);
+  expect(overlayReviews([storedReview], getWrites(), 'park-1', app.getUser())).toEqual([
+    { item: storedReview },
+  ]);
 });

@@ -1,9 +1,22 @@
-import { createCorrectionSchema, createReviewSchema, getCorrectionValues, getReviewValues, getSuggestionValues, suggestionSchema, type ReviewValues } from '@/lib/reviews/forms';
+import {
+  createCorrectionSchema,
+  createReviewSchema,
+  getCorrectionValues,
+  getReviewValues,
+  getSuggestionValues,
+  suggestionSchema,
+  type ReviewValues,
+} from '@/lib/reviews/forms';
 
 import { buildCampground } from '../../fakes/api/directoryBuilders';
 
 function parseReview(values: Partial<ReviewValues>) {
-  return createReviewSchema('imperial').safeParse({ ...getReviewValues(), overall: 4, text: 'x'.repeat(20), ...values });
+  return createReviewSchema('imperial').safeParse({
+    ...getReviewValues(),
+    overall: 4,
+    text: 'x'.repeat(20),
+    ...values,
+  });
 }
 
 test.each<[Partial<ReviewValues>, string]>([
@@ -14,7 +27,9 @@ test.each<[Partial<ReviewValues>, string]>([
   [{ downMbps: '0' }, 'Choose the carrier you tested.'],
   [{ downMbps: '2001', carrier: 'att' }, 'Enter a download speed from 0 to 2,000 Mbps.'],
 ])('review case %# is refused with its reason', (values, expectedMessage) => {
-  expect(parseReview(values).error?.issues.map(({ message }) => message)).toEqual([expectedMessage]);
+  expect(parseReview(values).error?.issues.map(({ message }) => message)).toEqual([
+    expectedMessage,
+  ]);
 });
 
 test('2,000 emoji are 2,000 characters', () => {
@@ -31,7 +46,9 @@ describe('a correction', () => {
   const values = getCorrectionValues(campground);
 
   test('holds only what changed', () => {
-    expect(schema.parse({ ...values, amenities: ['pool', 'wifi'], discounts: ['aaa'] })).toEqual({ discounts: ['aaa'] });
+    expect(schema.parse({ ...values, amenities: ['pool', 'wifi'], discounts: ['aaa'] })).toEqual({
+      discounts: ['aaa'],
+    });
   });
 
   test('is refused when nothing changed', () => {
@@ -45,7 +62,12 @@ test.each([
   ['not a website', undefined],
   ['javascript:alert(1)', undefined],
 ])('the website %p becomes %p', (website, expected) => {
-  const values = { ...getSuggestionValues(), name: 'New Park', position: { lat: 1, lng: 2 }, website };
+  const values = {
+    ...getSuggestionValues(),
+    name: 'New Park',
+    position: { lat: 1, lng: 2 },
+    website,
+  };
 
   expect(suggestionSchema.safeParse(values).data?.website).toBe(expected);
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { BaseMap } from '@/components/map/BaseMap';
 import { DestinationMarker } from '@/components/map/DestinationMarker';
+import { LimitsLayer } from '@/components/map/LimitsLayer';
 import { createStyles } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
@@ -52,6 +53,7 @@ function HydratedMapScreen() {
           setBrowseState({ selection: { type: 'destination', ...position } })
         }
       >
+        <LimitsLayer region={region} />
         <CampgroundPins selectedCampground={campground} />
         {destination && <DestinationMarker position={destination} />}
         {isFocused && <UserLocation />}
