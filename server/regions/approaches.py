@@ -13,12 +13,13 @@ from regions.geometry import (
 )
 from regions.restrictions import Direction, Restriction
 from regions.road_store import RoadStore
-from regions.roads import Road
+from regions.roads import Road, Structure
 
 APPROACH_LENGTH_M = 800
 # How far an approach continues into a restricted stretch.
 OVERLAP_LENGTH_M = 50
 MAX_CONTINUATION_ANGLE_DEG = 45
+MAX_UNNAMED_ROAD_COUNT = 3
 
 
 def build_approach_polylines(store: RoadStore, restriction: Restriction) -> list[str]:
@@ -70,3 +71,21 @@ def find_incoming_lines(
             yield road, road.coordinates[: index + 1]
         if road.can_drive_backward and index < len(road.coordinates) - 1:
             yield road, road.coordinates[index:][::-1]
+
+
+def find_structure_name(store: RoadStore, restriction: Restriction) -> str | None:
+    """Name an unnamed bridge or tunnel after the nearest road of its class that continues it."""
+    if restriction.structure is Structure.ROAD:
+        return None
+    roads = [store.get_road(restriction.road_id)]
+    for _ in range(MAX_UNNAMED_ROAD_COUNT):
+        roads = [
+            other
+            for road in roads
+            for other in store.find_connected_roads(road)
+            if other.tags.get("highway") == road.tags.get("highway")
+            and {other.node_ids[0], other.node_ids[-1]} & {road.node_ids[0], road.node_ids[-1]}
+        ]
+        if name := next((road.name for road in roads if road.name), None):
+            return name
+    return None

@@ -89,6 +89,15 @@ def compute_bearing_at(coordinates: Sequence[Coordinate], offset_m: float) -> fl
     return compute_bearing(tuple(before), tuple(after))
 
 
+def find_longest_segment(line: Sequence[Coordinate]) -> tuple[Coordinate, float]:
+    """Return a point inside the longest segment of `line`, and that segment's bearing."""
+    index = int(np.argmax(np.hypot(*compute_segment_vectors(line).T)))
+    start, end = line[index], line[index + 1]
+    # Off centre, because the middle of a bridge is often where another road passes under it.
+    point = (0.6 * start[0] + 0.4 * end[0], 0.6 * start[1] + 0.4 * end[1])
+    return point, compute_bearing(start, end)
+
+
 def slice_line(coordinates: Sequence[Coordinate], start_m: float, end_m: float) -> list[Coordinate]:
     """Return the part between two offsets: one coordinate when they are equal."""
     start = interpolate_point(coordinates, start_m)

@@ -3,13 +3,14 @@
 from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import closing
+from dataclasses import replace
 from itertools import groupby
 from pathlib import Path
 
 import osmium
 from tqdm import tqdm
 
-from regions.approaches import build_approach_polylines
+from regions.approaches import build_approach_polylines, find_structure_name
 from regions.engine_tags import build_node_tags, build_way_tags
 from regions.geometry import Coordinate, compute_offsets
 from regions.hazardous_passes import find_hazardous_passes, get_pass_group_keys
@@ -24,6 +25,7 @@ from regions.restrictions import (
 from regions.road_store import RoadStoreWriter
 from regions.road_tags import get_drivable_directions
 from regions.roads import Road, Tags
+from regions.segment_index import SegmentIndexWriter
 from regions.tag_parser import has_node_rules, parse_node_rules, parse_way_rules
 
 ENGINE_EXTRACT_FILENAME = "roads.osm.pbf"
@@ -46,6 +48,7 @@ def import_roads(
         importer.copy_relations()
         importer.add_posted_restrictions()
         importer.add_hazardous_passes()
+        importer.segment_index.write_files(region_directory)
 
 
 class RoadImporter:
@@ -62,6 +65,7 @@ class RoadImporter:
         self.store = store
         self.writer = writer
         self.report = report
+        self.segment_index = SegmentIndexWriter()
         self.restricted_node_tags: dict[int, Tags] = {}
         # These wait for the last road, because their approaches lie on other roads.
         self.posted_restrictions: list[Restriction] = []
@@ -114,6 +118,7 @@ class RoadImporter:
             osmium.osm.mutable.Way(id=road_id, nodes=road.node_ids, tags=engine_tags)
         )
         self.store.add_road(road)
+        self.segment_index.add_road(road)
         self.report.road_count += 1
         for key in get_pass_group_keys(road):
             self.road_ids_by_pass_group[key].append(road_id)
@@ -146,7 +151,9 @@ class RoadImporter:
 
     def add_posted_restrictions(self) -> None:
         for restriction in self.posted_restrictions:
-            self.add_restriction(restriction, build_approach_polylines(self.store, restriction))
+            approach_polylines = build_approach_polylines(self.store, restriction)
+            road_name = restriction.road_name or find_structure_name(self.store, restriction)
+            self.add_restriction(replace(restriction, road_name=road_name), approach_polylines)
 
     def add_hazardous_passes(self) -> None:
         for key, road_ids in sorted(self.road_ids_by_pass_group.items()):

@@ -12,7 +12,7 @@ import orjson
 
 from regions.geometry import Bbox, Coordinate, compute_bbox
 from regions.restrictions import POSTED_KINDS, Direction, Restriction, RestrictionKind, VehicleClass
-from regions.roads import Road, Structure
+from regions.roads import Road, Structure, Tags
 
 ROAD_STORE_FILENAME = "roads.sqlite"
 PAGE_SIZE = 5000
@@ -66,6 +66,11 @@ class RoadStore:
     def get_road(self, road_id: int) -> Road:
         (road,) = self.get_roads([road_id])
         return road
+
+    def get_tags(self, road_ids: Collection[int]) -> dict[int, Tags]:
+        query = f"SELECT id, tags FROM roads WHERE id {IN_JSON_LIST}"
+        rows = self.select_rows(query, [encode_ids(road_ids)])
+        return {road_id: orjson.loads(tags) for road_id, tags in rows}
 
     def find_roads(self, bbox: Bbox) -> list[Road]:
         """Return the roads whose bounding box intersects `bbox`."""

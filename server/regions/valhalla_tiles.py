@@ -30,7 +30,6 @@ def build_valhalla_config(tile_directory: Path) -> dict[str, Any]:
 
     limits = config["service_limits"]
     limits["truck"]["max_distance"] = 2 * MAX_LEG_DISTANCE_M
-    limits["trace"] |= {"max_distance": 4 * MAX_LEG_DISTANCE_M, "max_shape": 1_000_000}
     limits["max_exclude_locations"] = 10_000
     limits["max_distance_disable_hierarchy_culling"] = 2 * MAX_LEG_DISTANCE_M
     limits["allow_hard_exclusions"] = True

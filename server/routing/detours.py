@@ -7,7 +7,8 @@ from functools import partial
 
 from regions.engine_tags import is_penalized_by_engine
 from regions.restrictions import Restriction, RestrictionKind
-from routing.engine import TRUCK_BAN_PENALTY_S, Edge
+from routing.edges import Edge
+from routing.engine import TRUCK_BAN_PENALTY_S
 from routing.path_search import PathSearch
 from routing.paths import TracedPath
 from routing.route_request import Exclusion
@@ -16,7 +17,7 @@ from routing.u_turns import find_u_turn_edges
 from routing.verifier import Crossing
 
 MAX_PASS_DURATION_RATIO = 1.5
-# For each preference of one leg. Destination-only limits are the law, and have no such bound.
+# For each optional preference of one leg.
 MAX_ATTEMPT_COUNT = 12
 MAX_ADDED_UNPAVED_DISTANCE_M = 100
 TRUCK_KINDS = {RestrictionKind.TRUCK_BAN, RestrictionKind.TRUCK_WEIGHT}
@@ -38,8 +39,8 @@ class Preference:
     find_defects: Callable[[PathSearch, TracedPath], list[Defect]]
     max_duration_ratio: float = math.inf
     max_added_duration_s: float = math.inf
-    max_attempt_count: float = MAX_ATTEMPT_COUNT
-    may_add_unpaved_distance: bool = False
+    # A legal rule: its detour may take any effort, and any road that is not closed.
+    is_mandatory: bool = False
 
 
 def create_defect(
@@ -125,9 +126,7 @@ def find_truck_rule_defects(search: PathSearch, path: TracedPath) -> list[Defect
 
 # From the strongest to the weakest. A detour never adds a defect of its own or a stronger kind.
 PREFERENCES = [
-    Preference(
-        find_destination_only_defects, max_attempt_count=math.inf, may_add_unpaved_distance=True
-    ),
+    Preference(find_destination_only_defects, is_mandatory=True),
     Preference(find_unpaved_defects),
     Preference(find_u_turn_defects),
     Preference(find_pass_defects, max_duration_ratio=MAX_PASS_DURATION_RATIO),
@@ -166,11 +165,12 @@ class DetourSearch:
 
     def find_detour(self, defect: Defect) -> TracedPath | None:
         exclusions = self.path.exclusions
+        relaxation_indexes = None if self.preference.is_mandatory else [self.path.relaxation_index]
         rejected = [defect]
-        while self.attempt_count < self.preference.max_attempt_count:
+        while self.preference.is_mandatory or self.attempt_count < MAX_ATTEMPT_COUNT:
             self.attempt_count += 1
             added = [exclusion for item in rejected for exclusion in item.create_exclusions()]
-            detour = self.search.find_legal_path([*exclusions, *added])
+            detour = self.search.find_legal_path([*exclusions, *added], relaxation_indexes)
             if detour is None or not self.is_acceptable(detour):
                 return None
             rejected = self.find_rejected_defects(detour, defect)
@@ -182,8 +182,7 @@ class DetourSearch:
     def is_acceptable(self, detour: TracedPath) -> bool:
         added_unpaved_m = measure_unpaved_distance(detour) - measure_unpaved_distance(self.path)
         return detour.duration_s <= self.max_duration_s and (
-            self.preference.may_add_unpaved_distance
-            or added_unpaved_m <= MAX_ADDED_UNPAVED_DISTANCE_M
+            self.preference.is_mandatory or added_unpaved_m <= MAX_ADDED_UNPAVED_DISTANCE_M
         )
 
     def find_rejected_defects(self, detour: TracedPath, avoided: Defect) -> list[Defect]:

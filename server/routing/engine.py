@@ -6,7 +6,6 @@ import queue
 import tempfile
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
 
@@ -19,7 +18,7 @@ from regions.engine_tags import (
     MOTORHOME_BAN_AXLE_LOAD_T,
     TRAILER_BAN_AXLE_COUNT,
 )
-from regions.geometry import Coordinate, decode_polyline
+from regions.geometry import Coordinate
 from regions.restrictions import DIMENSION_KINDS
 from regions.valhalla_tiles import TILE_DIRECTORY_NAME, build_valhalla_config
 from routing.errors import RoutingUnavailableError
@@ -38,7 +37,6 @@ TRUCK_BAN_PENALTY_S = 600
 # Valhalla rounds limits to centimetres and 10 kg, and then truncates them through floats.
 # Figures are lowered by two such steps, and the verifier decides the exact fits.
 LENIENCY = 0.02
-MAX_TRACE_DEVIATION_DEG = 2e-5
 
 BASE_COSTING = {
     "hgv_no_access_penalty": TRUCK_BAN_PENALTY_S,
@@ -54,11 +52,6 @@ CAR_COSTING = {
     "axle_load": MOTORHOME_BAN_AXLE_LOAD_T / 2,
     "axle_count": TRAILER_BAN_AXLE_COUNT,
 }
-EDGE_ATTRIBUTES = [
-    "shape",
-    *("edge.way_id", "edge.begin_shape_index", "edge.end_shape_index", "edge.speed_limit"),
-    *("edge.tunnel", "edge.toll", "edge.road_class", "edge.roundabout"),
-]
 
 
 def build_vehicle_costing(vehicle: Vehicle) -> Json:
@@ -72,20 +65,6 @@ def build_vehicle_costing(vehicle: Vehicle) -> Json:
     return costing
 
 
-@dataclass(frozen=True, slots=True)
-class Edge:
-    """The part of a path between two junctions, by index into the path's coordinates."""
-
-    road_id: int
-    start_index: int
-    end_index: int
-    speed_limit_kph: int | None
-    is_tunnel: bool
-    is_toll: bool
-    is_motorway: bool
-    is_roundabout: bool
-
-
 class Engine:
     """One Valhalla actor, which is not thread-safe."""
 
@@ -96,10 +75,6 @@ class Engine:
             config_file.flush()
             self.actor = Actor(Path(config_file.name))
 
-    def call_action(self, action: str, request: Json, costing: Json) -> Any:
-        body = {**request, "costing": "truck", "costing_options": {"truck": costing}}
-        return orjson.loads(getattr(self.actor, action)(orjson.dumps(body).decode()))
-
     def find_leg(
         self, origin: Json, destination: Json, costing: Json, exclusions: Sequence[Exclusion] = ()
     ) -> Json | None:
@@ -108,57 +83,17 @@ class Engine:
             "locations": [origin, destination],
             "exclude_locations": [build_exclusion_location(item) for item in exclusions],
             "turn_lanes": True,
+            "costing": "truck",
+            "costing_options": {"truck": costing},
         }
         try:
-            leg: Json = self.call_action("route", request, costing)["trip"]["legs"][0]
+            response = self.actor.route(orjson.dumps(request).decode())
         except RuntimeError as error:
             if getattr(error, "code", None) in NO_PATH_ERROR_CODES:
                 return None
             raise
+        leg: Json = orjson.loads(response)["trip"]["legs"][0]
         return leg
-
-    def describe_line(self, polyline: str) -> Json:
-        """Return a leg, with maneuvers, that follows `polyline`."""
-        request = {"encoded_polyline": polyline, "shape_match": "edge_walk", "turn_lanes": True}
-        leg: Json = self.call_action("trace_route", request, CAR_COSTING)["trip"]["legs"][0]
-        return leg
-
-    def trace_edges(self, polyline: str) -> list[Edge]:
-        request = {
-            "encoded_polyline": polyline,
-            "shape_match": "edge_walk",
-            "filters": {"action": "include", "attributes": EDGE_ATTRIBUTES},
-        }
-        trace = self.call_action("trace_attributes", request, CAR_COSTING)
-        if not is_same_line(trace["shape"], polyline):
-            raise RuntimeError("The traced edges differ from the route's polyline.")
-        return [
-            Edge(
-                road_id=edge["way_id"],
-                start_index=edge["begin_shape_index"],
-                end_index=edge["end_shape_index"],
-                speed_limit_kph=limit
-                if isinstance(limit := edge.get("speed_limit"), int)
-                else None,
-                is_tunnel=edge.get("tunnel", False),
-                is_toll=edge.get("toll", False),
-                is_motorway=edge["road_class"] == "motorway",
-                is_roundabout=edge.get("roundabout", False),
-            )
-            for edge in trace["edges"]
-        ]
-
-
-def is_same_line(first_polyline: str, second_polyline: str) -> bool:
-    """Compare two lines whose ends may be rounded differently."""
-    if first_polyline == second_polyline:
-        return True
-    first, second = decode_polyline(first_polyline), decode_polyline(second_polyline)
-    return first[1:-1] == second[1:-1] and all(
-        abs(first[index][axis] - second[index][axis]) <= MAX_TRACE_DEVIATION_DEG
-        for index in (0, -1)
-        for axis in (0, 1)
-    )
 
 
 def build_location(coordinate: Coordinate, heading_deg: float | None = None) -> Json:
@@ -188,7 +123,7 @@ class EnginePool:
 
     @contextmanager
     def acquire_engine(self) -> Iterator[Engine]:
-        """Lend an engine. An error inside Valhalla leaves the block as a 503."""
+        """Lend an engine. A failure to search or to verify leaves the block as a 503."""
         if self.idle_engines.empty() and not connection.in_atomic_block:
             # Requests that wait here must not drain the database pool.
             connection.close()

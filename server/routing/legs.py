@@ -6,7 +6,8 @@ from itertools import groupby
 from typing import TypedDict
 
 from routing.detours import apply_preferences
-from routing.engine import Edge, Json, build_location
+from routing.edges import Edge
+from routing.engine import Json, build_location
 from routing.errors import RouteError, RouteErrorCode
 from routing.maneuvers import build_maneuvers
 from routing.override_matching import find_roads_near
@@ -128,7 +129,7 @@ def build_leg(
         "distanceM": path.distance_m,
         "durationS": path.duration_s,
         "roadDataDate": network.region.data_date,
-        "maneuvers": build_maneuvers(network.store, path),
+        "maneuvers": build_maneuvers(path),
         "speedLimits": [{**span, "speedKph": speed_kph} for span, speed_kph in speed_limits],
         "tunnels": [span for span, _ in list_spans(path.edges, lambda edge: edge.is_tunnel)],
         "warningDetails": list_warnings(search, path, origin, destination),

@@ -4,8 +4,7 @@ import re
 from bisect import bisect_left
 from itertools import filterfalse
 
-from regions.road_store import RoadStore
-from regions.roads import Road, split_refs
+from regions.roads import Tags, split_refs
 from routing.engine import Json
 from routing.paths import TracedPath
 from routing.route_enums import LaneDirection, ManeuverType
@@ -18,6 +17,7 @@ MANEUVER_TYPES = {
     4: ManeuverType.ARRIVE,
     5: ManeuverType.ARRIVE_RIGHT,
     6: ManeuverType.ARRIVE_LEFT,
+    8: ManeuverType.CONTINUE,
     9: ManeuverType.SLIGHT_RIGHT,
     10: ManeuverType.RIGHT,
     11: ManeuverType.SHARP_RIGHT,
@@ -42,6 +42,7 @@ MANEUVER_TYPES = {
     37: ManeuverType.MERGE_RIGHT,
     38: ManeuverType.MERGE_LEFT,
 }
+MAX_EDGES_BEFORE_ANNOUNCED_ROAD = 4
 ARRIVAL_SIDES = {
     ManeuverType.ARRIVE: "",
     ManeuverType.ARRIVE_LEFT: ", on the left",
@@ -53,41 +54,31 @@ def get_maneuver_type(engine_maneuver: Json) -> ManeuverType:
     return MANEUVER_TYPES.get(engine_maneuver["type"], ManeuverType.CONTINUE)
 
 
-def build_maneuvers(store: RoadStore, path: TracedPath) -> list[Json]:
-    engine_maneuvers = path.engine_leg["maneuvers"]
-    road_ids = [select_road_ids(path, maneuver) for maneuver in engine_maneuvers]
-    roads = store.get_roads({road_id for ids in road_ids for road_id in ids})
-    roads_by_id = {road.id: road for road in roads}
+def build_maneuvers(path: TracedPath) -> list[Json]:
     return [
-        build_maneuver(maneuver, [roads_by_id[road_id] for road_id in ids])
-        for maneuver, ids in zip(engine_maneuvers, road_ids, strict=True)
+        build_maneuver(maneuver, find_announced_road(path, maneuver))
+        for maneuver in path.engine_leg["maneuvers"]
     ]
 
 
-def select_road_ids(path: TracedPath, engine_maneuver: Json) -> list[int]:
-    """Return the maneuver's first roads. A turn lane or a median crossing can precede the road."""
-    start_index, end_index = (
-        engine_maneuver["begin_shape_index"],
-        engine_maneuver["end_shape_index"],
-    )
-    first = bisect_left(path.edges, start_index, key=lambda edge: edge.start_index)
-    return [edge.road_id for edge in path.edges[first : first + 4] if edge.start_index < end_index]
+def find_announced_road(path: TracedPath, engine_maneuver: Json) -> Tags | None:
+    """Return the tags of the road that Valhalla's instruction names.
 
-
-def find_announced_road(engine_maneuver: Json, roads: list[Road]) -> Road | None:
-    """Return the first of `roads` that has one of the names in Valhalla's instruction."""
+    A turn lane or a median crossing can come before that road.
+    """
     names = engine_maneuver.get("begin_street_names", []) + engine_maneuver.get("street_names", [])
-    for road in roads:
+    start_index = engine_maneuver["begin_shape_index"]
+    first = bisect_left(path.edges, start_index, key=lambda edge: edge.start_index)
+    for edge in path.edges[first : first + MAX_EDGES_BEFORE_ANNOUNCED_ROAD + 1]:
+        refs = split_refs(edge.tags.get("ref"))
         # Valhalla appends a direction to a ref: "I 17 North".
-        if road.name in names or any(
-            f"{name} ".startswith(f"{ref} ") for name in names for ref in split_refs(road.ref)
-        ):
-            return road
+        has_ref = any(f"{name} ".startswith(f"{ref} ") for name in names for ref in refs)
+        if has_ref or edge.tags.get("name") in names:
+            return edge.tags
     return None
 
 
-def build_maneuver(engine_maneuver: Json, roads: list[Road]) -> Json:
-    road = find_announced_road(engine_maneuver, roads)
+def build_maneuver(engine_maneuver: Json, road: Tags | None) -> Json:
     sign = engine_maneuver.get("sign", {})
     lanes = [build_lane(lane) for lane in engine_maneuver.get("lanes", [])]
     branches = get_sign_texts(sign, "exit_branch_elements")
@@ -97,8 +88,8 @@ def build_maneuver(engine_maneuver: Json, roads: list[Road]) -> Json:
         "distanceM": round(engine_maneuver["length"] * 1000),
         "durationS": round(engine_maneuver["time"], 1),
         "shapeIndex": engine_maneuver["begin_shape_index"],
-        "roadName": road.name if road else next(filterfalse(is_ref, branches), None),
-        "roadRefs": split_refs(road.ref) if road else list(filter(is_ref, branches)),
+        "roadName": road.get("name") if road else next(filterfalse(is_ref, branches), None),
+        "roadRefs": split_refs(road.get("ref")) if road else list(filter(is_ref, branches)),
         "exitNumber": "/".join(get_sign_texts(sign, "exit_number_elements")) or None,
         "toward": get_sign_texts(sign, "exit_toward_elements"),
         "roundaboutExit": engine_maneuver.get("roundabout_exit_count"),

@@ -2,9 +2,11 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
+from functools import cached_property
 
 from regions.geometry import Coordinate, compute_distance
 from regions.restrictions import Direction, Restriction
+from routing.edges import MATCH_TOLERANCE_M
 from routing.engine import CAR_COSTING, Engine, Json, build_location, build_vehicle_costing
 from routing.errors import RoutingUnavailableError
 from routing.override_matching import find_roads_near
@@ -13,7 +15,6 @@ from routing.road_network import RoadNetwork
 from routing.route_request import Exclusion, LegOptions, RoadType
 from routing.stretches import create_crossing_exclusions
 from routing.vehicle import Vehicle
-from routing.verifier import MATCH_TOLERANCE_M
 
 MAX_SEARCH_COUNT = 80
 MAX_STOP_DISTANCE_M = 2000
@@ -39,17 +40,24 @@ class PathSearch:
     stop_road_ids: set[int] = field(default_factory=set)
     search_count: int = 0
 
+    @cached_property
+    def relaxations(self) -> list[Json]:
+        return list(iterate_relaxations(self.options.avoided_road_types))
+
     def is_closed(self, restriction: Restriction) -> bool:
         """True if no path may cross `restriction`, not even to reach a stop."""
         return not restriction.is_destination_only and self.vehicle.violates(restriction)
 
     def find_car_path(self) -> TracedPath | None:
-        return self.find_path(CAR_COSTING, self.options.exclusions)
+        return self.find_path(CAR_COSTING, self.options.exclusions, range(len(self.relaxations)))
 
-    def find_legal_path(self, exclusions: Sequence[Exclusion]) -> TracedPath | None:
+    def find_legal_path(
+        self, exclusions: Sequence[Exclusion], relaxation_indexes: Sequence[int] | None = None
+    ) -> TracedPath | None:
         """Search with the vehicle's figures, and exclude what the verifier rejects."""
         costing = build_vehicle_costing(self.vehicle)
-        while path := self.find_path(costing, exclusions):
+        relaxation_indexes = relaxation_indexes or range(len(self.relaxations))
+        while path := self.find_path(costing, exclusions, relaxation_indexes):
             violations = path.select_crossings(self.is_closed)
             if not violations:
                 return path
@@ -60,17 +68,18 @@ class PathSearch:
                 )
         return None
 
-    def find_path(self, costing: Json, exclusions: Sequence[Exclusion]) -> TracedPath | None:
+    def find_path(
+        self, costing: Json, exclusions: Sequence[Exclusion], relaxation_indexes: Sequence[int]
+    ) -> TracedPath | None:
         self.search_count += 1
         if self.search_count > MAX_SEARCH_COUNT:
             raise RoutingUnavailableError(f"No verified route after {MAX_SEARCH_COUNT} searches.")
         exclusions = tuple(dict.fromkeys(exclusions))
-        for relaxation in iterate_relaxations(self.options.avoided_road_types):
-            leg = self.engine.find_leg(
-                self.origin, self.destination, costing | relaxation, exclusions
-            )
+        for index in relaxation_indexes:
+            relaxed_costing = costing | self.relaxations[index]
+            leg = self.engine.find_leg(self.origin, self.destination, relaxed_costing, exclusions)
             if leg:
-                return trace_path(self.engine, self.network, leg, exclusions)
+                return trace_path(self.network, leg, exclusions, index)
         return None
 
     def pin_stops(self, path: TracedPath) -> None:
@@ -109,6 +118,7 @@ def iterate_relaxations(avoided_road_types: frozenset[RoadType]) -> Iterator[Jso
         yield strict | exhaustive
     yield paved
     yield paved | exhaustive
+    yield preferences
     yield preferences | exhaustive
 
 

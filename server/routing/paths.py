@@ -5,18 +5,13 @@ from functools import cached_property
 import numpy as np
 from numpy.typing import NDArray
 
-from regions.geometry import Coordinate, compute_offsets, decode_polyline
+from regions.geometry import Coordinate, compute_offsets, decode_polyline, find_longest_segment
 from regions.restrictions import Restriction
-from routing.engine import Edge, Engine, Json
+from routing.edges import Edge, trace_edges
+from routing.engine import Json
 from routing.road_network import RoadNetwork
 from routing.route_request import Exclusion
-from routing.verifier import (
-    Crossing,
-    find_crossings,
-    find_longest_segment,
-    has_length,
-    merge_crossings,
-)
+from routing.verifier import Crossing, find_crossings, merge_crossings
 
 
 @dataclass(frozen=True)
@@ -28,6 +23,8 @@ class TracedPath:
     edges: list[Edge]
     crossings: list[Crossing]
     exclusions: tuple[Exclusion, ...]
+    # Into `PathSearch.relaxations`: the strictest options under which a path was found.
+    relaxation_index: int
 
     @property
     def polyline(self) -> str:
@@ -62,9 +59,12 @@ class TracedPath:
 
 
 def trace_path(
-    engine: Engine, network: RoadNetwork, engine_leg: Json, exclusions: tuple[Exclusion, ...] = ()
+    network: RoadNetwork,
+    engine_leg: Json,
+    exclusions: tuple[Exclusion, ...] = (),
+    relaxation_index: int = 0,
 ) -> TracedPath:
     coordinates = decode_polyline(engine_leg["shape"])
-    edges = engine.trace_edges(engine_leg["shape"]) if has_length(coordinates) else []
+    edges = trace_edges(network.store, network.region.segment_index, coordinates)
     crossings = find_crossings(network, coordinates, edges)
-    return TracedPath(engine_leg, coordinates, edges, crossings, exclusions)
+    return TracedPath(engine_leg, coordinates, edges, crossings, exclusions, relaxation_index)

@@ -21,6 +21,7 @@ from regions.restrictions import (
     create_restriction,
 )
 from regions.road_store import RoadStore
+from regions.segment_index import SegmentIndex
 from routing.engine import EnginePool
 from routing.models import OverrideKind, RestrictionOverride
 from routing.override_matching import RoadMatch, match_roads
@@ -34,6 +35,7 @@ class Region:
     """What never changes within one imported version."""
 
     store: RoadStore
+    segment_index: SegmentIndex
     engine_pool: EnginePool
     data_date: str
 
@@ -41,7 +43,12 @@ class Region:
 @lru_cache(maxsize=2)
 def open_region(region_directory: Path) -> Region:
     data_date = read_report(region_directory).data_date
-    return Region(RoadStore(region_directory), EnginePool(region_directory), data_date)
+    return Region(
+        RoadStore(region_directory),
+        SegmentIndex(region_directory),
+        EnginePool(region_directory),
+        data_date,
+    )
 
 
 @cache

@@ -5,7 +5,8 @@ from itertools import groupby
 
 from regions.geometry import compute_distance
 from regions.restrictions import CLOSING_KINDS, Restriction
-from routing.engine import Edge, Json
+from routing.edges import Edge
+from routing.engine import Json
 from routing.path_search import PathSearch
 from routing.paths import TracedPath
 from routing.restriction_lists import get_entry_position, serialize_limit, serialize_position
@@ -95,9 +96,8 @@ def iterate_edge_warnings(search: PathSearch, path: TracedPath) -> Iterator[Json
             runs = [list(edges) for is_run, edges in groupby(path.edges, is_avoided) if is_run]
             spans += [(kind, edges[0], edges[-1].end_index) for edges in runs]
     for kind, first_edge, end_index in spans:
-        road = search.network.store.get_road(first_edge.road_id)
         warning = create_warning(kind, path, first_edge.start_index, end_index)
-        yield {**warning, "roadName": road.name or road.ref}
+        yield {**warning, "roadName": first_edge.tags.get("name") or first_edge.tags.get("ref")}
 
 
 def iterate_stop_warnings(path: TracedPath, origin: Stop, destination: Stop) -> Iterator[Json]:

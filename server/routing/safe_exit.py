@@ -3,15 +3,25 @@
 import heapq
 from collections.abc import Iterator
 
-from regions.geometry import Coordinate, compute_distance, encode_polyline
+from regions.geometry import (
+    Coordinate,
+    compute_bearing_at,
+    compute_distance,
+    compute_turn_angle,
+    encode_polyline,
+)
 from regions.restrictions import Restriction, RestrictionKind
 from regions.roads import Structure
-from routing.engine import CAR_COSTING, build_location
+from routing.engine import CAR_COSTING, Json, build_location
+from routing.maneuvers import MANEUVER_TYPES
 from routing.path_search import PathSearch
 from routing.paths import TracedPath, trace_path
+from routing.route_enums import ManeuverType
 
 MAX_CLOSED_ROAD_COUNT = 300
 MAX_EXIT_COUNT = 12
+BEARING_DISTANCE_M = 3
+MAX_STRAIGHT_ANGLE_DEG = 30
 
 
 def is_physical_barrier(restriction: Restriction) -> bool:
@@ -30,7 +40,7 @@ def find_exit_paths(search: PathSearch, car_path: TracedPath) -> list[TracedPath
     for node in find_exit_nodes(search, car_path):
         destination = {**build_location(node), "minimum_reachability": 0}
         leg = search.engine.find_leg(origin, destination, costing, search.options.exclusions)
-        path = trace_path(search.engine, search.network, leg) if leg else None
+        path = trace_path(search.network, leg) if leg else None
         if path and not path.select_crossings(
             lambda item: search.is_closed(item) and is_physical_barrier(item)
         ):
@@ -67,7 +77,38 @@ def iterate_junctions(search: PathSearch, road_id: int) -> Iterator[tuple[Coordi
 
 
 def join_paths(search: PathSearch, exit_path: TracedPath, onward_path: TracedPath) -> TracedPath:
-    """Describe both paths as one, so that the junction between them gets its maneuver."""
+    """Join both into one leg, in which the onward departure becomes a turn."""
+    junction_index = len(exit_path.coordinates) - 1
     coordinates = exit_path.coordinates + onward_path.coordinates[1:]
-    leg = search.engine.describe_line(encode_polyline(coordinates))
-    return trace_path(search.engine, search.network, leg)
+    departure, *later_maneuvers = (
+        {**maneuver, "begin_shape_index": maneuver["begin_shape_index"] + junction_index}
+        for maneuver in onward_path.engine_leg["maneuvers"]
+    )
+    turn = convert_to_turn(
+        departure,
+        compute_bearing_at(exit_path.coordinates, exit_path.offsets_m[-1] - BEARING_DISTANCE_M),
+        compute_bearing_at(onward_path.coordinates, BEARING_DISTANCE_M),
+    )
+    leg = {
+        "shape": encode_polyline(coordinates),
+        "summary": {
+            "length": (exit_path.distance_m + onward_path.distance_m) / 1000,
+            "time": exit_path.duration_s + onward_path.duration_s,
+        },
+        "maneuvers": [*exit_path.engine_leg["maneuvers"][:-1], turn, *later_maneuvers],
+    }
+    return trace_path(search.network, leg)
+
+
+def convert_to_turn(departure: Json, bearing_before: float, bearing_after: float) -> Json:
+    angle = (bearing_after - bearing_before) % 360
+    if compute_turn_angle(bearing_before, bearing_after) < MAX_STRAIGHT_ANGLE_DEG:
+        maneuver_type, action = ManeuverType.CONTINUE, "Continue"
+    elif angle < 180:
+        maneuver_type, action = ManeuverType.RIGHT, "Turn right"
+    else:
+        maneuver_type, action = ManeuverType.LEFT, "Turn left"
+    names = "/".join(departure.get("begin_street_names") or departure.get("street_names", []))
+    engine_type = next(number for number, value in MANEUVER_TYPES.items() if value is maneuver_type)
+    instruction = f"{action} onto {names}." if names else f"{action}."
+    return {**departure, "type": engine_type, "instruction": instruction}

@@ -5,13 +5,14 @@ from collections.abc import Iterator
 from functools import lru_cache
 from itertools import pairwise
 
-from regions.geometry import compute_distance, compute_offsets, slice_line
+from regions.geometry import compute_distance, compute_offsets, find_longest_segment, slice_line
 from regions.restrictions import Direction, Restriction
 from regions.roads import Road
+from routing.edges import MATCH_TOLERANCE_M
 from routing.paths import TracedPath
 from routing.road_network import RoadNetwork
 from routing.route_request import Exclusion
-from routing.verifier import MATCH_TOLERANCE_M, Crossing, find_longest_segment
+from routing.verifier import Crossing
 
 MAX_STRETCH_ROAD_COUNT = 200
 

@@ -2,8 +2,8 @@
 
 from collections.abc import Iterator
 
-from regions.geometry import compute_bearing, compute_turn_angle
-from routing.engine import Edge
+from regions.geometry import compute_bearing_at, compute_turn_angle
+from routing.edges import Edge
 from routing.maneuvers import get_maneuver_type
 from routing.paths import TracedPath
 from routing.route_enums import ManeuverType
@@ -23,7 +23,7 @@ def find_u_turn_edges(path: TracedPath, heading_deg: float | None) -> list[Edge]
     }
     indexes.update(find_return_indexes(path))
     if heading_deg is not None and path.edges:
-        bearing = compute_bearing(path.coordinates[0], path.coordinates[1])
+        bearing = compute_bearing_at(path.coordinates[: path.edges[0].end_index + 1], 2)
         if compute_turn_angle(heading_deg, bearing) > MIN_REVERSAL_ANGLE_DEG:
             indexes.add(0)
     return [edge for edge in path.edges if edge.start_index in indexes]
@@ -38,15 +38,14 @@ def find_return_indexes(path: TracedPath) -> Iterator[int]:
                 break
             if earlier.is_roundabout:
                 break
-            if earlier.road_id == edge.road_id and is_reversed(path, earlier, edge):
+            if is_reversed(path, earlier, edge):
                 yield edge.start_index
                 break
 
 
 def is_reversed(path: TracedPath, earlier: Edge, later: Edge) -> bool:
-    node = path.coordinates[later.start_index]
-    if path.coordinates[earlier.end_index] != node:
-        return False
-    bearing_back = compute_bearing(node, path.coordinates[earlier.end_index - 1])
-    bearing_out = compute_bearing(node, path.coordinates[later.start_index + 1])
-    return compute_turn_angle(bearing_back, bearing_out) < 3
+    return (
+        earlier.road_id == later.road_id
+        and earlier.is_forward != later.is_forward
+        and path.coordinates[earlier.end_index] == path.coordinates[later.start_index]
+    )

@@ -1,7 +1,7 @@
 """Finds every stored restriction that a line crosses. The engine's own opinion plays no part."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
 from pathlib import Path
 
@@ -10,24 +10,16 @@ import shapely
 
 from regions.geometry import (
     Coordinate,
-    compute_bearing,
-    compute_bearing_at,
-    compute_length,
-    compute_segment_vectors,
-    compute_turn_angle,
     decode_polyline,
-    locate_point,
     project_geometry,
     project_to_meters,
     slice_line,
 )
-from regions.restrictions import CLOSING_KINDS, Direction, Restriction
-from routing.engine import Edge
+from regions.restrictions import CLOSING_KINDS, POSTED_KINDS, Direction, Restriction
+from routing.edges import MATCH_TOLERANCE_M, Edge, trace_edges
 from routing.road_network import RoadNetwork, load_road_network
 from routing.vehicle import Vehicle
 
-# Covers the rounding of a polyline, which is 0.1 m.
-MATCH_TOLERANCE_M = 0.5
 # A line that only touches the end of a stretch does not cross it.
 STRETCH_INSET_M = 1.0
 
@@ -46,18 +38,32 @@ def find_crossings(
     network: RoadNetwork, coordinates: Sequence[Coordinate], edges: Sequence[Edge]
 ) -> list[Crossing]:
     """Return one crossing for each edge and restriction that applies in its travel direction."""
+    road_ids = {road_id for edge in edges for road_id in (edge.road_id, *edge.overlapping_road_ids)}
     restrictions_by_road_id: defaultdict[int, list[Restriction]] = defaultdict(list)
-    for restriction in network.get_restrictions({edge.road_id for edge in edges}):
+    for restriction in network.get_restrictions(road_ids):
         restrictions_by_road_id[restriction.road_id].append(restriction)
     crossings = []
     for edge in edges:
-        for restriction in restrictions_by_road_id.get(edge.road_id, ()):
+        for restriction in select_edge_restrictions(edge, restrictions_by_road_id):
             line = coordinates[edge.start_index : edge.end_index + 1]
-            overlap = find_overlap(restriction, line)
-            if overlap and applies_in_direction(restriction, line):
+            if overlap := find_overlap(restriction, line):
                 start_index, end_index = (edge.start_index + index for index in overlap)
                 crossings.append(Crossing(restriction, start_index, end_index, (edge,)))
     return sorted(crossings, key=lambda crossing: crossing.start_index)
+
+
+def select_edge_restrictions(
+    edge: Edge, restrictions_by_road_id: Mapping[int, list[Restriction]]
+) -> Iterator[Restriction]:
+    opposite = Direction.BACKWARD if edge.is_forward else Direction.FORWARD
+    for restriction in restrictions_by_road_id.get(edge.road_id, ()):
+        if restriction.direction is not opposite:
+            yield restriction
+    # Two ways over the same nodes are one roadway, so a sign on either holds for both.
+    for road_id in edge.overlapping_road_ids:
+        for restriction in restrictions_by_road_id.get(road_id, ()):
+            if restriction.kind in POSTED_KINDS:
+                yield restriction
 
 
 def find_overlap(restriction: Restriction, line: Sequence[Coordinate]) -> tuple[int, int] | None:
@@ -74,25 +80,6 @@ def find_overlap(restriction: Restriction, line: Sequence[Coordinate]) -> tuple[
     shapely.prepare(geometry)
     indexes = np.flatnonzero(shapely.dwithin(geometry, segments, MATCH_TOLERANCE_M))
     return (int(indexes[0]), int(indexes[-1]) + 1) if len(indexes) else None
-
-
-def find_longest_segment(line: Sequence[Coordinate]) -> tuple[Coordinate, float]:
-    """Return a point inside the longest segment of `line`, and that segment's bearing."""
-    index = int(np.argmax(np.hypot(*compute_segment_vectors(line).T)))
-    start, end = line[index], line[index + 1]
-    # Off centre, because the middle of a bridge is often where another road passes under it.
-    point = (0.6 * start[0] + 0.4 * end[0], 0.6 * start[1] + 0.4 * end[1])
-    return point, compute_bearing(start, end)
-
-
-def applies_in_direction(restriction: Restriction, line: Sequence[Coordinate]) -> bool:
-    if restriction.direction is Direction.BOTH:
-        return True
-    point, bearing = find_longest_segment(line)
-    offset_m = locate_point(restriction.coordinates, point)
-    road_bearing = compute_bearing_at(restriction.coordinates, offset_m)
-    is_forward = compute_turn_angle(road_bearing, bearing) < 90
-    return is_forward == (restriction.direction is Direction.FORWARD)
 
 
 def merge_crossings(crossings: Iterable[Crossing]) -> list[Crossing]:
@@ -117,16 +104,12 @@ def merge_crossings(crossings: Iterable[Crossing]) -> list[Crossing]:
     return merged
 
 
-def has_length(coordinates: Sequence[Coordinate]) -> bool:
-    return len(coordinates) > 3 or compute_length(coordinates) > MATCH_TOLERANCE_M
-
-
 def find_polyline_violations(
     region_directory: Path, polyline: str, vehicle: Vehicle
 ) -> list[Restriction]:
     """Return the restrictions on one leg's `polyline` that close their road to `vehicle`."""
     network = load_road_network(region_directory)
-    with network.region.engine_pool.acquire_engine() as engine:
-        edges = engine.trace_edges(polyline)
-    crossings = merge_crossings(find_crossings(network, decode_polyline(polyline), edges))
+    coordinates = decode_polyline(polyline)
+    edges = trace_edges(network.store, network.region.segment_index, coordinates)
+    crossings = merge_crossings(find_crossings(network, coordinates, edges))
     return [item.restriction for item in crossings if vehicle.violates(item.restriction)]

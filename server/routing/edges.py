@@ -1,0 +1,138 @@
+"""Splits a line into the road edges that it follows."""
+
+import re
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from regions.geometry import (
+    Coordinate,
+    compute_bbox,
+    compute_distance,
+    compute_offsets,
+    locate_point,
+)
+from regions.road_store import RoadStore
+from regions.roads import Tags
+from regions.segment_index import SegmentIndex, SegmentMatch
+
+# Covers the rounding of a polyline, which is 0.1 m.
+MATCH_TOLERANCE_M = 0.5
+PARTIAL_SEGMENT_TOLERANCE_M = 0.25
+KPH_PER_MPH = 1.609344
+
+
+class UnmatchedLineError(RuntimeError):
+    """The line leaves the imported roads, so it cannot be verified."""
+
+
+@dataclass(slots=True)
+class Edge:
+    """The part of a line between two junctions, by index into the line."""
+
+    road_id: int
+    is_forward: bool
+    start_index: int
+    end_index: int
+    tags: Tags
+    # Other roads that the map draws over the same nodes.
+    overlapping_road_ids: tuple[int, ...]
+
+    @property
+    def speed_limit_kph(self) -> int | None:
+        directed_key = "maxspeed:forward" if self.is_forward else "maxspeed:backward"
+        text = self.tags.get(directed_key) or self.tags.get("maxspeed", "")
+        match = re.fullmatch(r"([0-9]{1,3}) ?(mph)?", text)
+        return round(int(match[1]) * (KPH_PER_MPH if match[2] else 1)) if match else None
+
+    @property
+    def is_tunnel(self) -> bool:
+        return self.tags.get("tunnel", "no") != "no"
+
+    @property
+    def is_toll(self) -> bool:
+        return self.tags.get("toll") == "yes"
+
+    @property
+    def is_motorway(self) -> bool:
+        return self.tags.get("highway") in {"motorway", "motorway_link"}
+
+    @property
+    def is_roundabout(self) -> bool:
+        return self.tags.get("junction") in {"roundabout", "circular"}
+
+
+def trace_edges(store: RoadStore, index: SegmentIndex, line: Sequence[Coordinate]) -> list[Edge]:
+    """Return edges that cover `line` without a gap, or none if it has no length."""
+    matches_by_segment = match_line(store, index, line)
+    tags_by_road_id = store.get_tags(
+        {match.road_id for matches in matches_by_segment for match in matches}
+    )
+    edges: list[Edge] = []
+    previous: SegmentMatch | None = None
+    for matches in matches_by_segment:
+        if len(matches) > 1:
+            matches.sort(key=lambda match: rank_match(match, tags_by_road_id[match.road_id]))
+        match = matches[0]
+        if previous is None or starts_new_edge(previous, match):
+            start_index = edges[-1].end_index if edges else 0
+            tags = tags_by_road_id[match.road_id]
+            overlapping_ids = tuple({other.road_id for other in matches} - {match.road_id})
+            edges.append(
+                Edge(match.road_id, match.is_forward, start_index, 0, tags, overlapping_ids)
+            )
+        edges[-1].end_index = match.line_index + 1
+        previous = match
+    if edges:
+        edges[-1].end_index = len(line) - 1
+    return edges
+
+
+def starts_new_edge(previous: SegmentMatch, match: SegmentMatch) -> bool:
+    return (
+        match.starts_at_junction
+        or previous.ends_at_junction
+        or match.road_id != previous.road_id
+        or match.is_forward != previous.is_forward
+    )
+
+
+def rank_match(match: SegmentMatch, tags: Tags) -> tuple[bool, bool]:
+    """Among overlapping roads, the engine takes one that is open in this direction, and paved."""
+    is_wrong_way = tags.get("oneway") == ("-1" if match.is_forward else "yes")
+    return is_wrong_way, tags["surface"] != "asphalt"
+
+
+def match_line(
+    store: RoadStore, index: SegmentIndex, line: Sequence[Coordinate]
+) -> list[list[SegmentMatch]]:
+    """Return the matches of each segment, in order. Unmatched slivers are left out."""
+    matches_by_index: defaultdict[int, list[SegmentMatch]] = defaultdict(list)
+    for match in index.match_segments(line):
+        matches_by_index[match.line_index].append(match)
+    for line_index in set(range(len(line) - 1)) - matches_by_index.keys():
+        if compute_offsets(line[line_index : line_index + 2])[-1] > MATCH_TOLERANCE_M:
+            matches_by_index[line_index] = match_partial_segment(store, line, line_index)
+    return [matches_by_index[line_index] for line_index in sorted(matches_by_index)]
+
+
+def match_partial_segment(
+    store: RoadStore, line: Sequence[Coordinate], line_index: int
+) -> list[SegmentMatch]:
+    """Match a segment that starts or ends between two nodes, as the ends of a route do."""
+    start, end = line[line_index], line[line_index + 1]
+    inner_points = [
+        (start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction)
+        for fraction in (0.1, 0.9)
+    ]
+    matches = []
+    for road in store.find_roads(compute_bbox([inner_points[0]], MATCH_TOLERANCE_M)):
+        if all(
+            compute_distance([point], road.coordinates) <= PARTIAL_SEGMENT_TOLERANCE_M
+            for point in inner_points
+        ):
+            start_m, end_m = (locate_point(road.coordinates, point) for point in inner_points)
+            matches.append(SegmentMatch(line_index, road.id, start_m < end_m, False, False))
+    if not matches:
+        raise UnmatchedLineError(f"No road joins {start} and {end}.")
+    return matches
