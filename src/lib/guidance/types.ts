@@ -1,12 +1,12 @@
 import type { Schemas } from '@/lib/api/types';
 import type { LatLng } from '@/lib/geo/geometry';
+import type { AvoidedRoadType, Route } from '@/lib/routes/types';
 
-export type Route = Schemas['Route'];
+export type { Restriction, Route, RouteWarning } from '@/lib/routes/types';
+
 export type Maneuver = Schemas['Maneuver'];
 export type Lane = Schemas['Lane'];
 export type LaneDirection = Lane['directions'][number];
-export type RouteWarning = Schemas['RouteWarning'];
-export type Restriction = Omit<Schemas['RouteRestriction'], 'shapeIndex'>;
 export type ExcludedPoint = NonNullable<Schemas['RouteRequest']['excludedPoints']>[number];
 
 /** The whole combination, as a route request describes it. */
@@ -26,6 +26,7 @@ export interface Drive {
   stops: Destination[];
   tripId?: string;
   vehicle: Vehicle;
+  avoidRoadTypes?: AvoidedRoadType[];
   /** Points on the roads that the driver chose to avoid, and on confirmed closures. */
   excludedPoints: ExcludedPoint[];
 }

@@ -1,0 +1,1 @@
+export { DestinationSearchScreen as default } from '@/components/guidance/DestinationSearchScreen';

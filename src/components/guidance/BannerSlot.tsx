@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/ui';
+import { findVisibleHazard } from '@/lib/guidance/driveFigures';
+import { isDangerousFailure } from '@/lib/guidance/rerouting';
+import type { GuidanceSession } from '@/lib/guidance/session';
+
+import { DriveBanner } from './DriveBanner';
+import { RestrictionBanner, TrafficBanner, WarningBanner } from './HazardBanners';
+import { useBackgroundPermission } from './useBackgroundPermission';
+import { useGuidance, useSession } from './useGuidance';
+
+const SCREEN_NOTICE_MS = 15_000;
+const ICON_SIZE = 52;
+
+/** The banners in order of importance. Only one shows, so that they never cover the map. */
+function selectBanner(session: GuidanceSession) {
+  const { state, rerouteFailure, locationMode, startedAtMs } = session;
+  const hazard = findVisibleHazard(session);
+  if (state.approachedHazard) {
+    const { hazard, distanceM } = state.approachedHazard;
+    return { type: 'restriction', restriction: hazard.restriction, distanceM } as const;
+  }
+  if (hazard?.type === 'restriction') {
+    const distanceM = hazard.startM - state.progressM;
+    return { type: 'restriction', restriction: hazard.restriction, distanceM } as const;
+  }
+  if (locationMode === 'unavailable') return { type: 'unavailable' } as const;
+  if (state.signal === 'lost') return { type: 'signalLost' } as const;
+  if (rerouteFailure && rerouteFailure.kind !== 'noSafeExit') {
+    return { type: 'failure', kind: rerouteFailure.kind } as const;
+  }
+  if (hazard?.type === 'warning') return { type: 'warning', hazard } as const;
+  if (hazard?.type === 'traffic') return { type: 'traffic', hazard } as const;
+  const isStarting = state.nowMs - startedAtMs < SCREEN_NOTICE_MS;
+  return locationMode === 'foreground' && isStarting ? ({ type: 'screenOn' } as const) : null;
+}
+
+export function BannerSlot() {
+  const { t } = useTranslation('guidance');
+  const { startLocationUpdates } = useGuidance();
+  const requestBackgroundPermission = useBackgroundPermission();
+  const banner = useSession(selectBanner);
+
+  switch (banner?.type) {
+    case undefined:
+      return null;
+    case 'restriction':
+      return <RestrictionBanner restriction={banner.restriction} distanceM={banner.distanceM} />;
+    case 'warning':
+      return <WarningBanner hazard={banner.hazard} />;
+    case 'traffic':
+      return <TrafficBanner key={banner.hazard.key} hazard={banner.hazard} />;
+    case 'failure': {
+      const isDanger = isDangerousFailure(banner.kind);
+      return (
+        <DriveBanner
+          tone={isDanger ? 'danger' : 'neutral'}
+          leading={
+            <IconTile
+              icon="mci:map-marker-off"
+              tone={isDanger ? 'error' : 'warning'}
+              size={ICON_SIZE}
+            />
+          }
+          title={t(`failures.${banner.kind}.title`)}
+          detail={t(`failures.${banner.kind}.detail`)}
+        />
+      );
+    }
+    case 'signalLost':
+    case 'unavailable': {
+      const retryAction = { label: t('status.retry'), onPress: () => void startLocationUpdates() };
+      return (
+        <DriveBanner
+          leading={<IconTile icon="mci:crosshairs-off" tone="warning" size={ICON_SIZE} />}
+          title={t(`status.${banner.type}`)}
+          detail={t(`status.${banner.type}Detail`)}
+          actions={banner.type === 'unavailable' ? [retryAction] : []}
+        />
+      );
+    }
+    case 'screenOn':
+      return (
+        <DriveBanner
+          leading={<IconTile icon="phone-portrait-outline" size={ICON_SIZE} />}
+          title={t('screenOn.title')}
+          detail={t('screenOn.detail')}
+          actions={[
+            { label: t('screenOn.action'), onPress: () => void requestBackgroundPermission() },
+          ]}
+        />
+      );
+  }
+}

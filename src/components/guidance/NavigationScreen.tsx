@@ -1,0 +1,208 @@
+import { router, Stack, useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Badge, Button, createStyles, OfflineBanner, useDialog } from '@/components/ui';
+import { floatingShadow, radii, spacing } from '@/lib/theme';
+
+import { ArrivalPanel } from './ArrivalPanel';
+import { BannerSlot } from './BannerSlot';
+import { DriveControls } from './DriveControls';
+import { DriveOptionsSheet } from './DriveOptionsSheet';
+import { type CameraMode, DrivingMap } from './DrivingMap';
+import { EtaBar } from './EtaBar';
+import { InstructionPanel } from './InstructionPanel';
+import { LimitAhead, SpeedPanel } from './SpeedPanel';
+import { useGuidance, useIsDriveActive, useSession } from './useGuidance';
+
+const MARGIN = spacing.md;
+const LANDSCAPE_COLUMN_WIDTH = 360;
+/** Leaves the map's attribution visible below the speed panel. */
+const ATTRIBUTION_HEIGHT = 28;
+/** The instruction panel at its tallest, which the route overview stays below. */
+const INSTRUCTION_HEIGHT = 190;
+
+function StatusPills() {
+  const { t } = useTranslation('guidance');
+  const styles = useStyles();
+  const isInTunnel = useSession(({ state }) => state.signal === 'tunnel');
+  return (
+    <View style={styles.pills}>
+      <OfflineBanner variant="floating" />
+      {isInTunnel && <Badge label={t('status.tunnel')} icon="mci:tunnel-outline" />}
+    </View>
+  );
+}
+
+function DrivingScreen() {
+  const { t } = useTranslation('guidance');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const dialog = useDialog();
+  const { endDrive } = useGuidance();
+  const isDriving = useSession(({ state }) => state.status === 'driving');
+  const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
+  const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
+  const [barHeight, setBarHeight] = useState(0);
+  const leaveFollowMode = useCallback(() => setCameraMode('free'), []);
+
+  const isLandscape = width > height;
+  const columnWidth = Math.min(LANDSCAPE_COLUMN_WIDTH, width / 2);
+  const mapWindow = useMemo(
+    () => ({
+      width,
+      height,
+      top: insets.top + (isLandscape ? 0 : INSTRUCTION_HEIGHT),
+      right: insets.right,
+      bottom: isLandscape ? insets.bottom : barHeight,
+      left: insets.left + (isLandscape ? columnWidth + MARGIN : 0),
+    }),
+    [barHeight, columnWidth, height, insets, isLandscape, width],
+  );
+
+  async function confirmEnd(): Promise<void> {
+    const options = { title: t('end.title'), confirmLabel: t('end.confirm'), isDestructive: true };
+    if (await dialog.confirm(options)) endDrive();
+  }
+
+  const instructions = (
+    <View style={styles.stack}>
+      {isDriving && <InstructionPanel />}
+      {!isLandscape && <BannerSlot />}
+      <StatusPills />
+    </View>
+  );
+  const mapControls = (
+    <View style={styles.mapControls}>
+      <View style={[styles.gauges, !isLandscape && styles.gaugesAboveAttribution]}>
+        {cameraMode === 'follow' ? (
+          isDriving && (
+            <>
+              <LimitAhead />
+              <SpeedPanel />
+            </>
+          )
+        ) : (
+          <Button
+            label={t('controls.recenter')}
+            icon="navigate"
+            variant="secondary"
+            size="large"
+            style={styles.recenter}
+            onPress={() => setCameraMode('follow')}
+          />
+        )}
+      </View>
+      {isDriving && <DriveControls />}
+    </View>
+  );
+  const bar = (
+    <View
+      style={[
+        styles.bar,
+        isLandscape ? styles.floatingBar : { paddingBottom: insets.bottom + MARGIN },
+      ]}
+      onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+    >
+      {isDriving ? (
+        <EtaBar
+          onEnd={() => void confirmEnd()}
+          onOpenOptions={() => setIsOptionsSheetOpen(true)}
+          onShowOverview={() => setCameraMode(cameraMode === 'overview' ? 'follow' : 'overview')}
+        />
+      ) : (
+        <ArrivalPanel onEnd={() => void confirmEnd()} />
+      )}
+    </View>
+  );
+
+  return (
+    <View testID="navigation-screen" style={styles.screen}>
+      <DrivingMap cameraMode={cameraMode} mapWindow={mapWindow} onUserGesture={leaveFollowMode} />
+      {isLandscape ? (
+        <View
+          style={[
+            styles.overlay,
+            styles.landscape,
+            {
+              paddingTop: insets.top + MARGIN,
+              paddingRight: insets.right + MARGIN,
+              paddingBottom: insets.bottom + MARGIN + ATTRIBUTION_HEIGHT,
+              paddingLeft: insets.left + MARGIN,
+            },
+          ]}
+        >
+          <View style={[styles.column, { width: columnWidth }]}>
+            {instructions}
+            {bar}
+          </View>
+          <View style={[styles.stack, styles.fill]}>
+            <BannerSlot />
+            {mapControls}
+          </View>
+        </View>
+      ) : (
+        <View style={styles.overlay}>
+          <View style={[styles.fill, { padding: MARGIN, paddingTop: insets.top + MARGIN }]}>
+            {instructions}
+            {mapControls}
+          </View>
+          {bar}
+        </View>
+      )}
+      {isOptionsSheetOpen && isDriving && (
+        <DriveOptionsSheet onClose={() => setIsOptionsSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+export function NavigationScreen() {
+  const isDriveActive = useIsDriveActive();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isFocused && !isDriveActive) router.dismissTo('/');
+  }, [isDriveActive, isFocused]);
+
+  return (
+    <>
+      {/* Panning the map from the screen's edge must not close it. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      {isDriveActive && <DrivingScreen />}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  // Android draws the native map over its siblings unless they have both a z-index and an elevation.
+  overlay: { ...StyleSheet.absoluteFill, zIndex: 1, elevation: 1, pointerEvents: 'box-none' },
+  landscape: { flexDirection: 'row', gap: MARGIN },
+  fill: { flex: 1, pointerEvents: 'box-none' },
+  column: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  stack: { gap: spacing.sm, pointerEvents: 'box-none' },
+  pills: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, pointerEvents: 'none' },
+  mapControls: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  gauges: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  gaugesAboveAttribution: { marginBottom: ATTRIBUTION_HEIGHT },
+  recenter: { borderRadius: radii.pill, boxShadow: floatingShadow },
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: MARGIN,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: floatingShadow,
+  },
+  floatingBar: { paddingHorizontal: MARGIN, borderRadius: radii.sheet },
+}));

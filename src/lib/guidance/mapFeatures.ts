@@ -1,0 +1,69 @@
+import type { FeatureCollection, Geometry } from 'geojson';
+
+import { convertToLngLat, createFeatureCollection, createPointFeature } from '@/lib/map/features';
+import type { OverlayLayer } from '@/lib/services/map';
+
+import type { GuidanceContext } from './guidanceState';
+import { isArrival, type Step } from './routePlan';
+import { findSegmentIndex, getBearingAt, getPositionAt, type Track } from './track';
+
+/** How much of the route the maneuver arrow covers on either side of the junction. */
+const ARROW_ARM_M = 45;
+const ARROW_MIN_ZOOM = 14.5;
+
+const ARROW_LINE = {
+  type: 'line',
+  minzoom: ARROW_MIN_ZOOM,
+  layout: { 'line-cap': 'round', 'line-join': 'round' },
+} as const;
+
+export const MANEUVER_LAYERS: OverlayLayer[] = [
+  { ...ARROW_LINE, id: 'maneuver-casing', paint: { 'line-color': '#0B3D66', 'line-width': 11 } },
+  { ...ARROW_LINE, id: 'maneuver-line', paint: { 'line-color': '#FFFFFF', 'line-width': 7 } },
+  {
+    id: 'maneuver-arrowhead',
+    type: 'symbol',
+    minzoom: ARROW_MIN_ZOOM,
+    filter: ['has', 'bearingDeg'],
+    layout: {
+      'icon-image': 'maneuver-arrowhead',
+      'icon-rotate': ['get', 'bearingDeg'],
+      'icon-rotation-alignment': 'map',
+      'icon-pitch-alignment': 'map',
+      'icon-allow-overlap': true,
+    },
+  },
+];
+
+export const TRAFFIC_LAYERS: OverlayLayer[] = [
+  {
+    id: 'traffic-alerts',
+    type: 'symbol',
+    layout: { 'icon-image': 'traffic-alert', 'icon-allow-overlap': true },
+  },
+];
+
+/** An arrow along the route through the junction of `step`. */
+export function createManeuverFeatures(track: Track, step: Step): FeatureCollection {
+  if (isArrival(step.maneuver)) return createFeatureCollection([]);
+  const fromM = step.startM - ARROW_ARM_M;
+  const toM = step.endM + ARROW_ARM_M;
+  const inner = track.vertices.slice(
+    findSegmentIndex(track, fromM) + 1,
+    findSegmentIndex(track, toM) + 1,
+  );
+  const tip = getPositionAt(track, toM);
+  const coordinates = [getPositionAt(track, fromM), ...inner, tip].map(convertToLngLat);
+  return createFeatureCollection<Geometry>([
+    { type: 'Feature', properties: {}, geometry: { type: 'LineString', coordinates } },
+    createPointFeature(tip, { bearingDeg: getBearingAt(track, toM) }),
+  ]);
+}
+
+export function createTrafficFeatures({ plan, hazards }: GuidanceContext): FeatureCollection {
+  return createFeatureCollection(
+    hazards
+      .filter(({ type }) => type === 'traffic')
+      .map(({ startM }) => createPointFeature(getPositionAt(plan.track, startM))),
+  );
+}
