@@ -34,7 +34,7 @@ IMPORT_RATE_LIMIT = RateLimit("trip-import", 20, timedelta(minutes=1))
 class OwnedTripView(GenericAPIView[Trip]):
     """Reading, routing, exporting and deleting stay available after Pro expires."""
 
-    permission_classes = [IsAuthenticated]
+    permission_classes: list[type[BasePermission]] = [IsAuthenticated]
     serializer_class = serializers.TripSerializer
     queryset = Trip.objects.none()
     lookup_field = "id"
