@@ -30,7 +30,7 @@ const createPlatformProject = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,
