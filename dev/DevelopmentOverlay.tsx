@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/components/app/runtimeContext';
 
 import { DemoLogins } from './DemoLogins';
+import { SimulatorOverlay } from './simulator/SimulatorOverlay';
 
 /** The end-to-end tests set this key, so that they see only what users see. */
 const HIDDEN_KEY = 'dev.isOverlayHidden';
@@ -17,6 +18,10 @@ export function DevelopmentOverlay() {
     void services.keyValueStore.getItem(HIDDEN_KEY).then((value) => setIsVisible(value === null));
   }, [services]);
 
-  if (!isVisible) return null;
-  return isSignedIn ? null : <DemoLogins />;
+  return (
+    <>
+      {isVisible && !isSignedIn && <DemoLogins />}
+      <SimulatorOverlay isVisible={isVisible} />
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import { GuidanceHost } from '@/components/guidance/GuidanceHost';
 import { UiProvider, useTheme, useUiFonts } from '@/components/ui';
 
 import { FailureScreen } from './FailureScreen';
@@ -53,6 +54,7 @@ export function RootLayout() {
         ) : (
           <RootStack />
         )}
+        <GuidanceHost />
         {services.Overlay && <services.Overlay />}
       </UiProvider>
     </GestureHandlerRootView>
