@@ -1344,7 +1344,7 @@ paths:
         schema:
           type: string
           minLength: 1
-        description: west,south,east,north. At most 2 degrees a side.
+        description: west,south,east,north in degrees
         required: true
       - in: query
         name: carriesPropane

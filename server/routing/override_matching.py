@@ -33,9 +33,13 @@ def normalize_name(name: str) -> str:
 
 
 def has_name(road: Road, road_name: str) -> bool:
-    """Compare with the name and each ref. A blank `road_name` matches a road that has neither."""
-    names = [name for name in (road.name, road.ref, *split_refs(road.ref)) if name] or [""]
-    return normalize_name(road_name) in map(normalize_name, names)
+    """Compare with the name and each ref. `road_name` may list alternatives, split by `;`.
+
+    A blank `road_name` matches a road that has neither.
+    """
+    names = split_refs(road.name) + split_refs(road.ref) or [""]
+    expected_names = set(map(normalize_name, split_refs(road_name) or [""]))
+    return not expected_names.isdisjoint(map(normalize_name, names))
 
 
 def find_roads_near(

@@ -6,7 +6,8 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
-from regions.geometry import METERS_PER_DEGREE, Bbox
+from core.fields import BoundingBox, BoundingBoxField
+from regions.geometry import METERS_PER_DEGREE
 from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
 from routing.route_request import Exclusion, LegOptions, RoadType, Stop
 from routing.route_serializers import JsonSerializer
@@ -115,15 +116,12 @@ def read_leg_options(data: dict[str, Any]) -> LegOptions:
 
 
 class RestrictionQuerySerializer(VehicleSerializer):
-    bbox = serializers.CharField(help_text="west,south,east,north. At most 2 degrees a side.")
+    bbox = BoundingBoxField()
 
-    def validate_bbox(self, value: str) -> Bbox:
-        try:
-            west, south, east, north = map(float, value.split(","))
-        except ValueError as error:
-            raise serializers.ValidationError("Expected west,south,east,north.") from error
-        if not (0 <= east - west <= MAX_BBOX_SIDE_DEG and 0 <= north - south <= MAX_BBOX_SIDE_DEG):
+    def validate_bbox(self, bbox: BoundingBox) -> BoundingBox:
+        sides = (bbox.east - bbox.west, bbox.north - bbox.south)
+        if not all(0 <= side <= MAX_BBOX_SIDE_DEG for side in sides):
             raise serializers.ValidationError(
-                f"Each side must be 0 to {MAX_BBOX_SIDE_DEG} degrees."
+                f"A side may span {MAX_BBOX_SIDE_DEG} degrees at most."
             )
-        return west, south, east, north
+        return bbox

@@ -3874,7 +3874,7 @@ export interface operations {
     restrictions_retrieve: {
         parameters: {
             query: {
-                /** @description west,south,east,north. At most 2 degrees a side. */
+                /** @description west,south,east,north in degrees */
                 bbox: string;
                 carriesPropane?: boolean;
                 heightM: number;
