@@ -1,0 +1,1 @@
+export { AddStopScreen as default } from '@/components/trips/AddStopScreen';

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, Text, useUnitSystem } from '@/components/ui';
+import { spacing } from '@/lib/theme';
+import { describeTripDates, describeTripEnds, describeTripSize } from '@/lib/trips/describeTrip';
+import type { Trip } from '@/lib/trips/types';
+
+import { TripThumbnail } from './TripThumbnail';
+
+export function TripCard({ trip, onPress }: { trip: Trip; onPress: () => void }) {
+  const unitSystem = useUnitSystem();
+  const dates = describeTripDates(trip);
+  return (
+    <Card isPadded={false} style={styles.card} onPress={onPress}>
+      <TripThumbnail trip={trip} size={96} />
+      <View style={styles.body}>
+        {dates !== null && (
+          <Text variant="eyebrow" color="accentText">
+            {dates}
+          </Text>
+        )}
+        <Text variant="card" numberOfLines={2}>
+          {trip.name}
+        </Text>
+        <Text variant="support" color="textSecondary" numberOfLines={2}>
+          {describeTripEnds(trip)}
+        </Text>
+        {trip.stops.length > 0 && (
+          <Text variant="meta" color="textMuted">
+            {describeTripSize(trip, unitSystem)}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  body: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,247 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useApp, useIsOnline, useIsPro } from '@/components/app/runtimeContext';
+import { useStartGuidance } from '@/components/guidance/useStartGuidance';
+import { BaseMap } from '@/components/map/BaseMap';
+import { PackRow } from '@/components/packs/PackRow';
+import { RestrictionSigns } from '@/components/routes/RestrictionSigns';
+import { RouteLayers } from '@/components/routes/RouteLayers';
+import {
+  Button,
+  createStyles,
+  describeRequestError,
+  IconButton,
+  MapButton,
+  OfflineBanner,
+  Sheet,
+  SheetScrollView,
+  StatRow,
+  StatusView,
+  Text,
+  useDialog,
+  useGoBack,
+  useToast,
+  useUnitSystem,
+  type SheetHandle,
+} from '@/components/ui';
+import type { LatLng } from '@/lib/geo/geometry';
+import { describeRoadDataDate } from '@/lib/routes/describeRoute';
+import type { MapController } from '@/lib/services/map';
+import { sizes, spacing } from '@/lib/theme';
+import { describeTripDates, describeTripEnds, listTripTotals } from '@/lib/trips/describeTrip';
+import { getBlockingRestrictions, getTripBounds } from '@/lib/trips/tripLegs';
+import { deleteStoredTrip } from '@/lib/trips/tripRepository';
+import type { Trip } from '@/lib/trips/types';
+
+import { TripBanners } from './TripBanners';
+import { TripLoader } from './TripLoader';
+import { TripTimeline } from './TripTimeline';
+import { useTripRoute, type TripRouteState } from './useTripRoute';
+
+const SHEET_HEIGHT_RATIO = 0.56;
+const SNAP_POINTS = ['22%', `${SHEET_HEIGHT_RATIO * 100}%`, '100%'];
+const DEFAULT_SNAP_INDEX = 1;
+const FOOTER_HEIGHT = 80;
+const POSITION_ZOOM = 13;
+
+function DeleteTripButton({ trip }: { trip: Trip }) {
+  const { t } = useTranslation('trips', { keyPrefix: 'delete' });
+  const app = useApp();
+  const dialog = useDialog();
+  const toast = useToast();
+  const router = useRouter();
+  const deletion = useMutation({
+    mutationFn: () => deleteStoredTrip(app, trip.id),
+    onSuccess: () => {
+      router.dismissTo('/trips');
+      toast.show({ message: t('done') });
+    },
+    onError: (error) => toast.show({ message: describeRequestError(error), tone: 'error' }),
+  });
+
+  async function confirmDeletion() {
+    const isConfirmed = await dialog.confirm({
+      title: t('title', { name: trip.name }),
+      message: t('message'),
+      confirmLabel: t('confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+  return (
+    <Button
+      label={t('action')}
+      icon="trash-outline"
+      variant="plain"
+      isLoading={deletion.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+function StartButton({ trip, route, isLoading }: TripRouteState & { trip: Trip }) {
+  const { t } = useTranslation('trips', { keyPrefix: 'overview' });
+  const startGuidance = useStartGuidance();
+  const isPro = useIsPro();
+  const needsPro = !useIsOnline() && !isPro;
+  return (
+    <>
+      {needsPro && (
+        <Text variant="support" color="textSecondary" align="center">
+          {t('offlineNeedsPro')}
+        </Text>
+      )}
+      <Button
+        label={t('startNavigation')}
+        icon="navigate"
+        size="large"
+        disabled={route === null || needsPro}
+        isLoading={route === null && isLoading}
+        onPress={() => route && startGuidance({ route, stops: trip.stops, tripId: trip.id })}
+      />
+    </>
+  );
+}
+
+function TripOverview({ trip }: { trip: Trip }) {
+  const { t } = useTranslation(['trips', 'ui']);
+  const styles = useStyles();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const isPro = useIsPro();
+  const unitSystem = useUnitSystem();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const map = useRef<MapController>(null);
+  const sheet = useRef<SheetHandle>(null);
+  const routeState = useTripRoute(trip);
+  const { legs, sections, route, isLoading } = routeState;
+  const hasLegs = legs.length > 0;
+
+  const topInset = insets.top + sizes.button + 2 * spacing.sm;
+  const footerHeight = FOOTER_HEIGHT + insets.bottom;
+  const coveredHeight = footerHeight + (height - footerHeight - topInset) * SHEET_HEIGHT_RATIO;
+  const padding = useMemo(
+    () => ({
+      top: topInset + spacing.lg,
+      bottom: coveredHeight + spacing.xxl,
+      left: 40,
+      right: 40,
+    }),
+    [topInset, coveredHeight],
+  );
+  const camera = useMemo(() => {
+    const bounds = getTripBounds(trip.stops, sections);
+    return bounds && { bounds, padding, maxZoom: POSITION_ZOOM };
+  }, [trip.stops, sections, padding]);
+  const blockingRestrictions = useMemo(() => getBlockingRestrictions(legs), [legs]);
+
+  function showPosition(center: LatLng) {
+    sheet.current?.snapToIndex(DEFAULT_SNAP_INDEX);
+    map.current?.moveCamera({ center, zoom: POSITION_ZOOM, padding });
+  }
+  const openEditor = () => router.push(`/trips/${trip.id}/edit`);
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.fill}>
+        <Text variant="sheet" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {trip.name}
+        </Text>
+        <Text variant="support" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {describeTripDates(trip) ?? describeTripEnds(trip)}
+        </Text>
+      </View>
+      {isPro && (
+        <IconButton
+          icon="pencil-outline"
+          variant="filled"
+          label={t('overview.edit')}
+          onPress={openEditor}
+        />
+      )}
+    </View>
+  );
+  const footer = hasLegs ? (
+    <StartButton trip={trip} {...routeState} />
+  ) : (
+    <Button label={t('overview.addStops')} icon="add" size="large" onPress={openEditor} />
+  );
+
+  return (
+    <View style={styles.fill} testID="trip-overview">
+      <BaseMap ref={map} camera={camera} bottomInset={coveredHeight}>
+        <RouteLayers route={sections} stops={trip.stops} areStopsNumbered />
+        <RestrictionSigns restrictions={blockingRestrictions} variant="blocking" />
+      </BaseMap>
+      <View style={[styles.controls, { top: insets.top + spacing.sm }]}>
+        <MapButton icon="arrow-back" label={t('ui:back')} onPress={goBack} />
+        <OfflineBanner variant="floating" />
+        <MapButton
+          icon="scan-outline"
+          label={t('overview.showRoute')}
+          disabled={camera === null}
+          onPress={() => camera && map.current?.moveCamera(camera)}
+        />
+      </View>
+      <Sheet
+        ref={sheet}
+        label={t('trip')}
+        snapPoints={SNAP_POINTS}
+        initialIndex={DEFAULT_SNAP_INDEX}
+        topInset={topInset}
+        header={header}
+        footer={footer}
+      >
+        <SheetScrollView>
+          {hasLegs ? (
+            <StatRow items={listTripTotals(trip, legs, unitSystem)} />
+          ) : (
+            <StatusView
+              icon="trail-sign-outline"
+              title={t('overview.needsStopsTitle')}
+              message={t('overview.needsStopsMessage')}
+            />
+          )}
+          <TripBanners {...routeState} />
+          {hasLegs && isPro && <PackRow trip={trip} route={route} />}
+          <TripTimeline
+            trip={trip}
+            legs={legs}
+            isLoading={isLoading}
+            onShowPosition={showPosition}
+          />
+          {sections[0] && (
+            <Text variant="meta" color="textMuted">
+              {describeRoadDataDate(sections[0])}
+            </Text>
+          )}
+          <DeleteTripButton trip={trip} />
+        </SheetScrollView>
+      </Sheet>
+    </View>
+  );
+}
+
+export function TripOverviewScreen() {
+  return <TripLoader Content={TripOverview} />;
+}
+
+const useStyles = createStyles(() => ({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  controls: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+}));
