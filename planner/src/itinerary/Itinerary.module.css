@@ -1,0 +1,134 @@
+.stops {
+  /* The distance from the list's left edge to the centre of the stop numbers. */
+  --rail-offset: 38px;
+
+  &:has([data-dragging]) :is(.leg, .day) {
+    opacity: 0.15;
+  }
+}
+
+.day {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 0 var(--space-sm);
+  margin: var(--space-sm) 0;
+  padding: var(--space-sm) var(--space-md);
+  border-radius: var(--radius-sm);
+  background: var(--color-surfaceMuted);
+  color: var(--color-textSecondary);
+  font: var(--font-meta);
+
+  &:first-child {
+    margin-top: 0;
+  }
+}
+
+.dayTitle {
+  composes: eyebrow from '../ui/surfaces.module.css';
+}
+
+.stop {
+  position: relative;
+  display: flex;
+  align-items: center;
+  min-height: 44px;
+  border-radius: var(--radius-sm);
+  background: var(--color-surface);
+
+  &[data-dragging] {
+    z-index: 1;
+    background: var(--color-surfaceRaised);
+    box-shadow: var(--shadow-floating);
+    outline: 1px solid var(--color-accent);
+  }
+}
+
+.handle {
+  display: grid;
+  flex: none;
+  align-self: stretch;
+  place-items: center;
+  width: 24px;
+  border-radius: var(--radius-xs);
+  color: var(--color-textMuted);
+  cursor: grab;
+  touch-action: none;
+
+  &:disabled {
+    visibility: hidden;
+  }
+}
+
+.number {
+  composes: stopNumber from '../ui/surfaces.module.css';
+}
+
+.label {
+  flex: 1;
+  min-width: 0;
+  margin: 0 var(--space-xs);
+  font: var(--font-card);
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+
+.nights {
+  display: flex;
+  align-items: center;
+  border-radius: var(--radius-sm);
+  color: var(--color-textMuted);
+
+  &[data-overnight] {
+    background: var(--color-accentTint);
+    color: var(--color-accentText);
+  }
+  & output {
+    display: flex;
+    align-items: center;
+    gap: 3px;
+    font-variant-numeric: tabular-nums;
+    font-weight: 700;
+  }
+}
+
+.leg {
+  display: grid;
+  gap: 6px;
+  margin-left: calc(var(--rail-offset) - 1px);
+  padding: var(--space-xs) 0 var(--space-sm) 23px;
+  border-left: 2px solid var(--color-borderStrong);
+
+  &:not([data-status='routed']) {
+    border-left-style: dashed;
+  }
+  &[data-status='failed'] {
+    border-left-color: var(--color-errorText);
+  }
+  & > p {
+    display: flex;
+    align-items: center;
+    gap: var(--space-sm);
+    color: var(--color-textSecondary);
+  }
+}
+
+.hint {
+  padding-left: 62px;
+  color: var(--color-textSecondary);
+}
+
+.note {
+  display: flex;
+  gap: var(--space-sm);
+  margin-top: auto;
+  padding-top: var(--space-md);
+  color: var(--color-textMuted);
+  font: var(--font-meta);
+
+  & strong {
+    display: block;
+    color: var(--color-textSecondary);
+    font-weight: 600;
+  }
+}
