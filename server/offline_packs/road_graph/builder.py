@@ -20,8 +20,7 @@ from offline_packs.road_graph.graph_format import (
 from offline_packs.road_graph.restriction_encoder import encode_restrictions
 from offline_packs.road_graph.road_index import RoadIndex
 from regions.report import read_report
-from regions.road_store import RoadStore
-from routing.road_network import load_road_network
+from routing.road_network import RoadNetwork, load_road_network
 
 ESTIMATED_HEADER_BYTES = 128
 ESTIMATED_BYTES_PER_TILE = 32
@@ -30,7 +29,12 @@ ESTIMATED_BYTES_PER_SPAN = 50
 
 def build_road_graph(region_directory: Path, corridor: BaseGeometry, output_path: Path) -> None:
     """Write every tile that touches `corridor` (lng/lat), with the active overrides applied."""
-    network = load_road_network(region_directory)
+    write_road_graph(region_directory, load_road_network(region_directory), corridor, output_path)
+
+
+def write_road_graph(
+    region_directory: Path, network: RoadNetwork, corridor: BaseGeometry, output_path: Path
+) -> None:
     # A tile without roads is listed too: it tells the phone that the pack covers that area.
     tile_sizes = dict.fromkeys(find_tile_keys(corridor), 0)
     metadata = {
@@ -40,13 +44,12 @@ def build_road_graph(region_directory: Path, corridor: BaseGeometry, output_path
     }
     with (
         closing(RoadIndex(region_directory)) as index,
-        closing(RoadStore(region_directory)) as store,
         TemporaryFile() as tile_file,
         output_path.open("wb") as output_file,
     ):
         for tile in index.iterate_tiles(list(tile_sizes)):
             restrictions = network.get_restrictions(set(tile.edge_road_ids.tolist()))
-            content = tile.content + encode_restrictions(tile, restrictions, store)
+            content = tile.content + encode_restrictions(tile, restrictions, network.store)
             tile_sizes[tile.key] = tile_file.write(content)
         output_file.write(encode_header(metadata, list(tile_sizes), list(tile_sizes.values())))
         tile_file.seek(0)
