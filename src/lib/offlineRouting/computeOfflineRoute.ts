@@ -8,7 +8,7 @@ import { CurrentRoute, type RouteProgress } from './route/currentRoute';
 import { findNearbyRestrictions, mergeNearbyRestrictions } from './route/nearbyRestrictions';
 import type { RouteSection } from './route/section';
 import { Costing } from './search/costing';
-import { isOnClosedRoad, planPath } from './search/planPath';
+import { addClosureMouths, isOnClosedRoad, planPath } from './search/planPath';
 import type { NearbyRestriction, Route, RouteRequest } from './types';
 
 export interface OfflineRouteOptions {
@@ -84,7 +84,8 @@ async function computeLeg(
   const [origin, destination] = costing.request.stops.slice(legIndex);
   const isFirstLeg = legIndex === 0;
   const headingDeg = (isFirstLeg ? costing.request.headingDeg : null) ?? undefined;
-  const origins = await snapStop(network, origin, 'origin', headingDeg);
+  const snappedOrigins = await snapStop(network, origin, 'origin', headingDeg);
+  const origins = addClosureMouths(costing, snappedOrigins, headingDeg);
   const destinations = await snapStop(network, destination, 'destination');
   const findJoin = isFirstLeg ? currentRoute?.createJoinFinder(destination) : undefined;
   if (origins.length === 0 || (destinations.length === 0 && !findJoin)) {

@@ -69,9 +69,13 @@ export function classifyJunction(
   }
   const isGentle = Math.abs(angleDeg) <= MAX_SLIGHT_ANGLE_DEG;
   if (changedFlags & LINK && from.flags & LINK && isGentle && branches.length === 0) {
-    return getRoadClass(from) <= TRUNK && getRoadClass(to) <= TRUNK ? 'merge' : null;
+    return getRoadClass(to) <= TRUNK && isNamed(to.signs) ? 'merge' : null;
   }
   return classifyRoadChoice(from, to, angleDeg, branches);
+}
+
+function isNamed({ name, refs }: RoadSigns): boolean {
+  return name !== undefined || refs !== undefined;
 }
 
 function getRoadClass({ flags }: { flags: number }): number {
@@ -148,7 +152,6 @@ function classifyRoadChoice(
     return angleDeg >= rival.angleDeg ? 'keepRight' : 'keepLeft';
   }
   const isStraightest = rivals.every((other) => Math.abs(other.angleDeg) > Math.abs(angleDeg));
-  const isNamed = to.signs.name !== undefined || to.signs.refs !== undefined;
-  if ((isStraightest || isLesserRival) && (continuesRoad || !isNamed)) return null;
+  if ((isStraightest || isLesserRival) && (continuesRoad || !isNamed(to.signs))) return null;
   return turn;
 }

@@ -5,13 +5,20 @@ import type { RoadSigns } from '../graph/roadTile';
 import type { Maneuver, ManeuverType, Stop } from '../types';
 import type { DrivenPath, DrivenStep } from './drivenSteps';
 import { formatArrival, formatDeparture, formatInstruction } from './instructions';
-import { classifyJunction, findBranches, isSameRoad } from './junctions';
+import { classifyJunction, classifyTurn, findBranches, isSameRoad } from './junctions';
 import { describeLanes } from './lanes';
 
-/** Two turns this close together cross a median, and are one U-turn. */
 const MAX_CROSSOVER_LENGTH_M = 45;
+const MAX_SLIP_LANE_LENGTH_M = 120;
 const MIN_ARRIVAL_SIDE_DISTANCE_M = 5;
-const LEFT_TURNS: ManeuverType[] = ['slightLeft', 'left', 'sharpLeft'];
+const TURNS: ManeuverType[] = [
+  'slightLeft',
+  'left',
+  'sharpLeft',
+  'slightRight',
+  'right',
+  'sharpRight',
+];
 
 interface Decision {
   type: ManeuverType;
@@ -60,23 +67,42 @@ function findDecisions(steps: DrivenStep[]): Decision[] {
     const onwardIndex = findOnwardIndex(steps, stepIndex);
     const type = classifyJunction(steps[stepIndex - 1], step, steps[onwardIndex]);
     const last = decisions[decisions.length - 1];
-    const gapM = step.distanceBeforeM - steps[last.stepIndex].distanceBeforeM;
-    if (type === 'uturnLeft' && LEFT_TURNS.includes(last.type) && gapM <= MAX_CROSSOVER_LENGTH_M) {
-      decisions[decisions.length - 1] = {
-        type,
-        stepIndex: last.stepIndex,
-        roadStepIndex: stepIndex,
-      };
-    } else if (
-      type &&
-      !(type === 'continue' && isSameRoad(steps[last.roadStepIndex].signs, step.signs))
-    ) {
-      const namesOnwardRoad =
-        onwardIndex < steps.length && !type.startsWith('exit') && !step.signs.toward;
+    const combinedType = combineTurns(steps, last, stepIndex, type);
+    const staysOnRoad =
+      type === 'continue' && isSameRoad(steps[last.roadStepIndex].signs, step.signs);
+    if (combinedType) {
+      decisions[decisions.length - 1] = { ...last, type: combinedType, roadStepIndex: stepIndex };
+    } else if (type && !staysOnRoad) {
+      const isSignposted = type === 'exitLeft' || type === 'exitRight' || step.signs.toward;
+      const namesOnwardRoad = onwardIndex < steps.length && !isSignposted;
       decisions.push({ type, stepIndex, roadStepIndex: namesOnwardRoad ? onwardIndex : stepIndex });
     }
   }
   return decisions;
+}
+
+/** The one maneuver that a driver sees in `last` and the next junction: a median or a slip lane. */
+function combineTurns(
+  steps: DrivenStep[],
+  last: Decision,
+  stepIndex: number,
+  type: ManeuverType | null,
+): ManeuverType | null {
+  const first = steps[last.stepIndex];
+  const step = steps[stepIndex];
+  const gapM = step.distanceBeforeM - first.distanceBeforeM;
+  if (!TURNS.includes(last.type) || gapM > MAX_SLIP_LANE_LENGTH_M) return null;
+  if (type === 'uturnLeft') {
+    const isCrossover = gapM <= MAX_CROSSOVER_LENGTH_M && step.edge !== (first.edge ^ 1);
+    return isCrossover ? type : null;
+  }
+  const isSlipLane =
+    steps.slice(last.stepIndex, stepIndex).every(({ flags }) => flags & LINK) &&
+    stepIndex === last.roadStepIndex;
+  if (!isSlipLane || type === 'merge') return null;
+  const approach = steps[last.stepIndex - 1];
+  const bearingBeforeDeg = approach.tile.getEndBearingDeg(approach.edge);
+  return classifyTurn(getTurnAngleDeg(bearingBeforeDeg, step.tile.getStartBearingDeg(step.edge)));
 }
 
 /** The first step from `stepIndex` that is neither a link nor a roundabout, or the step count. */

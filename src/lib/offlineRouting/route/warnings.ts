@@ -3,6 +3,7 @@ import { getDistanceM, type LatLng } from '@/lib/geo/geometry';
 import { DEAD_END, FERRY, MOTORWAY, ROAD_CLASS_MASK, TOLL, UNPAVED } from '../graph/format';
 import { isClosingRestriction } from '../restrictions';
 import type { Costing } from '../search/costing';
+import { getExitedZones } from '../search/pathStep';
 import type { Restriction, RouteWarning } from '../types';
 import { type DrivenPath, type DrivenStep, findVertexAt, getRoadLabel } from './drivenSteps';
 
@@ -10,7 +11,7 @@ type WarningKind = RouteWarning['kind'];
 
 const MAX_SILENT_STOP_OFFSET_M = 100;
 
-/** Without `destination` the path continues on another route. */
+/** A stop that is null gets no warning about its distance from the road. */
 export function buildWarnings(
   path: DrivenPath,
   costing: Costing,
@@ -18,8 +19,9 @@ export function buildWarnings(
   destination: LatLng | null,
 ): RouteWarning[] {
   const warnings: RouteWarning[] = origin ? buildStopWarning(path, origin, 0) : [];
-  path.steps.forEach((step, index) => {
-    if (turnsRound(step, path.steps[index - 1])) {
+  for (const step of path.steps) {
+    // Leaving a dead end that the path entered is turning round, by a loop if not on the spot.
+    if (step.isUTurn || getExitedZones(step) & DEAD_END) {
       const warning = createWarning(path, step, 'uTurn');
       warnings.push({ ...warning, endIndex: step.startIndex, distanceM: 0 });
     }
@@ -39,16 +41,10 @@ export function buildWarnings(
         limitKg: restriction.limitKg,
       });
     }
-  });
+  }
   return destination
     ? warnings.concat(buildStopWarning(path, destination, path.points.length - 1))
     : warnings;
-}
-
-/** True for a U-turn, and for the way out of a dead end that was entered only to turn round. */
-function turnsRound(step: DrivenStep, previous: DrivenStep | undefined): boolean {
-  if (step.isUTurn || !previous) return step.isUTurn;
-  return (previous.zones & ~previous.originZones & ~step.zones & DEAD_END) !== 0;
 }
 
 function findRoadWarningKinds({ flags }: DrivenStep, { request }: Costing): WarningKind[] {

@@ -48,15 +48,6 @@ export const EXEMPTION_ZONE = 1 << 17;
 export const CLOSED_ZONE = 1 << 18;
 export const ORIGIN_ZONES = FLAG_ZONES | TRUCK_RULE_ZONE | EXEMPTION_ZONE;
 
-export function getZoneExitPenaltyS(zones: number): number {
-  return (
-    (zones & EXEMPTION_ZONE ? EXEMPTION_PENALTY_S : 0) +
-    (zones & (UNPAVED | LOCAL_ACCESS) ? THROUGH_TRAFFIC_PENALTY_S : 0) +
-    (zones & DEAD_END ? DEAD_END_TURN_PENALTY_S : 0) +
-    (zones & (DRIVEWAY | TRUCK_RULE_ZONE) ? DISCOURAGED_PENALTY_S : 0)
-  );
-}
-
 /** A part of a directed edge. `Costing.evaluateStretch` sets its `zones`. */
 export interface Stretch {
   tile: RoadTile;
@@ -80,6 +71,8 @@ export interface ActiveSpan extends Omit<RestrictionSpan, 'restriction'> {
 
 export interface CostingOptions {
   avoidsPasses?: boolean;
+  /** For a leg that cannot keep dirt roads to its ends: their length counts, not their number. */
+  alternatesSurfaces?: boolean;
   /** Only to name the limiting restrictions. Such a path is never a route. */
   crossesClosures?: boolean;
 }
@@ -101,7 +94,17 @@ export class Costing {
   }
 
   withOptions(options: CostingOptions): Costing {
-    return new Costing(this.request, this.exclusions, options);
+    return new Costing(this.request, this.exclusions, { ...this.options, ...options });
+  }
+
+  getZoneExitPenaltyS(zones: number): number {
+    const throughZones = this.options.alternatesSurfaces ? LOCAL_ACCESS : LOCAL_ACCESS | UNPAVED;
+    return (
+      (zones & EXEMPTION_ZONE ? EXEMPTION_PENALTY_S : 0) +
+      (zones & throughZones ? THROUGH_TRAFFIC_PENALTY_S : 0) +
+      (zones & DEAD_END ? DEAD_END_TURN_PENALTY_S : 0) +
+      (zones & (UNPAVED | DRIVEWAY | TRUCK_RULE_ZONE) ? DISCOURAGED_PENALTY_S : 0)
+    );
   }
 
   /**

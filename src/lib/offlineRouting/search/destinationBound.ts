@@ -11,13 +11,7 @@ import { ROAD_CLASS_MASK, TERTIARY } from '../graph/format';
 import type { RoadNetwork } from '../graph/roadNetwork';
 import type { RoadTile } from '../graph/roadTile';
 import type { EdgePosition } from '../graph/snapping';
-import {
-  type Costing,
-  getZoneExitPenaltyS,
-  type Stretch,
-  TOP_SPEED_MPS,
-  U_TURN_PENALTY_S,
-} from './costing';
+import { type Costing, type Stretch, TOP_SPEED_MPS, U_TURN_PENALTY_S } from './costing';
 import type { NodeDistance } from './nodeDistance';
 import { getFlags } from './pathStep';
 import { mayReverseAt, NODE_PENALTIES_S } from './turns';
@@ -53,7 +47,7 @@ export async function computeDestinationBound(
     if (!tile.isDrivable(edge) || excessByEdgeId.has(tile.getEdgeId(edge))) return;
     const step = { tile, edge, startM: 0, endM: tile.lengthsM[edge >> 1], zones: 0, cost: 0 };
     const edgeCost = costing.evaluateStretch(step, false);
-    const costAfter = next.cost + turnCost + getZoneExitPenaltyS(step.zones & ~next.zones);
+    const costAfter = next.cost + turnCost + costing.getZoneExitPenaltyS(step.zones & ~next.zones);
     step.cost = costAfter + edgeCost;
     const excess = costAfter - getDistanceM(tile, tile.startNodes[edge ^ 1]) / TOP_SPEED_MPS;
     if (step.cost < Infinity) queue.push(step, excess);

@@ -11,14 +11,13 @@ import {
   CLOSED_ZONE,
   type Costing,
   EXEMPTION_ZONE,
-  getZoneExitPenaltyS,
   ORIGIN_ZONES,
   TOP_SPEED_MPS,
   U_TURN_PENALTY_S,
 } from './costing';
 import { computeDestinationBound, type DestinationBound, ZERO_BOUND } from './destinationBound';
 import { createNodeDistance, type NodeDistance } from './nodeDistance';
-import { getFlags, type PathStep } from './pathStep';
+import { getExitedZones, getFlags, type PathStep } from './pathStep';
 import {
   advanceTurnRestrictions,
   getTurnDurationS,
@@ -243,17 +242,17 @@ export class PathSearch {
 
   /** Adds the cost and duration of the step's own stretch. */
   private driveStep(step: PathStep): void {
-    const { tile, edge, previous } = step;
+    const { tile, edge } = step;
     step.cost += this.costing.evaluateStretch(step, (step.originZones & CLOSED_ZONE) !== 0);
     step.durationS += ((step.endM - step.startM) * 3.6) / tile.speedsKph[edge >> 1];
     step.originZones &= step.zones;
-    const exitedZones = previous ? previous.zones & ~previous.originZones & ~step.zones : 0;
+    const exitedZones = getExitedZones(step);
     if (exitedZones === 0) return;
     const isExemptionVoid =
       exitedZones & EXEMPTION_ZONE &&
       !this.costing.options.crossesClosures &&
       !this.isNearStop(tile, tile.startNodes[edge]);
-    step.cost += isExemptionVoid ? Infinity : getZoneExitPenaltyS(exitedZones);
+    step.cost += isExemptionVoid ? Infinity : this.costing.getZoneExitPenaltyS(exitedZones);
   }
 
   private estimateExcess(step: PathStep): number {
@@ -263,7 +262,9 @@ export class PathSearch {
     if (excess !== undefined) return excess;
     const zonesToLeave = step.zones & ~this.destinationZones;
     const { outerExcess } = this.bound;
-    return zonesToLeave ? Math.max(outerExcess, getZoneExitPenaltyS(zonesToLeave)) : outerExcess;
+    return zonesToLeave
+      ? Math.max(outerExcess, this.costing.getZoneExitPenaltyS(zonesToLeave))
+      : outerExcess;
   }
 
   private reachDestination(step: PathStep, offsetM: number): void {
@@ -283,7 +284,7 @@ export class PathSearch {
     this.offerPath({
       lastStep: step,
       join,
-      cost: step.cost + join.remainingDurationS + getZoneExitPenaltyS(zonesToLeave),
+      cost: step.cost + join.remainingDurationS + this.costing.getZoneExitPenaltyS(zonesToLeave),
       durationS: step.durationS + join.remainingDurationS,
     });
     if (this.maxStepCount === Infinity && zonesToLeave === 0) {

@@ -20,6 +20,11 @@ export function listSteps(lastStep: PathStep): PathStep[] {
   return steps.reverse();
 }
 
+/** The zones that the path leaves to begin `step`, after entering them on its way. */
+export function getExitedZones({ previous, zones }: PathStep): number {
+  return previous ? previous.zones & ~previous.originZones & ~zones : 0;
+}
+
 export function getFlags({ tile, edge }: Pick<Stretch, 'tile' | 'edge'>): number {
   return tile.flags[edge >> 1];
 }

@@ -1,33 +1,85 @@
 /** Chooses a leg's path: the pass rule, the exit from a closed road, and why there is no path. */
+import { UNPAVED } from '../graph/format';
 import type { RoadNetwork } from '../graph/roadNetwork';
-import type { EdgePosition } from '../graph/snapping';
+import { type EdgePosition, isAgainstHeading } from '../graph/snapping';
 import { getRuleKey } from '../graph/tileRestrictions';
 import { OfflineRouteError } from '../offlineRouteError';
 import { isClosedByMarginOnly, isRestrictionViolated } from '../restrictions';
 import type { LimitingRestriction, Restriction } from '../types';
 import { type Costing, DEAD_END_TURN_PENALTY_S, isPhysicalBarrier, type Stretch } from './costing';
 import { type Path, type PathQuery, PathSearch } from './pathSearch';
-import { listSteps } from './pathStep';
+import { getExitedZones, listSteps } from './pathStep';
 
 const MAX_PASS_DURATION_RATIO = 1.5;
+const MAX_ADDED_UNPAVED_DISTANCE_M = 100;
+const MOUTH_LENGTH_M = 5;
 /** A detour that costs this much more breaks a rule that ranks above the pass rule. */
 const RULE_PENALTY_THRESHOLD_S = DEAD_END_TURN_PENALTY_S / 2;
 
 export async function planPath(
   network: RoadNetwork,
-  costing: Costing,
+  requestCosting: Costing,
   query: PathQuery,
   legIndex: number,
 ): Promise<Path> {
-  const path = await new PathSearch(network, costing, query).findPath();
+  const findPath = (costing: Costing, maxDurationS?: number) =>
+    new PathSearch(network, costing, query, maxDurationS).findPath();
+
+  let costing = requestCosting;
+  let path = await findPath(costing);
   if (!path) throw await explainFailure(network, costing, query, legIndex);
+
+  if (listSteps(path.lastStep).some((step) => getExitedZones(step) & UNPAVED)) {
+    const alternatingCosting = costing.withOptions({ alternatesSurfaces: true });
+    const alternating = await findPath(alternatingCosting);
+    if (alternating && measureUnpavedM(alternating) < measureUnpavedM(path)) {
+      costing = alternatingCosting;
+      path = alternating;
+    }
+  }
+
   const restrictions = findRestrictions(costing, listSteps(path.lastStep));
   if (!restrictions.some(({ kind }) => kind === 'hazardousPass')) return path;
-
-  const detourCosting = costing.withOptions({ avoidsPasses: true });
   const maxDurationS = path.durationS * MAX_PASS_DURATION_RATIO;
-  const detour = await new PathSearch(network, detourCosting, query, maxDurationS).findPath();
-  return detour && detour.cost - path.cost < RULE_PENALTY_THRESHOLD_S ? detour : path;
+  const detour = await findPath(costing.withOptions({ avoidsPasses: true }), maxDurationS);
+  const isAcceptable =
+    detour &&
+    detour.cost - path.cost < RULE_PENALTY_THRESHOLD_S &&
+    measureUnpavedM(detour) <= measureUnpavedM(path) + MAX_ADDED_UNPAVED_DISTANCE_M;
+  return isAcceptable ? detour : path;
+}
+
+function measureUnpavedM({ lastStep }: Path): number {
+  return listSteps(lastStep)
+    .filter((step) => step.zones & UNPAVED)
+    .reduce((totalM, step) => totalM + step.endM - step.startM, 0);
+}
+
+/**
+ * A driver just inside a closed road is at its mouth, as far as GPS can tell, so this adds the
+ * roads that meet there. It needs the heading, to move the driver back and never through.
+ */
+export function addClosureMouths(
+  costing: Costing,
+  origins: EdgePosition[],
+  headingDeg?: number,
+): EdgePosition[] {
+  if (headingDeg === undefined || !isOnClosedRoad(costing, origins)) return origins;
+  const mouths = origins
+    .filter((origin) => origin.offsetM <= MOUTH_LENGTH_M && !isAgainstHeading(origin, headingDeg))
+    .flatMap(({ tile, edge, distanceM }) =>
+      tile
+        .getExits(tile.startNodes[edge])
+        .filter((exit) => tile.isDrivable(exit))
+        .map((exit) => ({
+          tile,
+          edge: exit,
+          offsetM: 0,
+          distanceM,
+          bearingDeg: tile.getStartBearingDeg(exit),
+        })),
+    );
+  return [...origins, ...mouths];
 }
 
 /** True if the road is closed, at the position itself, in every direction that a car could take. */
