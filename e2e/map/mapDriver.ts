@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Feature, GeoJSON } from 'geojson';
 import type { GeoJSONSource, Map as GlMap } from 'maplibre-gl';
 
-import type { LatLng } from '../../src/lib/geo/geometry';
+import { getDistanceM, type LatLng } from '../../src/lib/geo/geometry';
 
 const LONG_PRESS_DURATION_MS = 800;
 
@@ -68,4 +68,18 @@ export function pressMapAt(page: Page, position: LatLng): Promise<void> {
 
 export function longPressMapAt(page: Page, position: LatLng): Promise<void> {
   return clickMapAt(page, position, LONG_PRESS_DURATION_MS);
+}
+
+/** Returns the vertices of the route that the map draws. */
+export async function getDrawnRoute(page: Page): Promise<LatLng[]> {
+  return (await getOverlayFeatures(page, 'route')).flatMap(({ geometry, properties }) =>
+    geometry.type === 'LineString' && properties?.kind === 'route'
+      ? geometry.coordinates.map(([lng, lat]) => ({ lat, lng }))
+      : [],
+  );
+}
+
+export async function measureDistanceToDrawnRoute(page: Page, position: LatLng): Promise<number> {
+  await expect.poll(() => getDrawnRoute(page)).not.toEqual([]);
+  return Math.min(...(await getDrawnRoute(page)).map((point) => getDistanceM(point, position)));
 }
