@@ -5,7 +5,8 @@ from rest_framework import serializers
 
 from campgrounds.choices import Amenity, Discount, ParkType
 from campgrounds.models import Campground, SourceRecord
-from campgrounds.selectors import BoundingBox, count_weeks_since
+from campgrounds.selectors import count_weeks_since
+from core.fields import BoundingBoxField
 
 MAX_PAGE_SIZE = 5000
 
@@ -46,21 +47,10 @@ class CampgroundSourceSerializer(serializers.ModelSerializer[SourceRecord]):
 
 
 class CampgroundQuerySerializer(serializers.Serializer[None]):
-    bbox = serializers.CharField(required=False, help_text="west,south,east,north in degrees")
+    bbox = BoundingBoxField(required=False)
     q = serializers.CharField(required=False, allow_blank=True, max_length=100)
     cursor = serializers.UUIDField(required=False)
     limit = serializers.IntegerField(default=500, min_value=1, max_value=MAX_PAGE_SIZE)
-
-    def validate_bbox(self, value: str) -> BoundingBox:
-        try:
-            west, south, east, north = map(float, value.split(","))
-        except ValueError:
-            raise serializers.ValidationError("Expected west,south,east,north.") from None
-        if not (abs(west) <= 180 and abs(east) <= 180 and -90 <= south <= north <= 90):
-            raise serializers.ValidationError(
-                "Longitudes must be within ±180, latitudes within ±90, and south at most north."
-            )
-        return west, south, east, north
 
 
 class CampgroundPageSerializer(serializers.Serializer[None]):

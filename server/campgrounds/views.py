@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
-from campgrounds import selectors, serializers
+from campgrounds import selectors, serializers, summaries
 from campgrounds.models import Campground, SavedCampground
 from core.validation import validate_input
 
@@ -27,7 +27,7 @@ class CampgroundListView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_input(serializers.CampgroundQuerySerializer, request.query_params)
         campgrounds = selectors.select_listed_campgrounds(query.get("bbox"), query.get("q", ""))
-        page, cursor = selectors.load_summary_page(campgrounds, query.get("cursor"), query["limit"])
+        page, cursor = summaries.load_summary_page(campgrounds, query.get("cursor"), query["limit"])
         return Response({"results": page, "next": cursor})
 
 
@@ -41,7 +41,7 @@ class CampgroundChangesView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(serializers.ChangesQuerySerializer, request.query_params)
-        changes = selectors.load_changes(query.get("updated_since"), query["limit"])
+        changes = summaries.load_changes(query.get("updated_since"), query["limit"])
         return Response(
             {
                 "results": changes.results,

@@ -36,7 +36,7 @@ def read_files(paths: Sequence[Path]) -> list[RecordResult]:
     json_records: dict[SourceName, list[Any]] = {source: [] for source in JSON_FORMATS}
     for path in paths:
         try:
-            if path.name.lower().endswith(OSM_EXTRACT_SUFFIXES):
+            if path.name.endswith(OSM_EXTRACT_SUFFIXES):
                 results.extend(read_osm_extract(path))
             else:
                 source, records = _read_json_records(path)
@@ -79,9 +79,11 @@ def _decode_documents(text: str) -> Iterator[Any]:
 
 
 def _get_records(document: Any, list_key: str) -> list[Any]:
-    """Return the records of a page, of a bare list, or of a single record."""
-    records = document.get(list_key, document) if isinstance(document, dict) else document
-    return records if isinstance(records, list) else [records]
+    """Return the records of a page, of a list of pages or records, or of a single record."""
+    if isinstance(document, list):
+        return [record for entry in document for record in _get_records(entry, list_key)]
+    is_page = isinstance(document, dict) and isinstance(document.get(list_key), list)
+    return list(document[list_key]) if is_page else [document]
 
 
 def _has_tourism_tag(feature: Any) -> bool:

@@ -61,7 +61,7 @@ def _parse_facts(record: Mapping[str, Any]) -> CampgroundFacts:
 
 
 def _get_page_url(record: Mapping[str, Any]) -> str:
-    park_url = f"https://www.nps.gov/{record.get('parkCode', '')}"
+    park_url = f"https://www.nps.gov/{values.clean_text(record.get('parkCode'))}"
     return values.clean_website(record.get("url") or park_url)
 
 

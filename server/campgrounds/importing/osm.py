@@ -78,7 +78,8 @@ def parse_geojson_feature(feature: Mapping[str, Any]) -> RecordResult:
 def _get_feature_id(feature: Mapping[str, Any], tags: Tags) -> str:
     """Return "way/1" for osm_type and osm_id, Overpass's "way/1" or osmium's "w1"."""
     if "osm_type" in tags and "osm_id" in tags:
-        return f"{tags['osm_type']}/{tags['osm_id']}"
+        # A table tool that saw a missing value writes every id as a float.
+        return f"{tags['osm_type']}/{tags['osm_id'].removesuffix('.0')}"
     identifier = str(tags.get("@id") or feature.get("id") or tags.get("id"))
     match = re.search(r"\b(node|way|relation|n|w|r)[/:]?(\d+)$", identifier)
     element_types = {"n": "node", "w": "way", "r": "relation"}

@@ -108,7 +108,7 @@ def _parse_facility(facility: Record, campsites: list[Record]) -> tuple[Campgrou
 
 def _parse_name(facility: Record) -> str:
     """Drop the suffixes that keep RIDB names unique: "ALPINE (CO)", "MOLLIE B_WHITE RIVER"."""
-    name = re.sub(r"\s*(\(.*\)|_.*)\s*$", "", facility["FacilityName"])
+    name = re.sub(r"\s*(\(.*\)|_.*)\s*$", "", values.clean_text(facility["FacilityName"]))
     return values.clean_name(name)
 
 

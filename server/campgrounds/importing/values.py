@@ -18,7 +18,8 @@ MINOR_WORDS = frozenset({"OF", "THE", "AND", "AT", "ON", "IN"})
 
 
 def clean_text(value: str | None) -> str:
-    return " ".join((value or "").replace("\0", "").split())
+    """Collapse white space, and drop NUL and lone surrogates, which PostgreSQL refuses."""
+    return " ".join(re.sub("[\0\ud800-\udfff]", "", value or "").split())
 
 
 def convert_html_to_text(markup: str) -> str:

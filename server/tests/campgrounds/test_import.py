@@ -201,6 +201,27 @@ def test_gzip_byte_order_mark_crlf_and_blank_lines_change_nothing(tmp_path):
     assert get_rows() == expected_rows
 
 
+def test_pages_may_be_one_json_array(tmp_path):
+    pages = [{"data": [build_nps_record(id=record_id)]} for record_id in ("NPS-1", "NPS-2")]
+    (tmp_path / "pages.json").write_text(json.dumps(pages))
+
+    assert "2 accepted, 0 skipped" in run_import(tmp_path / "pages.json")
+
+
+def test_id_written_as_a_float_is_the_same_record(import_sources):
+    import_sources(osm=[build_feature(12)])
+
+    import_sources(osm=[build_feature(12.0, lat=45)])
+
+    assert Campground.objects.get().lat == 45
+
+
+def test_characters_that_the_database_refuses_are_dropped(import_sources):
+    import_sources(osm=[build_feature(name="Aspen\0 \ud83d Camp")])
+
+    assert Campground.objects.get().name == "Aspen Camp"
+
+
 def test_real_sources_import_together(sample_data_directory):
     directory = sample_data_directory / "campgrounds"
     paths = [*directory.glob("osm_*"), *directory.glob("nps_*"), *directory.glob("ridb_api/*")]
