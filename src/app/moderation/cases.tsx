@@ -1,0 +1,1 @@
+export { CaseQueueScreen as default } from '@/components/moderation/CaseQueueScreen';

@@ -1,0 +1,1 @@
+export { OverrideListScreen as default } from '@/components/moderation/OverrideListScreen';

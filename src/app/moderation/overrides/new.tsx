@@ -1,0 +1,1 @@
+export { NewOverrideScreen as default } from '@/components/moderation/NewOverrideScreen';

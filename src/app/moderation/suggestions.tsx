@@ -1,0 +1,1 @@
+export { SuggestionQueueScreen as default } from '@/components/moderation/SuggestionQueueScreen';

@@ -1,0 +1,1 @@
+export { TicketQueueScreen as default } from '@/components/moderation/TicketQueueScreen';

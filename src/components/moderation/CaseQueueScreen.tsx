@@ -1,0 +1,134 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useApp } from '@/components/app/runtimeContext';
+import { Badge, Card, createStyles, SegmentedControl, Text } from '@/components/ui';
+import type { Schemas } from '@/lib/api/types';
+import { joinDetails } from '@/lib/campgrounds/describeCampground';
+import { groupReasons } from '@/lib/moderation/describeItems';
+import type { ModerationCase } from '@/lib/moderation/types';
+import { radii, spacing } from '@/lib/theme';
+
+import { bindDecision, CardActions, CardButton, CardHeader, CardInset } from './CardParts';
+import { QueueScreen } from './QueueScreen';
+import { useModerationAction } from './useModerationAction';
+import { useModerationQueue } from './useModerationQueue';
+
+const LISTED_STATES = ['open', 'hidden'] as const;
+
+function CaseCard({ item }: { item: ModerationCase }) {
+  const { t } = useTranslation('moderation');
+  const styles = useStyles();
+  const { api } = useApp();
+  const { id, overall, reasons, thumbnailUris } = item;
+  const isOpen = item.state === 'open';
+  const mutation = useModerationAction({
+    send: (decision: Schemas['CaseDecision']) =>
+      api.post('/moderation/cases/{id}/decision', { path: { id }, body: { decision } }),
+    describeSuccess: (decision) => t(`cases.done.${decision}`),
+  });
+
+  return (
+    <Card accessibilityLabel={item.campgroundName}>
+      <CardHeader
+        icon={overall === null ? 'bulb-outline' : 'star-outline'}
+        title={item.campgroundName}
+        subtitle={joinDetails([
+          overall === null ? t('cases.tip') : t('cases.review', { stars: overall }),
+          item.authorName ?? t('deletedAuthor'),
+        ])}
+      />
+      <Text>{item.text}</Text>
+      {thumbnailUris.length > 0 && (
+        <View style={styles.photos}>
+          {thumbnailUris.map((uri, index) => (
+            <Image
+              key={index}
+              source={{ uri }}
+              alt={t('cases.photo', { number: index + 1 })}
+              cachePolicy="none"
+              contentFit="contain"
+              style={styles.photo}
+            />
+          ))}
+        </View>
+      )}
+      <CardInset>
+        <View style={styles.flagHeader}>
+          <Text variant="label" color="textSecondary">
+            {t('cases.flagCount', { count: reasons.length })}
+          </Text>
+          {item.status === 'hidden' ? (
+            <Badge label={t('cases.hiddenBadge')} tone="error" icon="eye-off-outline" />
+          ) : (
+            <Badge label={t('cases.visibleBadge')} tone="warning" icon="eye-outline" />
+          )}
+        </View>
+        {groupReasons(reasons).map((reason) => (
+          <Text key={reason} variant="support">
+            {reason}
+          </Text>
+        ))}
+      </CardInset>
+      <CardActions>
+        {isOpen && (
+          <CardButton
+            label={t('cases.hide')}
+            variant="destructive"
+            {...bindDecision(mutation, 'hide')}
+          />
+        )}
+        <CardButton
+          label={t(isOpen ? 'approve' : 'cases.restore')}
+          icon="checkmark"
+          {...bindDecision(mutation, 'approve')}
+        />
+      </CardActions>
+    </Card>
+  );
+}
+
+export function CaseQueueScreen() {
+  const { t } = useTranslation('moderation');
+  const { api } = useApp();
+  const [state, setState] = useState<(typeof LISTED_STATES)[number]>('open');
+  const queue = useModerationQueue(['cases', state], (cursor) =>
+    api.get('/moderation/cases', { query: { state, cursor } }),
+  );
+  const options = LISTED_STATES.map((value) => ({ value, label: t(`cases.states.${value}`) }));
+  return (
+    <QueueScreen
+      title={t('cases.title')}
+      queue={queue}
+      filter={
+        <SegmentedControl
+          label={t('stateFilter')}
+          options={options}
+          value={state}
+          onChange={setState}
+        />
+      }
+      renderItem={(item) => <CaseCard item={item} />}
+      emptyTitle={t(`cases.empty.${state}`)}
+      emptyMessage={t(`cases.emptyMessage.${state}`)}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  photo: {
+    width: '48%',
+    aspectRatio: 4 / 3,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+  flagHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+}));

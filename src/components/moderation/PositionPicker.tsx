@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { BaseMap } from '@/components/map/BaseMap';
+import { DestinationMarker } from '@/components/map/DestinationMarker';
+import { Banner, createStyles } from '@/components/ui';
+import type { LatLng } from '@/lib/geo/geometry';
+import type { CameraTarget } from '@/lib/services/map';
+import { floatingShadow, spacing } from '@/lib/theme';
+
+interface PositionPickerProps {
+  position: LatLng | null;
+  onChange(position: LatLng): void;
+  hint: string;
+  initialCamera?: CameraTarget;
+}
+
+/** A map on which a tap places the pin. */
+export function PositionPicker({ position, onChange, hint, initialCamera }: PositionPickerProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.map}>
+      <BaseMap initialCamera={initialCamera} onPress={onChange}>
+        {position && <DestinationMarker position={position} />}
+      </BaseMap>
+      <Banner icon="hand-left-outline" message={hint} style={styles.hint} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  map: { flex: 1 },
+  hint: { margin: spacing.md, backgroundColor: colors.surfaceRaised, boxShadow: floatingShadow },
+}));

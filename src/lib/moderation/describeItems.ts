@@ -1,0 +1,75 @@
+import { hasErrorStatus } from '../api/errors';
+import { i18n } from '../i18n';
+import { formatDimensionLimit, formatWeightLimit, type UnitSystem } from '../units';
+import type { PendingSuggestion, RestrictionOverride } from './types';
+
+const t = i18n.getFixedT(null, 'moderation');
+
+export function isAlreadyDecided(error: unknown): boolean {
+  return hasErrorStatus(error, 409) || hasErrorStatus(error, 404);
+}
+
+/** Returns each distinct reason once, with its count when several flags give it. */
+export function groupReasons(reasons: string[]): string[] {
+  return [...new Set(reasons)].map((reason) => {
+    const count = reasons.filter((other) => other === reason).length;
+    return count > 1 ? t('cases.repeatedReason', { reason, count }) : reason;
+  });
+}
+
+export function describeLimit(
+  { limitM, limitKg }: Pick<RestrictionOverride, 'limitM' | 'limitKg'>,
+  unitSystem: UnitSystem,
+): string | null {
+  if (limitM !== null) return formatDimensionLimit(limitM, unitSystem);
+  return limitKg === null ? null : formatWeightLimit(limitKg, unitSystem);
+}
+
+/** Returns a labelled line for each fact that the suggestion states. */
+export function listSuggestedFacts(
+  suggestion: PendingSuggestion,
+  unitSystem: UnitSystem,
+): { label: string; value: string }[] {
+  const { campground, types, addedAmenities, addedDiscounts } = suggestion;
+  return [
+    {
+      label: t('suggestions.type'),
+      value: types.map((type) => i18n.t(`campgrounds:types.${type}`)).join(', '),
+    },
+    {
+      label: t(campground ? 'suggestions.added' : 'suggestions.offers'),
+      value: listFeatures(addedAmenities, addedDiscounts),
+    },
+    {
+      label: t('suggestions.removed'),
+      value: listFeatures(suggestion.removedAmenities, suggestion.removedDiscounts),
+    },
+    { label: t('suggestions.siteLength'), value: describeSiteLength(suggestion, unitSystem) },
+    { label: t('suggestions.phone'), value: suggestion.phone },
+    { label: t('suggestions.website'), value: suggestion.website },
+  ].filter(({ value }) => value !== '');
+}
+
+function listFeatures(
+  amenities: PendingSuggestion['addedAmenities'],
+  discounts: PendingSuggestion['addedDiscounts'],
+): string {
+  return [
+    ...amenities.map((amenity) => i18n.t(`campgrounds:amenities.${amenity}`)),
+    ...discounts.map((discount) => i18n.t(`campgrounds:discounts.${discount}`)),
+  ].join(', ');
+}
+
+function describeSiteLength(
+  { campground, maxSiteLengthM }: PendingSuggestion,
+  unitSystem: UnitSystem,
+): string {
+  if (maxSiteLengthM === null) return '';
+  const proposed = formatDimensionLimit(maxSiteLengthM, unitSystem);
+  if (campground === null) return proposed;
+  const current =
+    campground.maxSiteLengthM === null
+      ? t('suggestions.unknownLength')
+      : formatDimensionLimit(campground.maxSiteLengthM, unitSystem);
+  return t('suggestions.lengthChange', { proposed, current });
+}
