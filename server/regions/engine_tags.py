@@ -28,6 +28,8 @@ UNPAVED_KINDS = {RestrictionKind.UNPAVED, RestrictionKind.ROUGH_ROAD}
 # costing offers, so it holds every paved road.
 PAVED_TAGS = {"surface": "asphalt", "maxspeed:hgv": "105", "hgv:national_network": "yes"}
 UNPAVED_TAGS = {"surface": "gravel", "maxspeed:hgv": "40"}
+# Valhalla's default for a track is walking pace. It drives this at 15 km/h.
+TRACK_TAGS = {"maxspeed:practical": "20"}
 
 COPIED_WAY_KEYS = {
     *("highway", "route", "service", "junction", "bridge", "tunnel", "layer", "toll", "duration"),
@@ -46,6 +48,8 @@ def build_way_tags(tags: Tags, rules: list[Rule]) -> dict[str, str]:
 
     is_unpaved = any(rule.kind in UNPAVED_KINDS for rule in rules)
     engine_tags |= UNPAVED_TAGS if is_unpaved else PAVED_TAGS
+    if tags.get("highway") == "track" and "maxspeed" not in tags:
+        engine_tags |= TRACK_TAGS
     if any(is_penalized_by_engine(rule) for rule in rules):
         engine_tags["hgv"] = "no"
 

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
@@ -5,6 +6,8 @@ from enum import StrEnum
 from regions.geometry import Coordinate
 
 type Tags = Mapping[str, str]
+
+KPH_PER_MPH = 1.609344
 
 
 class Structure(StrEnum):
@@ -19,6 +22,17 @@ def get_structure(tags: Tags) -> Structure:
     if tags.get("tunnel", "no") != "no":
         return Structure.TUNNEL
     return Structure.ROAD
+
+
+def parse_speed_kph(text: str) -> int | None:
+    match = re.fullmatch(r"([0-9]{1,3}) ?(mph)?", text)
+    return round(int(match[1]) * (KPH_PER_MPH if match[2] else 1)) if match else None
+
+
+def get_speed_limit_kph(tags: Tags, is_forward: bool) -> int | None:
+    """Return the posted limit, never a default."""
+    directed_key = "maxspeed:forward" if is_forward else "maxspeed:backward"
+    return parse_speed_kph(tags.get(directed_key) or tags.get("maxspeed", ""))
 
 
 def split_refs(ref: str | None) -> list[str]:

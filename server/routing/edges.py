@@ -1,6 +1,5 @@
 """Splits a line into the road edges that it follows."""
 
-import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -13,13 +12,12 @@ from regions.geometry import (
     locate_point,
 )
 from regions.road_store import RoadStore
-from regions.roads import Tags
+from regions.roads import Tags, get_speed_limit_kph
 from regions.segment_index import SegmentIndex, SegmentMatch
 
 # Covers the rounding of a polyline, which is 0.1 m.
 MATCH_TOLERANCE_M = 0.5
 PARTIAL_SEGMENT_TOLERANCE_M = 0.25
-KPH_PER_MPH = 1.609344
 
 
 class UnmatchedLineError(RuntimeError):
@@ -40,10 +38,7 @@ class Edge:
 
     @property
     def speed_limit_kph(self) -> int | None:
-        directed_key = "maxspeed:forward" if self.is_forward else "maxspeed:backward"
-        text = self.tags.get(directed_key) or self.tags.get("maxspeed", "")
-        match = re.fullmatch(r"([0-9]{1,3}) ?(mph)?", text)
-        return round(int(match[1]) * (KPH_PER_MPH if match[2] else 1)) if match else None
+        return get_speed_limit_kph(self.tags, self.is_forward)
 
     @property
     def is_tunnel(self) -> bool:

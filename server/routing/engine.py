@@ -97,7 +97,8 @@ class Engine:
 
 
 def build_location(coordinate: Coordinate, heading_deg: float | None = None) -> Json:
-    location = {"lon": coordinate[0], "lat": coordinate[1]}
+    # The default tolerance of 5 m can move a driver to the far side of a low bridge.
+    location = {"lon": coordinate[0], "lat": coordinate[1], "node_snap_tolerance": 1}
     return location if heading_deg is None else {**location, "heading": round(heading_deg) % 360}
 
 
