@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useUser } from '@/components/app/runtimeContext';
 import { useQueuedWrites } from '@/components/app/useQueuedWrites';
 import { ListRow, Screen, Section, Text } from '@/components/ui';
 
@@ -28,6 +29,7 @@ function SyncRow() {
 
 export function AccountScreen() {
   const { t } = useTranslation('account');
+  const { role } = useUser();
   const signOut = useSignOut();
   return (
     <Screen variant="tab" title={t('title')}>
@@ -39,10 +41,32 @@ export function AccountScreen() {
           title={t('content.savedParks')}
           onPress={() => router.push('/saved-parks')}
         />
+        <ListRow
+          icon="cloud-download-outline"
+          title={t('content.downloads')}
+          onPress={() => router.push('/downloads')}
+        />
+        <ListRow
+          icon="warning-outline"
+          title={t('content.reports')}
+          onPress={() => router.push('/reports')}
+        />
         <SyncRow />
       </Section>
       <SettingsSection />
       <Section title={t('help.title')}>
+        <ListRow
+          icon="chatbubbles-outline"
+          title={t('help.support')}
+          onPress={() => router.push('/support')}
+        />
+        {role === 'moderator' && (
+          <ListRow
+            icon="flag-outline"
+            title={t('help.moderation')}
+            onPress={() => router.push('/moderation')}
+          />
+        )}
         <ListRow
           icon="library-outline"
           title={t('sources.title')}

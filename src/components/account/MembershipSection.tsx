@@ -1,3 +1,4 @@
+import { isFuture } from 'date-fns';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,7 @@ function ProRow() {
   const { proExpiresAt } = useUser();
   const isPro = useIsPro();
   const status =
-    proExpiresAt === null
+    proExpiresAt === null || (!isPro && isFuture(proExpiresAt))
       ? t('upgradeHint')
       : t(isPro ? 'proActive' : 'proExpired', { date: formatDate(proExpiresAt) });
   return (

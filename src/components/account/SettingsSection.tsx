@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { VoiceRateRow } from '@/components/guidance/VoiceRateRow';
 import { Field, Section, SegmentedControl, UnitSystemControl, useSettings } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
@@ -26,6 +27,7 @@ export function SettingsSection() {
           onChange={setThemePreference}
         />
       </Field>
+      <VoiceRateRow />
     </Section>
   );
 }

@@ -70,7 +70,10 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
       <Text variant="hero" role="heading">
         {t('codeTitle')}
       </Text>
-      <Text color="textSecondary">{t('codeMessage', { email })}</Text>
+      <View>
+        <Text color="textSecondary">{t('codeMessage')}</Text>
+        <Text variant="card">{email}</Text>
+      </View>
       <CodeInput
         label={t('code')}
         value={code}

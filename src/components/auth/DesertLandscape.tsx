@@ -80,6 +80,10 @@ export function DesertLandscape() {
           <Stop offset={0} stopColor="#261614" />
           <Stop offset={1} stopColor={GROUND_COLOR} />
         </LinearGradient>
+        <LinearGradient id="headlight" x1="0" y1="0" x2="1" y2="0">
+          <Stop offset={0} stopColor="#FFE9B8" stopOpacity={0.5} />
+          <Stop offset={1} stopColor="#FFE9B8" stopOpacity={0} />
+        </LinearGradient>
       </Defs>
       <Rect width={390} height={410} fill="url(#sky)" />
       {STAR_POSITIONS.map(([x, y], index) => (
@@ -107,7 +111,7 @@ export function DesertLandscape() {
         strokeWidth={1.6}
         strokeDasharray="20 16"
       />
-      <Path d="M248 455l112-4v23z" fill="#FFE9B8" opacity={0.16} />
+      <Path d="M248 455l112-4v23z" fill="url(#headlight)" />
       <G transform="translate(104 400) scale(0.78)">
         <VehicleDrawing shape={rvShapes.classC} paint={DUSK_PAINT} />
       </G>

@@ -121,7 +121,10 @@ export function GarageScreen({ selectedRvId }: { selectedRvId?: string }) {
   const contentStyle = useListContentStyle();
   const refresh = useMutation({ mutationFn: garage.refetch });
   const rvs = garage.rvs ?? [];
-  const rv = rvs.find(({ id }) => id === selectedRvId) ?? rvs.find(({ id }) => id === activeRvId);
+  const rv =
+    rvs.find(({ id }) => id === selectedRvId) ??
+    rvs.find(({ id }) => id === activeRvId) ??
+    rvs.at(0);
   const maintenance = garage.maintenance?.find((candidate) => candidate.rv === rv);
 
   const header = rv && (

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -40,6 +41,7 @@ function TaskForm({ title, rv, progress, failedWriteId }: TaskFormProps) {
   const today = useToday();
   const unitSystem = useUnitSystem();
   const { task, lastService } = progress ?? {};
+  const [newTaskId] = useState(() => app.services.createUuid());
   const {
     control,
     handleSubmit,
@@ -59,12 +61,12 @@ function TaskForm({ title, rv, progress, failedWriteId }: TaskFormProps) {
   });
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
 
-  function saveTask(details: TaskDetails): Promise<void> {
-    if (!task) return createTask(app, { id: app.services.createUuid(), rvId: rv.id, ...details });
+  async function saveTask(details: TaskDetails): Promise<void> {
+    if (!task) return createTask(app, { id: newTaskId, rvId: rv.id, ...details });
     const changes = Object.fromEntries(
       Object.entries(details).filter(([field]) => dirtyFields[field as keyof TaskDetails]),
     );
-    return updateTask(app, task, changes, failedWriteId);
+    if (isDirty || failedWriteId) await updateTask(app, task, changes, failedWriteId);
   }
   const saving = useMutation({ mutationFn: saveTask, onSuccess: () => leaveScreen() });
 

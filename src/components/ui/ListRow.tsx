@@ -84,6 +84,7 @@ export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' 
 }
 
 export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: SwitchRowProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const control = (
     <Switch
@@ -94,10 +95,19 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
       trackColor={{ false: colors.borderStrong, true: colors.accent }}
       thumbColor={colors.onAccent}
       ios_backgroundColor={colors.borderStrong}
-      hitSlop={spacing.md}
     />
   );
-  return <ListRow {...rowProps} trailing={control} />;
+  // The whole row toggles for a thumb; screen readers and keyboards use the switch itself.
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={disabled ? undefined : () => onValueChange(!value)}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <ListRow {...rowProps} trailing={control} />
+    </Pressable>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

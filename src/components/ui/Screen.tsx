@@ -92,7 +92,9 @@ export function Screen({
           { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
-        <ScreenHeader variant={variant} {...headerProps} />
+        <View style={variant !== 'tab' && styles.headerBorder}>
+          <ScreenHeader variant={variant} {...headerProps} />
+        </View>
         {showsOfflineBanner && <OfflineBanner />}
         {isScrollable ? (
           <ScrollView
@@ -127,7 +129,7 @@ export function useListContentStyle() {
   return useMemo(
     () => ({
       paddingHorizontal: spacing.gutter,
-      paddingTop: spacing.sm,
+      paddingTop: spacing.md,
       paddingBottom: spacing.xl + bottom,
     }),
     [bottom],
@@ -151,12 +153,13 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
+  headerBorder: { borderBottomWidth: 1, borderBottomColor: colors.border },
   stackHeader: { minHeight: 60, paddingLeft: spacing.xs, paddingRight: spacing.sm },
   content: {
     flexGrow: 1,
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
   },
   listGap: { height: spacing.md },
 }));

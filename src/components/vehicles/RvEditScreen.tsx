@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import type { RvDetails } from '@/lib/vehicles/rvForm';
 import type { RvProfile } from '@/lib/vehicles/rvProfile';
-import { deleteRv, updateRv } from '@/lib/vehicles/rvRepository';
+import { deleteRv, getRvChanges, updateRv } from '@/lib/vehicles/rvRepository';
 
 import { RvFormFields } from './RvFormFields';
 import { useRvForm } from './useRvForm';
@@ -29,7 +29,7 @@ function RvEditForm({ rv }: { rv: RvProfile }) {
   const { form, context, leaveScreen } = useRvForm(rv);
 
   const update = useMutation({
-    mutationFn: ({ odometerKm: _odometerKm, ...changes }: RvDetails) => updateRv(app, rv, changes),
+    mutationFn: (details: RvDetails) => updateRv(app, rv, getRvChanges(rv, details)),
     onSuccess: (_, { name }) => {
       toast.show({ message: t('form.saved', { name }), tone: 'success' });
       leaveScreen();

@@ -24,7 +24,7 @@ export function RvSetupScreen() {
   const { form, context, leaveScreen } = useRvForm(NEW_RV_DRAFT);
 
   const creation = useMutation({
-    mutationFn: (details: RvDetails) => createRv(app, { id: rvId, ...details }),
+    mutationFn: (details: RvDetails) => createRv(app, rvId, details),
     onSuccess: ({ id, name }) => {
       toast.show({
         message: t(isFirstRv ? 'form.savedActive' : 'form.saved', { name }),

@@ -1,10 +1,12 @@
 import { fetchAllPages } from '@/lib/api/client';
-import type { Schemas, User } from '@/lib/api/types';
+import { hasErrorStatus } from '@/lib/api/errors';
+import type { User } from '@/lib/api/types';
 import { defineAppResource, type App } from '@/lib/app';
 import { i18n } from '@/lib/i18n';
 import type { QueuedWrite } from '@/lib/queue/types';
 
 import { getUrlRecordId, updateCachedList, upsertItem } from './cachedLists';
+import type { RvDetails } from './rvForm';
 import type { RvProfile } from './rvProfile';
 
 export const RVS_QUERY_KEY = ['rvs'];
@@ -13,15 +15,27 @@ export const RV_WRITE_PREFIX = 'rv.';
 const UPDATE_KIND = 'rv.update';
 const ACTIVATE_KIND = 'rv.activate';
 
-export type RvChanges = Partial<Omit<RvProfile, 'id' | 'userId'>>;
+type RvChanges = Partial<RvDetails>;
 
 export function fetchRvs({ api }: Pick<App, 'api'>, signal?: AbortSignal): Promise<RvProfile[]> {
   return fetchAllPages((cursor) => api.get('/rvs', { query: { cursor }, signal }));
 }
 
+/** Returns the fields of `details` that differ from `rv`. */
+export function getRvChanges(rv: RvProfile, details: RvChanges): RvChanges {
+  return Object.fromEntries(
+    Object.entries(details).filter(([field, value]) => rv[field as keyof RvChanges] !== value),
+  );
+}
+
 /** Needs the server, which decides whether the new RV becomes active. */
-export async function createRv(app: App, body: Schemas['RvProfileRequest']): Promise<RvProfile> {
-  const rv = await app.api.post('/rvs', { body });
+export async function createRv(app: App, id: string, details: RvDetails): Promise<RvProfile> {
+  let rv = await app.api.post('/rvs', { body: { id, ...details } });
+  // After a lost response, the server returns the first attempt, without later corrections.
+  const corrections = getRvChanges(rv, details);
+  if (Object.keys(corrections).length > 0) {
+    rv = await app.api.patch('/rvs/{id}', { path: { id }, body: corrections });
+  }
   await updateCachedList<RvProfile>(app, RVS_QUERY_KEY, (rvs) => upsertItem(rvs, rv));
   await app.reloadUser();
   return rv;
@@ -29,7 +43,9 @@ export async function createRv(app: App, body: Schemas['RvProfileRequest']): Pro
 
 /** Needs the server, which picks the next active RV. */
 export async function deleteRv(app: App, rvId: string): Promise<void> {
-  await app.api.delete('/rvs/{id}', { path: { id: rvId } });
+  await app.api.delete('/rvs/{id}', { path: { id: rvId } }).catch((error) => {
+    if (!hasErrorStatus(error, 404)) throw error;
+  });
   const obsoleteWrites = app.queue.store
     .getState()
     .writes.filter(({ resourceKey }) => resourceKey?.startsWith(rvId));
