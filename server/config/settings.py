@@ -3,6 +3,7 @@
 from config.base_settings import *  # noqa: F403
 from config.base_settings import (
     MIDDLEWARE,
+    REST_FRAMEWORK,
     build_database_settings,
     build_redis_channel_layers,
     env,
@@ -10,6 +11,7 @@ from config.base_settings import (
 
 SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": env.int("PROXY_COUNT")}
 DATABASES = build_database_settings(env.str("DATABASE_URL"))
 
 REDIS_URL = env.str("REDIS_URL")

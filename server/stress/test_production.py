@@ -85,13 +85,14 @@ async def test_pack_built_by_the_worker_downloads_from_s3(drivers):
     trip = (await driver.http.put(f"/trips/{uuid.uuid4()}", json=build_trip(0))).json()
     pack_id = (await driver.http.post("/packs", json={"tripId": trip["id"]})).json()["id"]
     pack = await poll_until(driver, f"/packs/{pack_id}", lambda body: body["state"] != "queued")
-    manifest = pack["manifest"]
+    section = pack["manifest"]["sections"][0]
+    chunk_end = section["offset"] + min(section["length"], pack["manifest"]["chunkSizeBytes"])
 
     redirect = await driver.http.get(f"/packs/{pack_id}/file")
-    headers = {"Range": f"bytes=0-{manifest['chunkSizeBytes'] - 1}"}
+    headers = {"Range": f"bytes={section['offset']}-{chunk_end - 1}"}
     chunk = httpx.get(redirect.headers["Location"], headers=headers, trust_env=False)
 
-    assert hashlib.sha256(chunk.content).hexdigest() == manifest["chunkHashes"][0]
+    assert hashlib.sha256(chunk.content).hexdigest() == section["chunkHashes"][0]
 
 
 async def test_photo_processed_by_the_worker_is_served(drivers):

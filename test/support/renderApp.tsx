@@ -4,6 +4,9 @@ import type { ReactNode } from 'react';
 import { RuntimeContext } from '@/components/app/runtimeContext';
 import type { Runtime } from '@/lib/runtime';
 
+// The router's testing library installs reanimated's mock, which lacks this hook.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
+
 /** Renders the app's real routes at `initialUrl`. */
 export function renderApp({ runtime }: { runtime: Runtime }, initialUrl = '/') {
   const wrapper = ({ children }: { children: ReactNode }) => (
