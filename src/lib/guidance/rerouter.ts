@@ -39,6 +39,7 @@ export function createRerouter(app: App, { getSession, updateSession }: SessionA
   /** The blocking hazards that a reroute has already tried to avoid. */
   const attemptedHazardKeys = new Set<string>();
   let latestRequest: AbortController | null = null;
+  let latestCause: RerouteCause | null = null;
 
   app.onClose(app.connectivity.onReconnect(() => attemptedHazardKeys.clear()));
 
@@ -100,6 +101,7 @@ export function createRerouter(app: App, { getSession, updateSession }: SessionA
     latestRequest?.abort();
     const request = new AbortController();
     latestRequest = request;
+    latestCause = cause;
     const drive = applyDriveChange(session, change);
     updateSession({ state: beginReroute(session.state) });
     try {
@@ -124,6 +126,20 @@ export function createRerouter(app: App, { getSession, updateSession }: SessionA
     }
   }
 
+  function handleOnRoute(session: GuidanceSession): void {
+    const { state, rerouteFailure } = session;
+    if (rerouteFailure && hasFailureLapsed(rerouteFailure, state.nowMs)) {
+      updateSession({ rerouteFailure: null });
+    }
+    if (!state.isRerouting) {
+      avoidBlockingHazard(session);
+    } else if (latestCause === 'offRoute') {
+      // The driver has found the route again.
+      latestRequest?.abort();
+      updateSession({ state: failReroute(state, false) });
+    }
+  }
+
   function avoidRoadAt(alongM: number): void {
     const session = getSession();
     if (session) void reroute('avoid', { excludedPoint: createExcludedPoint(session, alongM) });
@@ -133,15 +149,8 @@ export function createRerouter(app: App, { getSession, updateSession }: SessionA
     /** Called after each engine transition. */
     handleTransition(needsReroute: boolean): void {
       const session = getSession()!;
-      const { state, rerouteFailure } = session;
-      if (needsReroute) {
-        void reroute('offRoute');
-      } else if (state.status === 'driving' && isOnRoute(state) && !state.isRerouting) {
-        if (rerouteFailure && hasFailureLapsed(rerouteFailure, state.nowMs)) {
-          updateSession({ rerouteFailure: null });
-        }
-        avoidBlockingHazard(session);
-      }
+      if (needsReroute) void reroute('offRoute');
+      else if (session.state.status === 'driving' && isOnRoute(session.state)) handleOnRoute(session);
     },
 
     skipNextStop(): void {

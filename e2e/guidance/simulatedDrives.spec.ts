@@ -1,0 +1,56 @@
+import { test, expect } from '@playwright/test';
+import { isAxiosError } from 'axios';
+
+import type { LatLng } from '../../src/lib/geo/geometry';
+import { type Router, simulateDrive } from '../../test/lib/guidance/support/simulateDrive';
+import { createRandom } from '../../test/support/random';
+import { createAccount } from '../support/accounts';
+
+const DRIVE_COUNT = Number(process.env.DRIVE_COUNT ?? 200);
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 0);
+const MIN_ROUTE_DISTANCE_M = 1000;
+const VEHICLE = { heightM: 4.064, lengthM: 12.8, weightKg: 10_886 };
+
+// Needs no browser. It drives between the campgrounds of the served region: set REGION_FILE for real roads.
+test('seeded drives with GPS noise and wrong turns all arrive, with every prompt on time', async () => {
+  test.setTimeout(DRIVE_COUNT * 10_000);
+  const { api } = await createAccount();
+  const { results: campgrounds } = await api.get('/campgrounds', {
+    query: { bbox: '-180,-90,180,90' },
+  });
+
+  function createRouter({ lat, lng }: LatLng): Router {
+    return async (origin, headingDeg, excludedPoint) => {
+      const stops = [{ lat: origin.lat, lng: origin.lng }, { lat, lng }];
+      const excludedPoints = excludedPoint ? [excludedPoint] : [];
+      try {
+        return await api.post('/routes', { body: { ...VEHICLE, stops, headingDeg, excludedPoints } });
+      } catch (error) {
+        if (isAxiosError(error) && error.response?.status === 422) return null;
+        throw error;
+      }
+    };
+  }
+
+  const totals = { driveCount: 0, distanceKm: 0, promptCount: 0, wrongTurnCount: 0, rerouteCount: 0 };
+  const faults: string[] = [];
+  for (let seed = FIRST_SEED; totals.driveCount < DRIVE_COUNT; seed += 1) {
+    const random = createRandom(-seed - 2);
+    const pickCampground = () => campgrounds[Math.floor(random() * campgrounds.length)];
+    const router = createRouter(pickCampground());
+    const route = await router(pickCampground(), null);
+    if (route === null || route.distanceM < MIN_ROUTE_DISTANCE_M) continue;
+
+    const result = await simulateDrive(route, router, seed);
+    faults.push(...result.faults.map((fault) => `seed ${seed}: ${fault}`));
+    totals.driveCount += 1;
+    totals.distanceKm += Math.round(result.distanceM / 1000);
+    totals.promptCount += result.promptCount;
+    totals.wrongTurnCount += result.wrongTurnCount;
+    totals.rerouteCount += result.rerouteCount;
+  }
+
+  console.log(totals);
+  expect(faults).toEqual([]);
+  expect(totals.rerouteCount).toBeGreaterThan(0);
+});
