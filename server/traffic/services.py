@@ -106,14 +106,10 @@ def _find_duplicate(report: TrafficReport) -> TrafficAlert | None:
         .exclude(source=TrafficSource.WORK_ZONE)
         .select_for_update()
     )
-    return next(
-        (
-            alert
-            for alert in candidates
-            if _is_same_direction(alert.heading_deg, report.heading_deg)
-        ),
-        None,
-    )
+    for alert in candidates:
+        if _is_same_direction(alert.heading_deg, report.heading_deg):
+            return alert
+    return None
 
 
 def _is_same_direction(first_deg: float | None, second_deg: float | None) -> bool:

@@ -66,7 +66,7 @@ def parse_work_zone(feature: Any) -> WorkZone | None:
             "id": str(event_id),
             "geometry": {
                 "type": "LineString" | "MultiPoint",
-                "coordinates": [_, *_] as coordinates,
+                "coordinates": [_, *_] as points,
             },
             "properties": {
                 "core_details": {"road_names": [str(road_name), *_]} as details,
@@ -74,7 +74,7 @@ def parse_work_zone(feature: Any) -> WorkZone | None:
                 "end_date": str(end_date),
             } as properties,
         } if "\0" not in event_id + road_name:
-            positions = [_parse_position(coordinate) for coordinate in coordinates]
+            positions = [_parse_position(point) for point in points]
             starts_at, ends_at = _parse_time(start_date), _parse_time(end_date)
             if ends_at <= starts_at:
                 raise MalformedEventError(f"end_date {end_date} is not after {start_date}")

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking } from 'react-native';
@@ -77,10 +78,12 @@ function startBackgroundUpdates(notification: BackgroundNotification): Promise<v
 }
 
 export function createDeviceLocation(): LocationService {
+  // Starting takes several native calls, and a stop between them would leave the GPS running.
+  const mutex = new Mutex();
   let tickTimer: ReturnType<typeof setInterval> | undefined;
   let foregroundSubscription: Location.LocationSubscription | undefined;
 
-  async function stopGuidanceUpdates(): Promise<void> {
+  async function stopUpdates(): Promise<void> {
     guidanceListener = null;
     clearInterval(tickTimer);
     foregroundSubscription?.remove();
@@ -88,6 +91,17 @@ export function createDeviceLocation(): LocationService {
     if (await TaskManager.isTaskRegisteredAsync(GUIDANCE_TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(GUIDANCE_TASK_NAME);
     }
+  }
+
+  async function startUpdates(
+    listener: (event: LocationEvent) => void,
+    notification: BackgroundNotification | null,
+  ): Promise<void> {
+    await stopUpdates();
+    guidanceListener = listener;
+    tickTimer = setInterval(() => listener({ type: 'tick', timeMs: Date.now() }), UPDATE_INTERVAL_MS);
+    if (notification) await startBackgroundUpdates(notification);
+    else foregroundSubscription = await Location.watchPositionAsync(GUIDANCE_OPTIONS, deliverLocation);
   }
 
   return {
@@ -114,22 +128,8 @@ export function createDeviceLocation(): LocationService {
       );
       return () => subscription.remove();
     },
-    async startGuidanceUpdates(listener, notification) {
-      await stopGuidanceUpdates();
-      guidanceListener = listener;
-      tickTimer = setInterval(
-        () => listener({ type: 'tick', timeMs: Date.now() }),
-        UPDATE_INTERVAL_MS,
-      );
-      if (notification) {
-        await startBackgroundUpdates(notification);
-      } else {
-        foregroundSubscription = await Location.watchPositionAsync(
-          GUIDANCE_OPTIONS,
-          deliverLocation,
-        );
-      }
-    },
-    stopGuidanceUpdates,
+    startGuidanceUpdates: (listener, notification) =>
+      mutex.runExclusive(() => startUpdates(listener, notification)),
+    stopGuidanceUpdates: () => mutex.runExclusive(stopUpdates),
   };
 }

@@ -26,7 +26,8 @@ export function createDeviceSpeech(): SpeechService {
     keepAudioSessionActive: true,
   });
   silence.loop = true;
-  let activeUtteranceCount = 0;
+  /** The utterance that owns the audio focus; null after `stop`. */
+  let currentUtterance: symbol | null = null;
 
   async function acquireAudioFocus(): Promise<void> {
     await setAudioModeAsync({
@@ -45,15 +46,18 @@ export function createDeviceSpeech(): SpeechService {
 
   return {
     async speak(text, rate) {
-      activeUtteranceCount += 1;
+      const utterance = Symbol(text);
+      currentUtterance = utterance;
       try {
         await acquireAudioFocus();
-        await speakUtterance(text, rate);
+        if (currentUtterance === utterance) await speakUtterance(text, rate);
       } finally {
-        activeUtteranceCount -= 1;
-        if (activeUtteranceCount === 0) await releaseAudioFocus();
+        if (currentUtterance === utterance || currentUtterance === null) await releaseAudioFocus();
       }
     },
-    stop: () => Speech.stop(),
+    stop() {
+      currentUtterance = null;
+      return Speech.stop();
+    },
   };
 }

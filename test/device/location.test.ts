@@ -1,0 +1,96 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+
+import { createDeviceLocation } from '@/device/location';
+
+import { addCleanup } from '../support/cleanup';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: jest.fn(),
+  getBackgroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
+
+const [[TASK_NAME, runTask]] = jest.mocked(TaskManager.defineTask).mock.calls;
+const NOTIFICATION = { title: 'Navigating', body: 'Directions continue.' };
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+
+function createService() {
+  jest.clearAllMocks();
+  const service = createDeviceLocation();
+  addCleanup(service.stopGuidanceUpdates);
+  return service;
+}
+
+test.each([
+  [{ status: 'undetermined', granted: false }, false, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: true }, false, 'denied'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, false, 'blocked'],
+  [{ ...GRANTED, ios: { accuracy: 'reduced' } }, true, 'approximate'],
+  [{ ...GRANTED, android: { accuracy: 'coarse' } }, false, 'approximate'],
+  [GRANTED, false, 'foreground'],
+  [GRANTED, true, 'background'],
+])('foreground %j and background %s are "%s"', async (foreground, granted, expected) => {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(foreground as never);
+  jest.mocked(Location.getBackgroundPermissionsAsync).mockResolvedValue({ granted } as never);
+
+  expect(await createService().getPermission()).toBe(expected);
+});
+
+test('background updates run in a foreground service and never pause', async () => {
+  await createService().startGuidanceUpdates(jest.fn(), NOTIFICATION);
+
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
+    TASK_NAME,
+    expect.objectContaining({
+      pausesUpdatesAutomatically: false,
+      foregroundService: expect.objectContaining({ notificationTitle: NOTIFICATION.title }),
+    }),
+  );
+});
+
+test('without a notification, updates stay in the foreground', async () => {
+  await createService().startGuidanceUpdates(jest.fn(), null);
+
+  expect(Location.watchPositionAsync).toHaveBeenCalled();
+  expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test('the background task delivers fixes, with negative measurements as unknown', async () => {
+  const listener = jest.fn();
+  await createService().startGuidanceUpdates(listener, NOTIFICATION);
+  const coords = { latitude: 35, longitude: -111, accuracy: 4, heading: -1, speed: -1 };
+
+  await runTask({ data: { locations: [{ coords, timestamp: 7 }] }, error: null } as never);
+
+  expect(listener.mock.calls.at(-1)[0].fix).toEqual({
+    lat: 35,
+    lng: -111,
+    accuracyM: 4,
+    headingDeg: null,
+    speedMps: null,
+    timeMs: 7,
+  });
+});
+
+test('stops a background task that an earlier process left running', async () => {
+  const service = createService();
+  jest.mocked(TaskManager.isTaskRegisteredAsync).mockResolvedValueOnce(true);
+
+  await service.stopGuidanceUpdates();
+
+  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith(TASK_NAME);
+});
+
+test('a stop that follows a start at once leaves no watch running', async () => {
+  const service = createService();
+
+  await Promise.all([service.startGuidanceUpdates(jest.fn(), null), service.stopGuidanceUpdates()]);
+
+  const subscription = await jest.mocked(Location.watchPositionAsync).mock.results[0].value;
+  expect(subscription.remove).toHaveBeenCalled();
+});
