@@ -11,6 +11,9 @@ export const PIN_CLUSTER_OPTIONS = { radius: 40, maxZoom: 12 };
 const NAME_MIN_ZOOM = 10.5;
 const SELECTED_PIN_SCALE = 1.3;
 
+/** Neutral, so that a cluster of 3 parks does not read as a rating of 3. */
+const CLUSTER_COLOR = '#2F3D4A';
+
 const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
 const IS_RATED: ExpressionSpecification = ['has', 'rating'];
 
@@ -44,6 +47,7 @@ function createMarkerLayers(idPrefix: string, scale: number): OverlayLayer[] {
     'icon-anchor': 'bottom',
     'icon-size': scale,
     'icon-allow-overlap': true,
+    'icon-padding': 0,
   } as const;
   return [
     {
@@ -92,7 +96,8 @@ export function createPinLayers(colorScheme: ColorScheme): OverlayLayer[] {
         'text-font': MAP_FONTS.bold,
         'text-size': 12,
         'text-anchor': 'top',
-        'text-offset': [0, 0.6],
+        'text-offset': [0, 0.75],
+        'text-padding': 0,
         'text-max-width': 9,
       },
       paint: {
@@ -106,15 +111,7 @@ export function createPinLayers(colorScheme: ColorScheme): OverlayLayer[] {
       type: 'circle',
       filter: IS_CLUSTER,
       paint: {
-        'circle-color': [
-          'step',
-          ['get', 'point_count'],
-          colors.accent,
-          25,
-          colors.accentPressed,
-          250,
-          '#7A3C22',
-        ],
+        'circle-color': CLUSTER_COLOR,
         'circle-radius': ['step', ['get', 'point_count'], 15, 25, 17, 250, 20],
         'circle-stroke-color': colors.onAccent,
         'circle-stroke-width': 2,

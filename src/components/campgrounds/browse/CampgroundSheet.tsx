@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '@/components/app/runtimeContext';
 import { SuggestParkPrompt } from '@/components/reviews/SuggestParkPrompt';
@@ -22,7 +21,6 @@ import { useBrowseState, useSetBrowseState } from '../useBrowseState';
 import { useDirectory } from '../useCampgroundIndex';
 import { SheetHeader } from './SheetHeader';
 
-export const COLLAPSED_SHEET_FRACTION = 0.31;
 const NEAREST_PARK_COUNT = 5;
 const NEAREST_PARKS_MAX_ZOOM = 12;
 
@@ -82,9 +80,8 @@ function EmptyList() {
 }
 
 /** The parks of the visible map area, filtered and sorted. */
-export function CampgroundSheet() {
+export function CampgroundSheet({ snapPoints }: { snapPoints: number[] }) {
   const { t } = useTranslation('campgrounds');
-  const insets = useSafeAreaInsets();
   const { index, status, syncError } = useDirectory();
   const rv = useActiveRv();
   const region = useDeferredValue(useBrowseState((state) => state.region));
@@ -117,12 +114,7 @@ export function CampgroundSheet() {
     />
   );
   return (
-    <Sheet
-      label={t('list.label')}
-      header={header}
-      topInset={insets.top}
-      snapPoints={[`${COLLAPSED_SHEET_FRACTION * 100}%`, '58%', '92%']}
-    >
+    <Sheet label={t('list.label')} header={header} snapPoints={snapPoints}>
       <SheetList
         ref={listRef}
         data={campgrounds}

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BaseMap } from '@/components/map/BaseMap';
 import { DestinationMarker } from '@/components/map/DestinationMarker';
@@ -11,13 +12,16 @@ import { spacing } from '@/lib/theme';
 import { useBrowseState, useSetBrowseState } from '../useBrowseState';
 import { useCampgroundIndex } from '../useCampgroundIndex';
 import { CampgroundPins } from './CampgroundPins';
-import { CampgroundSheet, COLLAPSED_SHEET_FRACTION } from './CampgroundSheet';
+import { CampgroundSheet } from './CampgroundSheet';
 import { LocateButton, UserLocation } from './UserLocation';
 import { MapHeader } from './MapHeader';
 import { SelectionCard } from './SelectionCard';
 
+const SHEET_HEIGHT_FRACTIONS = [0.31, 0.58, 0.92];
+
 function HydratedMapScreen() {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const index = useCampgroundIndex();
   const region = useBrowseState((state) => state.region);
@@ -27,20 +31,27 @@ function HydratedMapScreen() {
   const [initialCamera] = useState(
     region ? { center: region.center, zoom: region.zoom } : undefined,
   );
-  const [screenHeight, setScreenHeight] = useState(0);
+  const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
   const [cardHeight, setCardHeight] = useState(0);
 
   const campground =
     selection?.type === 'campground' ? index.getById(selection.campgroundId) : undefined;
   const destination = selection?.type === 'destination' ? selection : undefined;
+  const snapPoints = useMemo(
+    () => SHEET_HEIGHT_FRACTIONS.map((fraction) => fraction * (screenHeight - insets.top)),
+    [screenHeight, insets.top],
+  );
   const hasCard = campground !== undefined || destination !== undefined;
-  const coveredHeight = hasCard ? cardHeight : screenHeight * COLLAPSED_SHEET_FRACTION;
+  const coveredHeight = hasCard ? cardHeight : snapPoints[0];
 
   return (
     <View
       testID="map-screen"
       style={styles.screen}
-      onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height)}
+      // A screen that another one covers may be laid out with no height.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setScreenHeight(layout.height)
+      }
     >
       <BaseMap
         initialCamera={initialCamera}
@@ -69,7 +80,7 @@ function HydratedMapScreen() {
           onHeightChange={setCardHeight}
         />
       ) : (
-        <CampgroundSheet />
+        <CampgroundSheet snapPoints={snapPoints} />
       )}
     </View>
   );

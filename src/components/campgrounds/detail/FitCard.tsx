@@ -31,7 +31,7 @@ function Fact({ icon, label, value }: { icon: IconName; label: string; value: st
         variant="figure"
         color={value === null ? 'textMuted' : 'text'}
         align="center"
-        style={styles.factValue}
+        style={[styles.factValue, value === null && styles.unknownValue]}
       >
         {value ?? t('unknown')}
       </Text>
@@ -72,14 +72,14 @@ export function FitCard({ campground, detail }: Omit<DetailTabProps, 'placeholde
         </View>
       )}
       <View style={styles.facts}>
-        <Fact icon="mci:tape-measure" label={t('detail.facts.length')} value={limit} />
+        <Fact icon="mci:rv-truck" label={t('detail.facts.length')} value={limit} />
         <Fact
           icon="mci:power-plug-outline"
           label={t('detail.facts.hookups')}
           value={describeHookups(amenities, detail?.absentAmenities ?? [])}
         />
         <Fact
-          icon="cellular"
+          icon="mci:signal-cellular-3"
           label={t('detail.facts.speed')}
           value={avgDownMbps === null ? null : formatDownloadSpeed(avgDownMbps)}
         />
@@ -108,5 +108,6 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.xs,
   },
   fact: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xxs },
+  unknownValue: { fontSize: 18 },
   factValue: { fontSize: 21, lineHeight: 26, marginTop: spacing.xxs },
 }));

@@ -49,6 +49,22 @@ const FOREST_DAWN: LandscapePalette = {
   hasStars: false,
 };
 
+const HIGH_NOON: LandscapePalette = {
+  sky: ['#1668A8', '#5DB0DC', '#DDF1F0'],
+  sun: '#FFFFFF',
+  highlight: '#F7DDB0',
+  terrain: ['#D9A873', '#A98B55', '#66623B', '#232617'],
+  hasStars: false,
+};
+
+const AUTUMN: LandscapePalette = {
+  sky: ['#47799A', '#B5C7C4', '#FBE9C4'],
+  sun: '#FFFAEA',
+  highlight: '#F3E2C8',
+  terrain: ['#9A97A3', '#C08A3E', '#8A4A26', '#2B1A12'],
+  hasStars: false,
+};
+
 const TWILIGHT: LandscapePalette = {
   sky: ['#101B3D', '#33477F', '#C58FA0'],
   sun: '#F6F1DE',
@@ -57,5 +73,5 @@ const TWILIGHT: LandscapePalette = {
   hasStars: true,
 };
 
-export const ARID_PALETTES = [RED_ROCK, GOLDEN_HOUR, SUNSET, RED_ROCK, TWILIGHT] as const;
-export const WOODED_PALETTES = [ALPINE_MORNING, FOREST_DAWN, SUNSET, TWILIGHT] as const;
+export const ARID_PALETTES = [RED_ROCK, GOLDEN_HOUR, HIGH_NOON, SUNSET, TWILIGHT] as const;
+export const WOODED_PALETTES = [SUNSET, FOREST_DAWN, ALPINE_MORNING, AUTUMN, TWILIGHT] as const;
