@@ -1054,12 +1054,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /packs/{pack_id}:
+  /packs/{id}:
     get:
       operationId: packs_retrieve
       parameters:
       - in: path
-        name: pack_id
+        name: id
         schema:
           type: string
           format: uuid
@@ -1081,14 +1081,14 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /packs/{pack_id}/file:
+  /packs/{id}/file:
     get:
       operationId: packs_file_retrieve
       description: Honours Range and If-Range. The ETag is the pack's id, in double
         quotes.
       parameters:
       - in: path
-        name: pack_id
+        name: id
         schema:
           type: string
           format: uuid

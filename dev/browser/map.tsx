@@ -73,7 +73,11 @@ function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapVie
 
   const { center, zoom = 0, bearing = 0, pitch = 0, padding } = initialCamera;
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View
+      style={StyleSheet.absoluteFill}
+      // A covered screen has no size, and resizing to that would misplace the next camera move.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && mapRef.current?.resize()}
+    >
       <ReactMap
         ref={mapRef}
         mapLib={maplibregl}
@@ -87,6 +91,7 @@ function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapVie
           pitch,
           padding,
         }}
+        trackResize={false}
         maxZoom={19}
         attributionControl={false}
         // Tile requests fail by design while the server is unreachable.
@@ -95,6 +100,7 @@ function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapVie
           // End-to-end tests reach the map through its container.
           if (!('glMap' in map.getContainer())) {
             Object.assign(map.getContainer(), { glMap: map });
+            map.resize();
             handlers.onReady();
             handlers.onRegionChange?.(readRegion(map));
           }

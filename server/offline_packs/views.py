@@ -61,8 +61,8 @@ class PackView(APIView):
     permission_classes = [IsPro]
 
     @extend_schema(responses=OfflinePackSerializer)
-    def get(self, request: Request, pack_id: UUID) -> Response:
-        pack = get_object_or_404(select_own_packs(request), id=pack_id)
+    def get(self, request: Request, pk: UUID) -> Response:
+        pack = get_object_or_404(select_own_packs(request), id=pk)
         return Response(OfflinePackSerializer(pack).data)
 
 
@@ -79,9 +79,9 @@ class PackFileView(APIView):
             416: None,
         },
     )
-    def get(self, request: Request, pack_id: UUID) -> HttpResponseBase:
+    def get(self, request: Request, pk: UUID) -> HttpResponseBase:
         packs = select_own_packs(request).only("file")
-        pack = get_object_or_404(packs, id=pack_id, state=OfflinePackState.READY)
+        pack = get_object_or_404(packs, id=pk, state=OfflinePackState.READY)
         if not isinstance(pack.file.storage, FileSystemStorage):
             # S3Storage would download the whole object to read a range; its URLs are signed.
             return HttpResponseRedirect(pack.file.url)

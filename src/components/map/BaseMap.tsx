@@ -38,6 +38,7 @@ export function BaseMap({
   camera,
   bottomInset = 0,
   children,
+  onUserGesture,
   ...handlers
 }: BaseMapProps) {
   const { t } = useTranslation(['map', 'ui']);
@@ -47,9 +48,9 @@ export function BaseMap({
   const windowSize = useWindowDimensions();
   const [viewport, setViewport] = useState<ViewportSize>(windowSize);
   const firstTarget = initialCamera ?? camera ?? { bounds: CONTIGUOUS_US_BOUNDS };
-  const { viewRef, moveCamera, moveWithinPadding, handleReady } = useMapCamera(
+  const { viewRef, moveCamera, moveWithinPadding, handleReady, handleUserGesture } = useMapCamera(
     viewport,
-    firstTarget.padding,
+    firstTarget,
   );
 
   useImperativeHandle(ref, () => ({ moveCamera }), [moveCamera]);
@@ -60,7 +61,8 @@ export function BaseMap({
   return (
     <View
       style={[StyleSheet.absoluteFill, { backgroundColor: MAP_PALETTES[scheme].earth }]}
-      onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+      // A screen that another one covers can report a size of zero.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout)}
     >
       {mapStyle && (
         <MapView
@@ -68,6 +70,10 @@ export function BaseMap({
           mapStyle={mapStyle}
           initialCamera={resolveCameraMove(firstTarget, viewport)}
           onReady={handleReady}
+          onUserGesture={() => {
+            handleUserGesture();
+            onUserGesture?.();
+          }}
           {...handlers}
         >
           <MoveCameraContext value={moveWithinPadding}>{children}</MoveCameraContext>

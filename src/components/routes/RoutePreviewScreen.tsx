@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '@/components/app/runtimeContext';
 import { BaseMap } from '@/components/map/BaseMap';
 import { LimitsLayer } from '@/components/map/LimitsLayer';
 import { LocationArrow } from '@/components/map/LocationArrow';
@@ -35,6 +36,7 @@ const SHEET_HEIGHT_RATIO = 0.36;
 const DEFAULT_SHEET_INDEX = 1;
 /** Clears the top controls and a pin's height. */
 const TOP_PADDING = 116;
+const OFFLINE_BANNER_HEIGHT = 40;
 const EDGE_PADDING = 48;
 const DETAIL_ZOOM = 15;
 
@@ -43,6 +45,7 @@ export function RoutePreviewScreen({ destination }: { destination: Destination }
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const isOnline = useIsOnline();
   const preview = useRoutePreview(destination);
   const { route, error, origin, fix } = preview;
   const mapRef = useRef<MapController>(null);
@@ -54,12 +57,12 @@ export function RoutePreviewScreen({ destination }: { destination: Destination }
   const snapPoints = useMemo(() => [COLLAPSED_SHEET_HEIGHT, sheetHeight, '86%'], [sheetHeight]);
   const padding = useMemo(
     () => ({
-      top: insets.top + TOP_PADDING,
+      top: insets.top + TOP_PADDING + (isOnline ? 0 : OFFLINE_BANNER_HEIGHT),
       right: EDGE_PADDING,
       bottom: sheetHeight + EDGE_PADDING,
       left: EDGE_PADDING,
     }),
-    [insets.top, sheetHeight],
+    [insets.top, isOnline, sheetHeight],
   );
   const stops = useMemo(() => [destination], [destination]);
   const overview = useMemo(() => {

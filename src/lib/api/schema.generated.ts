@@ -529,7 +529,7 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/packs/{pack_id}": {
+    "/packs/{id}": {
         parameters: {
             query?: never;
             header?: never;
@@ -545,7 +545,7 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/packs/{pack_id}/file": {
+    "/packs/{id}/file": {
         parameters: {
             query?: never;
             header?: never;
@@ -3575,7 +3575,7 @@ export interface operations {
             query?: never;
             header?: never;
             path: {
-                pack_id: string;
+                id: string;
             };
             cookie?: never;
         };
@@ -3605,7 +3605,7 @@ export interface operations {
             query?: never;
             header?: never;
             path: {
-                pack_id: string;
+                id: string;
             };
             cookie?: never;
         };

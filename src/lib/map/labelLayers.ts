@@ -11,7 +11,7 @@ const NAME: ExpressionSpecification = ['get', 'name'];
 export const LARGEST_FIRST: ExpressionSpecification = ['-', 0, ['get', 'population']];
 
 export function createTextPaint(color: string | ExpressionSpecification, palette: MapPalette) {
-  return { 'text-color': color, 'text-halo-color': palette.labelHalo, 'text-halo-width': 1.4 };
+  return { 'text-color': color, 'text-halo-color': palette.labelHalo, 'text-halo-width': 1.8 };
 }
 
 function createRoadNameLayer(

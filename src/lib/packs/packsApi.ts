@@ -28,7 +28,7 @@ export async function requestBuiltPack(
   let pack = await api.post('/packs', { body: { tripId }, ...options });
   for (let count = 0; pack.state === 'queued' && count < MAX_BUILD_POLL_COUNT; count += 1) {
     if (count > 0) await new Promise((resolve) => setTimeout(resolve, BUILD_POLL_INTERVAL_MS));
-    pack = await api.get('/packs/{pack_id}', { path: { pack_id: pack.id }, ...options });
+    pack = await api.get('/packs/{id}', { path: { id: pack.id }, ...options });
   }
   const { manifest } = pack;
   if (manifest === null) throw new DownloadError({ reason: 'server' });

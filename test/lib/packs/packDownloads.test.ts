@@ -75,7 +75,7 @@ describe('a complete download', () => {
     const { fakeApi, server, download, readReadyTiles } = await createScenario();
     const pack = { ...server.pack, tripId: REQUEST.tripId };
     fakeApi.handle('post', '/packs', () => ({ ...pack, state: 'queued' as const, manifest: null }));
-    fakeApi.handle('get', '/packs/{pack_id}', () => pack);
+    fakeApi.handle('get', '/packs/{id}', () => pack);
 
     await download();
 

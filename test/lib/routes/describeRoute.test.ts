@@ -47,7 +47,7 @@ test('a road that only the margin closes is explained', () => {
 
   const [notice] = listAvoidanceNotices(buildRoute({ avoidedRestrictions }), 'imperial');
 
-  expect(notice.detail).toMatch(/Your RV is 13′4″.*4 inches/);
+  expect(notice.detail).toMatch(/your 13′4″ RV.*4 inches/);
 });
 
 test('a pass warning names the road and its length', () => {
