@@ -6,6 +6,7 @@ from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
+from core.background import dispatch_task
 from core.errors import ApiError
 from core.region_directory import get_region_directory
 from offline_packs.contents import PackContents
@@ -53,8 +54,7 @@ def request_pack(trip: Trip) -> OfflinePack:
         pack = OfflinePack.objects.create(
             trip=trip, route=route, bbox=estimate.bbox, size_bytes=estimate.size_bytes
         )
-        pack_id = str(pack.id)
-        transaction.on_commit(lambda: build_pack.delay(pack_id))
+        dispatch_task(build_pack, str(pack.id))
     return pack
 
 

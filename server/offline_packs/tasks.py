@@ -3,6 +3,7 @@ from tempfile import TemporaryDirectory, TemporaryFile
 
 from celery import shared_task
 from django.core.files import File
+from django.db import OperationalError
 
 from core.region_directory import get_region_directory
 from offline_packs.contents import PackContents
@@ -10,7 +11,7 @@ from offline_packs.models import OfflinePack, OfflinePackState
 from offline_packs.pack_format import MAX_PACK_SIZE_BYTES, write_pack
 
 
-@shared_task
+@shared_task(autoretry_for=(OperationalError,), retry_backoff=True)
 def build_pack(pack_id: str) -> None:
     """Build a queued pack, then delete the trip's older packs. A redelivery does nothing."""
     queued_packs = OfflinePack.objects.filter(id=pack_id, state=OfflinePackState.QUEUED)
@@ -19,6 +20,9 @@ def build_pack(pack_id: str) -> None:
         return
     try:
         _store_pack_file(pack)
+    except OperationalError:
+        # The pack stays queued for the task's retry.
+        raise
     except Exception:
         queued_packs.update(state=OfflinePackState.FAILED)
         raise
