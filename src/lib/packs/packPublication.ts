@@ -1,5 +1,6 @@
 import type { App } from '@/lib/app';
 import { saveCampgroundDetails } from '@/lib/campgrounds/detailCache';
+import { getDirectory } from '@/lib/campgrounds/directory';
 import type { CampgroundDetail } from '@/lib/campgrounds/types';
 import type { BoundingBox } from '@/lib/geo/geometry';
 import { decodePolyline, encodePolyline } from '@/lib/geo/polyline';
@@ -28,6 +29,8 @@ export async function publishPack(app: App, pack: BuiltPack, directory: string):
   const sections = { directory, sectionLengths };
   const details = await readJsonSection<CampgroundDetail[]>(files, sections, 'campgrounds');
   await saveCampgroundDetails(app, details);
+  // Pins and park search come from the directory, which may never have synced on this device.
+  await getDirectory(app).synchronize();
   const ready: ReadyPack = {
     ...sections,
     routeId: pack.routeId,

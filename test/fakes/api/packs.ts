@@ -64,6 +64,12 @@ export function addPackEndpoints(fakeApi: FakeApi, content: Partial<PackContent>
       Object.assign(server, buildPack(changes));
     },
   };
+  fakeApi.handle('get', '/campgrounds/changes', () => ({
+    results: [],
+    deletedIds: [],
+    nextUpdatedSince: null,
+    hasMore: false,
+  }));
   fakeApi.handle('get', '/packs/estimate', () => server.pack);
   fakeApi.handle('post', '/packs', ({ body }) => ({ ...server.pack, tripId: body.tripId }));
   fakeApi.handleRaw('get', '/packs/{id}/file', async ({ headers }, { id }) => {
