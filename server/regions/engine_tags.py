@@ -89,7 +89,8 @@ def encode_closing_rule(rule: Rule) -> dict[str, str]:
 
 def build_node_tags(tags: Tags) -> dict[str, str]:
     if is_node_blocked(tags):
-        return {"access": "no"}
+        # Valhalla reads the access of a node between junctions only if it is a barrier.
+        return {"access": "no", "barrier": "bollard"}
     engine_tags = copy_tags(tags, COPIED_NODE_KEYS)
     access = find_car_access(tags)
     if access is not None:

@@ -30,7 +30,7 @@ def encode_polyline(coordinates: Sequence[Coordinate]) -> str:
     characters = (remainders & 0x1F) + np.where(remainders >= 0x20, 0x20, 0) + 63
     is_used = remainders > 0
     is_used[:, 0] = True
-    return characters[is_used].astype(np.uint8).tobytes().decode("ascii")
+    return bytes(characters[is_used].astype(np.uint8)).decode("ascii")
 
 
 def project_to_meters(coordinates: ArrayLike, origin: Coordinate) -> NDArray[np.float64]:

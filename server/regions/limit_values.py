@@ -67,7 +67,7 @@ def parse_limit_values(kind: RestrictionKind, text: str) -> list[LimitValue]:
         return [SpecialValue.UNREADABLE]
     # Dropping a fraction lowers the limit, and keeps its slash from separating alternatives.
     parts = re.split(r"[|;/]", COMMON_FRACTION.sub("", normalized))
-    return [parse_limit_value(kind, part.strip()) for part in parts]
+    return [parse_limit_value(kind, part.strip(" :")) for part in parts]
 
 
 def parse_limit_value(kind: RestrictionKind, text: str) -> LimitValue:

@@ -107,13 +107,9 @@ def parse_clauses(tags: Tags) -> Iterator[Clause]:
         statements = re.findall(r"(?:\([^)]*\)|[^;])+", text) if "@" in text else [text]
         for statement in statements:
             value, separator, condition = statement.lower().partition("@")
-            if separator or len(statements) == 1 or not is_condition_tail(value):
+            # In `none @ destination; delivery`, the last word belongs to the condition.
+            if separator or len(statements) == 1 or value.strip()[:1].isdigit():
                 yield Clause(key, qualifiers - {"conditional"}, value.strip(), condition)
-
-
-def is_condition_tail(text: str) -> bool:
-    """True for the `delivery` of `none @ destination; delivery`, which lacks its parentheses."""
-    return not text.strip()[:1].isdigit() and text.strip() not in FORBIDDEN_VALUES
 
 
 def has_destination_exemption(clause: Clause, clauses: Iterable[Clause]) -> bool:

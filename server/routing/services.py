@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from core.errors import ApiError
+from core.rate_limits import RateLimit, enforce_rate_limit
 from core.region_directory import get_region_directory
 from routing.engine import Json
 from routing.errors import RouteError
@@ -19,6 +20,7 @@ from routing.route_body import build_route_body
 from routing.route_request import LegOptions, Stop
 from routing.vehicle import Vehicle
 
+ROUTE_RATE_LIMIT = RateLimit("route", 120, timedelta(minutes=1))
 ROUTE_RETENTION = timedelta(days=7)
 
 
@@ -66,6 +68,7 @@ def request_route(
     """Compute and store a route for one drive, and delete the user's expired ones."""
     if len(stops) > 2 and not may_route_several_destinations(user, trip_id):
         raise ApiError(403, "pro_required", "A route with several destinations needs Pro.")
+    enforce_rate_limit(ROUTE_RATE_LIMIT, user.id)
     legs = compute_legs(stops, vehicle, options)
     now = timezone.now()
     user.routes.filter(expires_at__lt=now).delete()
@@ -76,7 +79,7 @@ def may_route_several_destinations(user: User, trip_id: UUID | None) -> bool:
     """A member whose Pro has expired can still drive an existing trip."""
     if user.has_active_pro:
         return True
-    return trip_id is not None and User.objects.filter(pk=user.pk, trips=trip_id).exists()
+    return trip_id is not None and user.trips.filter(pk=trip_id).exists()
 
 
 def serialize_route(route: Route) -> Json:

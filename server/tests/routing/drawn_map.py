@@ -33,7 +33,7 @@ def write_map(path, positions, ways, nodes=None, relations=()):
     """Write an OpenStreetMap file. A way is a secondary road named after its nodes by default.
 
     `ways` maps a sequence of node names to tags, in which None removes a default. A node that is
-    not in `positions` is missing from the file. A relation is (from way, via node, to way, tags).
+    not in `positions` is missing from the file. A relation is (from way, via, to way, tags).
     """
     names = dict.fromkeys([*positions, *(name for way in ways for name in way)])
     node_ids = {name: index for index, name in enumerate(names, 1)}
@@ -47,10 +47,10 @@ def write_map(path, positions, ways, nodes=None, relations=()):
             tags = {key: value for key, value in tags.items() if value is not None}
             way_nodes = [node_ids[name] for name in way]
             writer.add(osmium.osm.mutable.Way(id=way_ids[way], nodes=way_nodes, tags=tags))
-        for index, (from_way, via_node, to_way, tags) in enumerate(relations, 1):
+        for index, (from_way, via, to_way, tags) in enumerate(relations, 1):
             members = [
                 ("w", way_ids[from_way], "from"),
-                ("n", node_ids[via_node], "via"),
+                ("w", way_ids[via], "via") if via in way_ids else ("n", node_ids[via], "via"),
                 ("w", way_ids[to_way], "to"),
             ]
             tags = {"type": "restriction", **tags}

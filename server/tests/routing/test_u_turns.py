@@ -1,0 +1,61 @@
+import pytest
+
+EAST = 90
+ONE_WAY = {"oneway": "yes", "name": "Main Street"}
+DEAD_END_DRAWING = """
+    A--1--B--C---------D
+          |  |         |
+          G  F---------E
+"""
+
+
+def test_driver_goes_round_block_instead_of_into_dead_end(draw_map):
+    region = draw_map(DEAD_END_DRAWING, {"ABC": {}, "CDEFC": {"oneway": "yes"}, "BG": {}})
+
+    assert region.get_path("1A", headingDeg=EAST) == "1BCDEFCBA"
+    assert region.get_warning_kinds("1A", headingDeg=EAST) == []
+
+
+def test_unavoidable_turn_round_warns(draw_map):
+    ways = {"ABC": {}, "CDEFC": {"oneway": "yes", "maxheight": "3"}, "BG": {}}
+
+    assert draw_map(DEAD_END_DRAWING, ways).get_warning_kinds("1A", headingDeg=EAST) == ["uTurn"]
+
+
+def test_leg_leaves_stop_in_either_direction(draw_map):
+    region = draw_map(DEAD_END_DRAWING, {"ABC": {}, "CDEFC": {"oneway": "yes"}, "BG": {}})
+
+    assert region.get_path("A1A", headingDeg=EAST) == "A11A"
+    assert region.get_warning_kinds("A1A", headingDeg=EAST) == []
+
+
+def test_banned_turn_is_not_made_by_way_of_dead_end(draw_map):
+    drawing = """
+           H--------I
+           |        |
+        G--B--C     |
+           |        |
+           A--------J
+    """
+    ways = {"AB": {}, "BG": {}, "BC": {}, "BHIJA": {}, "GH": {}}
+    no_left_turn = ("AB", "B", "BG", {"restriction": "no_left_turn"})
+
+    assert draw_map(drawing, ways, relations=[no_left_turn]).get_path("AG") == "ABHG"
+
+
+@pytest.mark.parametrize(
+    ("loop_tags", "expected_kinds"), [({}, []), ({"maxheight": "3"}, ["uTurn"])]
+)
+def test_median_u_turn_is_made_only_without_alternative(draw_map, loop_tags, expected_kinds):
+    drawing = """
+                                      I---------------------J
+                                      |                     |
+                                      |                     |
+                                      |                     |
+                                      |                     |
+        F---------E-------------------D                     |
+        A---------B-------------------C---------------------K
+    """
+    ways = {"ABC": ONE_WAY, "DEF": ONE_WAY, "BE": {"name": None}, "CKJID": loop_tags}
+
+    assert draw_map(drawing, ways, cell_size_m=15).get_warning_kinds("AF") == expected_kinds
