@@ -23,7 +23,9 @@ from regions.report import read_report
 from routing.road_network import RoadNetwork, load_road_network
 
 ESTIMATED_HEADER_BYTES = 128
-ESTIMATED_BYTES_PER_TILE = 32
+DIRECTORY_BYTES_PER_TILE = 8
+# The restriction columns of a tile that has no restriction.
+EMPTY_RESTRICTION_BYTES = 24
 ESTIMATED_BYTES_PER_SPAN = 50
 
 
@@ -60,9 +62,12 @@ def estimate_road_graph_size(region_directory: Path, corridor: BaseGeometry) -> 
     """Estimate the bytes that `build_road_graph` writes, without reading a tile."""
     tile_keys = find_tile_keys(corridor)
     with closing(RoadIndex(region_directory)) as index:
-        size_bytes, span_count = index.measure_tiles(tile_keys)
-    directory_bytes = ESTIMATED_HEADER_BYTES + len(tile_keys) * ESTIMATED_BYTES_PER_TILE
-    return directory_bytes + size_bytes + span_count * ESTIMATED_BYTES_PER_SPAN
+        road_tile_count, size_bytes, span_count = index.measure_tiles(tile_keys)
+    directory_bytes = ESTIMATED_HEADER_BYTES + len(tile_keys) * DIRECTORY_BYTES_PER_TILE
+    restriction_bytes = (
+        road_tile_count * EMPTY_RESTRICTION_BYTES + span_count * ESTIMATED_BYTES_PER_SPAN
+    )
+    return directory_bytes + size_bytes + restriction_bytes
 
 
 def find_tile_keys(corridor: BaseGeometry) -> list[int]:

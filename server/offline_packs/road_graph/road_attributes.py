@@ -1,20 +1,18 @@
 """Flags, speeds and signs from the importer's normalised tags. No restriction tag is read here."""
 
-import re
 from dataclasses import dataclass
 from pathlib import Path
 
 import osmium
 
 from offline_packs.road_graph.graph_format import EdgeFlag, NodeKind, RoadClass
-from regions.roads import Road, Structure, Tags, split_refs
+from regions.roads import Road, Structure, Tags, get_speed_limit_kph, parse_speed_kph, split_refs
 
 TOP_SPEED_KPH = 105
-KPH_PER_MPH = 1.609344
 # The defaults follow the server's engine, so that a reroute does not make the ETA jump.
 CLASS_SPEEDS_KPH = (105, 90, 75, 60, 50, 40, 35, 25)
 DRIVEWAY_SPEEDS_KPH = {"parking_aisle": 15, "driveway": 10, "drive-through": 10}
-TRACK_SPEED_KPH = 20
+TRACK_SPEED_KPH = 15
 FERRY_SPEED_KPH = 15
 LINK_SPEED_FACTOR = 0.85
 ROUNDABOUT_SPEED_FACTOR = 0.5
@@ -99,28 +97,17 @@ def get_road_flags(road: Road, is_unpaved: bool) -> int:
     return get_road_class(road) + sum(flag for flag, is_set in conditions if is_set)
 
 
-def parse_speed_kph(value: str | None) -> int | None:
-    match = re.fullmatch(r"(\d+) ?(mph)?", value or "")
-    if not match:
-        return None
-    speed_kph = round(int(match[1]) * (KPH_PER_MPH if match[2] else 1))
-    return speed_kph if 5 <= speed_kph <= 150 else None
-
-
 def get_speed_limits_kph(tags: Tags) -> list[int | None]:
     """Return the posted limit in the forward and in the backward direction."""
-    return [
-        parse_speed_kph(tags.get(f"maxspeed:{direction}") or tags.get("maxspeed"))
-        for direction in ("forward", "backward")
-    ]
+    return [get_speed_limit_kph(tags, is_forward) for is_forward in (True, False)]
 
 
 def estimate_default_speed_kph(road: Road, is_unpaved: bool) -> float:
     if is_ferry(road):
         return FERRY_SPEED_KPH
-    speed_kph: float = CLASS_SPEEDS_KPH[get_road_class(road)]
     if road.tags["highway"] == "track":
-        speed_kph = TRACK_SPEED_KPH
+        return TRACK_SPEED_KPH
+    speed_kph: float = CLASS_SPEEDS_KPH[get_road_class(road)]
     speed_kph = DRIVEWAY_SPEEDS_KPH.get(road.tags.get("service", ""), speed_kph)
     if is_link(road):
         speed_kph *= LINK_SPEED_FACTOR
@@ -131,7 +118,7 @@ def estimate_default_speed_kph(road: Road, is_unpaved: bool) -> float:
 
 def estimate_speed_kph(road: Road, is_unpaved: bool) -> int:
     posted_kph = min(filter(None, get_speed_limits_kph(road.tags)), default=None)
-    truck_limit_kph = parse_speed_kph(road.tags.get("maxspeed:hgv")) or TOP_SPEED_KPH
+    truck_limit_kph = parse_speed_kph(road.tags.get("maxspeed:hgv", "")) or TOP_SPEED_KPH
     speed_kph = posted_kph or estimate_default_speed_kph(road, is_unpaved)
     return round(min(speed_kph, truck_limit_kph, TOP_SPEED_KPH))
 

@@ -166,14 +166,15 @@ class RoadIndex:
     def close(self) -> None:
         self.connection.close()
 
-    def measure_tiles(self, tile_keys: Sequence[int]) -> tuple[int, int]:
-        """Return the tiles' total size in bytes, and their number of restriction spans."""
+    def measure_tiles(self, tile_keys: Sequence[int]) -> tuple[int, int, int]:
+        """Return how many of the tiles hold a road, their bytes, and their restriction spans."""
         query = (
-            "SELECT total(length(content)), total(restriction_span_count)"
+            "SELECT count(*), total(length(content)), total(restriction_span_count)"
             f" FROM tiles WHERE key {IN_JSON_LIST}"
         )
-        size_bytes, span_count = self.connection.execute(query, [encode_ids(tile_keys)]).fetchone()
-        return int(size_bytes), int(span_count)
+        row = self.connection.execute(query, [encode_ids(tile_keys)]).fetchone()
+        tile_count, size_bytes, span_count = map(int, row)
+        return tile_count, size_bytes, span_count
 
     def iterate_tiles(self, tile_keys: Sequence[int]) -> Iterator[IndexedTile]:
         """Yield, in key order, those of `tile_keys` that hold a road."""

@@ -28,8 +28,10 @@ const TIE_DISTANCE_M = 0.25;
 /** A GPS fix can be this much nearer to another road than to the one that is being driven. */
 const GPS_ERROR_M = 20;
 const MAX_HEADING_DIFFERENCE_DEG = 45;
-/** A road that connects to fewer edges is an island, such as a yard behind bollards. */
+const MIN_REVERSAL_ANGLE_DEG = 110;
+/** A road that connects to less than both of these is an island, such as a yard behind bollards. */
 const MIN_CONNECTED_EDGE_COUNT = 100;
+const MIN_CONNECTED_LENGTH_M = 25_000;
 const MAX_SKIPPED_ISLAND_COUNT = 20;
 /** Positions and lengths are stored to about a metre. */
 const ROUNDING_ERROR_M = 3;
@@ -52,10 +54,10 @@ export async function snapStop(
     const candidates = await findCandidates(network, stop, marginM, islandEdgeIds);
     const positions = selectPositions(candidates, headingDeg);
     if (positions.length === 0) break;
-    const connectedIds = await findConnectedEdgeIds(network, positions, role);
-    if (connectedIds.size >= MIN_CONNECTED_EDGE_COUNT) return positions;
+    const island = await findIsland(network, positions, role);
+    if (!island) return positions;
     nearestIsland ??= positions;
-    connectedIds.forEach((edgeId) => islandEdgeIds.add(edgeId));
+    island.forEach((edgeId) => islandEdgeIds.add(edgeId));
   }
   return nearestIsland ?? [];
 }
@@ -69,8 +71,18 @@ export function snapWithinTile(tile: RoadTile, point: LatLng, headingDeg?: numbe
   return positions.filter((position) => !isAgainstHeading(position, headingDeg));
 }
 
+export function isAlongHeading({ bearingDeg }: EdgePosition, headingDeg?: number): boolean {
+  return (
+    headingDeg !== undefined &&
+    Math.abs(getTurnAngleDeg(bearingDeg, headingDeg)) <= MAX_HEADING_DIFFERENCE_DEG
+  );
+}
+
 export function isAgainstHeading({ bearingDeg }: EdgePosition, headingDeg?: number): boolean {
-  return headingDeg !== undefined && Math.abs(getTurnAngleDeg(bearingDeg, headingDeg)) > 90;
+  return (
+    headingDeg !== undefined &&
+    Math.abs(getTurnAngleDeg(bearingDeg, headingDeg)) > MIN_REVERSAL_ANGLE_DEG
+  );
 }
 
 /** The keys of the tiles within `radiusM` of `position`, which is less than a tile's width. */
@@ -91,10 +103,7 @@ function getNearestDistanceM(positions: EdgePosition[], maxDistanceM = Infinity)
 }
 
 function selectPositions(candidates: EdgePosition[], headingDeg?: number): EdgePosition[] {
-  const isAligned = ({ bearingDeg }: EdgePosition) =>
-    headingDeg !== undefined &&
-    Math.abs(getTurnAngleDeg(bearingDeg, headingDeg)) <= MAX_HEADING_DIFFERENCE_DEG;
-  const aligned = candidates.filter(isAligned);
+  const aligned = candidates.filter((candidate) => isAlongHeading(candidate, headingDeg));
   const preferred = aligned.length > 0 ? aligned : candidates;
   const maxDistanceM = getNearestDistanceM(preferred) + TIE_DISTANCE_M;
   const nearest = preferred.filter(({ distanceM }) => distanceM <= maxDistanceM);
@@ -172,12 +181,12 @@ function findNearbyRows(tile: RoadTile, position: LatLng, radiusM: number) {
   return rows.sort((first, second) => first.minDistanceM - second.minDistanceM);
 }
 
-/** The forward ids of the edges that a car can reach from an origin, or come from to a destination. */
-async function findConnectedEdgeIds(
+/** The forward ids of the edges that connect to `positions`, or null if they are no island. */
+async function findIsland(
   network: RoadNetwork,
   positions: EdgePosition[],
   role: 'origin' | 'destination',
-): Promise<Set<number>> {
+): Promise<Set<number> | null> {
   // A destination is searched against the direction of travel.
   const reversal = role === 'origin' ? 0 : 1;
   const pending = positions.map(({ tile, edge }) => ({ tile, edge: edge ^ reversal }));
@@ -188,8 +197,10 @@ async function findConnectedEdgeIds(
     edgeIds.add(edgeId);
     pending.push({ tile, edge });
   };
+  let lengthM = 0;
   for (const { tile, edge } of pending) {
-    if (edgeIds.size >= MIN_CONNECTED_EDGE_COUNT) break;
+    lengthM += tile.lengthsM[edge >> 1];
+    if (edgeIds.size >= MIN_CONNECTED_EDGE_COUNT || lengthM >= MIN_CONNECTED_LENGTH_M) return null;
     const node = tile.startNodes[edge ^ 1];
     if (tile.isBorderNode(node)) {
       const nextTile = await network.loadTile(tile.borderTileKeys[node]);

@@ -7,7 +7,7 @@ import { measureLengthM, projectOntoLine } from '../graph/lines';
 import type { RoadTile } from '../graph/roadTile';
 import { findRouteViolations } from '../restrictions';
 import type { Exclusion } from '../search/costing';
-import type { RouteJoin } from '../search/pathSearch';
+import type { RouteJoin } from '../search/pathQuery';
 import { getFlags, type PathStep, startsAtBorder } from '../search/pathStep';
 import type { ExcludedPoint, Route, RouteRequest, RouteWarning, Stop } from '../types';
 import { concatSections, type RouteSection, sliceSection, sumManeuvers } from './section';

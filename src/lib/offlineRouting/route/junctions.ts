@@ -64,7 +64,7 @@ export function classifyJunction(
 
   const angleDeg = to.tile.getTurnAngleDeg(from.edge, to.edge);
   const branches = findBranches(from, to);
-  if (changedFlags & LINK && to.flags & LINK && branches.length > 0) {
+  if (changedFlags & LINK && to.flags & LINK) {
     return classifyLinkEntry(from, to, onward, angleDeg, branches);
   }
   const isGentle = Math.abs(angleDeg) <= MAX_SLIGHT_ANGLE_DEG;
@@ -94,26 +94,23 @@ function classifyLinkEntry(
   onward: DrivenStep | undefined,
   angleDeg: number,
   branches: Branch[],
-): ManeuverType {
-  const isFork = Math.abs(angleDeg) <= MAX_SLIGHT_ANGLE_DEG;
-  const isRight = angleDeg >= (isFork ? findNearestBranch(branches, 0).angleDeg : 0);
+): ManeuverType | null {
+  const isGentle = Math.abs(angleDeg) <= MAX_SLIGHT_ANGLE_DEG;
+  const roadsAhead = branches.filter((branch) => Math.abs(branch.angleDeg) <= MAX_SLIGHT_ANGLE_DEG);
+  const isFork = isGentle && roadsAhead.length > 0;
+  const isRight = angleDeg >= (isFork ? findNearestBranch(roadsAhead, 0).angleDeg : 0);
   if (isFork && (getRoadClass(from) === MOTORWAY || to.signs.exit)) {
     return isRight ? 'exitRight' : 'exitLeft';
   }
-  if (
-    getRoadClass(to) === MOTORWAY ||
-    to.signs.toward ||
-    (onward && getRoadClass(onward) === MOTORWAY)
-  ) {
-    const hasStraightBranch = branches.some(
-      (branch) => Math.abs(branch.angleDeg) <= MAX_SLIGHT_ANGLE_DEG,
-    );
-    if (Math.abs(angleDeg) <= MAX_STRAIGHT_ANGLE_DEG && !hasStraightBranch) return 'rampStraight';
-    return (hasStraightBranch ? isRight : angleDeg > 0) ? 'rampRight' : 'rampLeft';
+  const leadsToMotorway =
+    getRoadClass(to) === MOTORWAY || (onward && getRoadClass(onward) === MOTORWAY);
+  if (leadsToMotorway || to.signs.toward) {
+    if (!isFork && Math.abs(angleDeg) <= MAX_STRAIGHT_ANGLE_DEG) return 'rampStraight';
+    return isRight ? 'rampRight' : 'rampLeft';
   }
   // A slip lane at an ordinary junction.
   if (isFork) return isRight ? 'slightRight' : 'slightLeft';
-  return classifyTurn(angleDeg);
+  return isGentle && branches.length === 0 ? null : classifyTurn(angleDeg);
 }
 
 function classifyRoadChoice(

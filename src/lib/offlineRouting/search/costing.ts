@@ -210,6 +210,6 @@ export function overlapsStretch(
 }
 
 /** True for what can damage the vehicle or collapse under it, whatever the law allows. */
-export function isPhysicalBarrier({ kind, structure }: Restriction): boolean {
+function isPhysicalBarrier({ kind, structure }: Restriction): boolean {
   return kind === 'height' || kind === 'width' || (kind === 'weight' && structure === 'bridge');
 }

@@ -16,8 +16,8 @@ import type { NodeDistance } from './nodeDistance';
 import { getFlags } from './pathStep';
 import { mayReverseAt, NODE_PENALTIES_S } from './turns';
 
-/** The search has left the destination's access roads once it has settled this many major edges. */
-const MAJOR_EDGE_COUNT = 150;
+/** The search has left the destination's access roads once it has settled this much major road. */
+const MAJOR_ROAD_LENGTH_M = 25_000;
 const MAX_SETTLED_EDGE_COUNT = 20_000;
 const YIELD_CHECK_INTERVAL = 256;
 
@@ -25,9 +25,14 @@ export interface DestinationBound {
   excessByEdgeId: Map<number, number>;
   /** For every other edge. Infinite if none of them leads to the destination. */
   outerExcess: number;
+  reachedPackBorder: boolean;
 }
 
-export const ZERO_BOUND: DestinationBound = { excessByEdgeId: new Map(), outerExcess: 0 };
+export const ZERO_BOUND: DestinationBound = {
+  excessByEdgeId: new Map(),
+  outerExcess: 0,
+  reachedPackBorder: false,
+};
 
 interface BackwardStep extends Stretch {
   /** From the start of the stretch to the destination. */
@@ -42,6 +47,7 @@ export async function computeDestinationBound(
 ): Promise<DestinationBound> {
   const queue = new FlatQueue<BackwardStep>();
   const excessByEdgeId = new Map<number, number>();
+  let reachedPackBorder = false;
 
   const pushEdge = (tile: RoadTile, edge: number, next: BackwardStep, turnCost: number) => {
     if (!tile.isDrivable(edge) || excessByEdgeId.has(tile.getEdgeId(edge))) return;
@@ -59,6 +65,7 @@ export async function computeDestinationBound(
     if (tile.isBorderNode(node)) {
       const nextTile = await network.loadTile(tile.borderTileKeys[node]);
       if (nextTile) pushEdge(nextTile, tile.borderEdges[node] ^ 1, step, 0);
+      else reachedPackBorder = true;
       return;
     }
     for (let index = tile.exitOffsets[node]; index < tile.exitOffsets[node + 1]; index++) {
@@ -75,17 +82,19 @@ export async function computeDestinationBound(
     await pushPredecessors(step);
   }
 
-  let majorEdgeCount = 0;
-  while (majorEdgeCount < MAJOR_EDGE_COUNT && excessByEdgeId.size < MAX_SETTLED_EDGE_COUNT) {
+  let majorRoadLengthM = 0;
+  while (majorRoadLengthM < MAJOR_ROAD_LENGTH_M && excessByEdgeId.size < MAX_SETTLED_EDGE_COUNT) {
     const excess = queue.peekValue();
     const step = queue.pop();
     if (excess === undefined || !step) break;
     const edgeId = step.tile.getEdgeId(step.edge);
     if (excessByEdgeId.has(edgeId)) continue;
     excessByEdgeId.set(edgeId, excess);
-    if (step.zones === 0 && (getFlags(step) & ROAD_CLASS_MASK) <= TERTIARY) majorEdgeCount++;
+    if (step.zones === 0 && (getFlags(step) & ROAD_CLASS_MASK) <= TERTIARY) {
+      majorRoadLengthM += step.endM;
+    }
     if (excessByEdgeId.size % YIELD_CHECK_INTERVAL === 0) await network.yieldIfDue();
     await pushPredecessors(step);
   }
-  return { excessByEdgeId, outerExcess: queue.peekValue() ?? Infinity };
+  return { excessByEdgeId, outerExcess: queue.peekValue() ?? Infinity, reachedPackBorder };
 }

@@ -1,8 +1,6 @@
 /** Edge-based A* from the origin's edges to the destination's, or to the route ahead. */
 import FlatQueue from 'flatqueue';
 
-import type { LatLng } from '@/lib/geo/geometry';
-
 import { RESIDENTIAL, ROAD_CLASS_MASK } from '../graph/format';
 import type { RoadNetwork } from '../graph/roadNetwork';
 import type { RoadTile } from '../graph/roadTile';
@@ -17,6 +15,7 @@ import {
 } from './costing';
 import { computeDestinationBound, type DestinationBound, ZERO_BOUND } from './destinationBound';
 import { createNodeDistance, type NodeDistance } from './nodeDistance';
+import type { Path, PathQuery, RouteJoin } from './pathQuery';
 import { getExitedZones, getFlags, type PathStep } from './pathStep';
 import {
   advanceTurnRestrictions,
@@ -36,33 +35,11 @@ const ON_THE_SPOT_PENALTY_S = 600;
 const EXTRA_STEP_COUNT_AFTER_JOIN = 300;
 const YIELD_CHECK_INTERVAL = 256;
 
-export interface RouteJoin {
-  /** The vertex of the current route at which the step ends. */
-  shapeIndex: number;
-  remainingDurationS: number;
-}
-
-export interface PathQuery {
-  origin: LatLng;
-  destination: LatLng;
-  origins: EdgePosition[];
-  destinations: EdgePosition[];
-  headingDeg?: number;
-  startsOnClosedRoad: boolean;
-  findJoin?: (step: PathStep) => RouteJoin | null;
-}
-
-export interface Path {
-  lastStep: PathStep;
-  join: RouteJoin | null;
-  /** To the destination, with the route ahead. */
-  cost: number;
-  durationS: number;
-}
-
 export class PathSearch {
   /** True if a road led out of every pack. */
   reachedPackBorder = false;
+  /** False if the search never got off the closed road on which it started. */
+  reachedOpenRoad = false;
 
   private readonly queue = new FlatQueue<PathStep>();
   private readonly bestCostsByTile = new Map<RoadTile, Float64Array>();
@@ -114,6 +91,7 @@ export class PathSearch {
     if (query.findJoin) return;
     const getDistanceM = this.getDistanceToDestinationM;
     this.bound = await computeDestinationBound(network, costing, query.destinations, getDistanceM);
+    this.reachedPackBorder = this.bound.reachedPackBorder;
   }
 
   private popStep(): PathStep | null {
@@ -226,6 +204,7 @@ export class PathSearch {
       }
     }
     this.driveStep(step);
+    this.reachedOpenRoad ||= step.cost < Infinity && !(step.zones & CLOSED_ZONE);
     const bestCosts = this.getBestCosts(tile);
     // A step inside a turn restriction is a state of its own, and must not displace a free one.
     if (!step.pendingTurns) {

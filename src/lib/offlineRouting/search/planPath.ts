@@ -1,18 +1,20 @@
 /** Chooses a leg's path: the pass rule, the exit from a closed road, and why there is no path. */
-import { UNPAVED } from '../graph/format';
+import { NodeKind, UNPAVED } from '../graph/format';
 import type { RoadNetwork } from '../graph/roadNetwork';
-import { type EdgePosition, isAgainstHeading } from '../graph/snapping';
+import { type EdgePosition, isAlongHeading } from '../graph/snapping';
 import { getRuleKey } from '../graph/tileRestrictions';
 import { OfflineRouteError } from '../offlineRouteError';
 import { isClosedByMarginOnly, isRestrictionViolated } from '../restrictions';
 import type { LimitingRestriction, Restriction } from '../types';
-import { type Costing, DEAD_END_TURN_PENALTY_S, isPhysicalBarrier, type Stretch } from './costing';
-import { type Path, type PathQuery, PathSearch } from './pathSearch';
+import { type Costing, DEAD_END_TURN_PENALTY_S, type Stretch } from './costing';
+import type { Path, PathQuery } from './pathQuery';
+import { PathSearch } from './pathSearch';
 import { getExitedZones, listSteps } from './pathStep';
 
 const MAX_PASS_DURATION_RATIO = 1.5;
 const MAX_ADDED_UNPAVED_DISTANCE_M = 100;
-const MOUTH_LENGTH_M = 5;
+const NODE_RADIUS_M = 2;
+const CLOSURE_MOUTH_LENGTH_M = 5;
 /** A detour that costs this much more breaks a rule that ranks above the pass rule. */
 const RULE_PENALTY_THRESHOLD_S = DEAD_END_TURN_PENALTY_S / 2;
 
@@ -26,8 +28,12 @@ export async function planPath(
     new PathSearch(network, costing, query, maxDurationS).findPath();
 
   let costing = requestCosting;
-  let path = await findPath(costing);
-  if (!path) throw await explainFailure(network, costing, query, legIndex);
+  const search = new PathSearch(network, costing, query);
+  let path = await search.findPath();
+  if (!path) {
+    const hasExit = search.reachedOpenRoad || !query.startsOnClosedRoad;
+    throw await explainFailure(network, costing, query, hasExit, legIndex);
+  }
 
   if (listSteps(path.lastStep).some((step) => getExitedZones(step) & UNPAVED)) {
     const alternatingCosting = costing.withOptions({ alternatesSurfaces: true });
@@ -56,17 +62,19 @@ function measureUnpavedM({ lastStep }: Path): number {
 }
 
 /**
- * A driver just inside a closed road is at its mouth, as far as GPS can tell, so this adds the
- * roads that meet there. It needs the heading, to move the driver back and never through.
+ * A driver just past a node is at that node, as far as GPS can tell, so this adds the roads that
+ * meet there. On a closed road it reaches farther. It never moves the driver forward.
  */
-export function addClosureMouths(
+export function addNodeBehind(
   costing: Costing,
   origins: EdgePosition[],
   headingDeg?: number,
 ): EdgePosition[] {
-  if (headingDeg === undefined || !isOnClosedRoad(costing, origins)) return origins;
-  const mouths = origins
-    .filter((origin) => origin.offsetM <= MOUTH_LENGTH_M && !isAgainstHeading(origin, headingDeg))
+  if (headingDeg === undefined) return origins;
+  const maxOffsetM = isOnClosedRoad(costing, origins) ? CLOSURE_MOUTH_LENGTH_M : NODE_RADIUS_M;
+  const nodeOrigins = origins
+    .filter((origin) => origin.offsetM <= maxOffsetM && isAlongHeading(origin, headingDeg))
+    .filter(({ tile, edge }) => tile.nodeKinds[tile.startNodes[edge]] !== NodeKind.blocked)
     .flatMap(({ tile, edge, distanceM }) =>
       tile
         .getExits(tile.startNodes[edge])
@@ -79,7 +87,7 @@ export function addClosureMouths(
           bearingDeg: tile.getStartBearingDeg(exit),
         })),
     );
-  return [...origins, ...mouths];
+  return [...origins, ...nodeOrigins];
 }
 
 /** True if the road is closed, at the position itself, in every direction that a car could take. */
@@ -104,6 +112,7 @@ async function explainFailure(
   network: RoadNetwork,
   costing: Costing,
   query: PathQuery,
+  hasExit: boolean,
   legIndex: number,
 ): Promise<OfflineRouteError> {
   const explainingCosting = costing.withOptions({ crossesClosures: true });
@@ -112,19 +121,21 @@ async function explainFailure(
     startsOnClosedRoad: false,
   });
   const path = await search.findPath();
-  if (!path) {
-    const isCutOff = search.reachedPackBorder || query.destinations.length === 0;
-    return new OfflineRouteError(isCutOff ? 'outside_packs' : 'no_safe_route');
-  }
-
-  const steps = listSteps(path.lastStep);
-  const openIndex = steps.findIndex((step) => !isClosed(costing, step));
-  const exitSteps = query.startsOnClosedRoad && openIndex >= 0 ? steps.slice(0, openIndex) : [];
+  const steps = path ? listSteps(path.lastStep) : [];
   const listLimits = (stretches: Stretch[]) =>
     listLimitingRestrictions(findRestrictions(costing, stretches), costing, legIndex);
-  const barriers = listLimits(exitSteps).filter(isPhysicalBarrier);
-  if (barriers.length > 0) return new OfflineRouteError('no_safe_exit', barriers);
-  const onwardLimits = listLimits(steps.slice(exitSteps.length));
+  const openIndex = steps.findIndex((step) => !isClosed(costing, step));
+  if (!hasExit) {
+    const closedSteps = openIndex < 0 ? steps : steps.slice(0, openIndex);
+    return new OfflineRouteError('no_safe_exit', listLimits(closedSteps));
+  }
+  if (!path && (search.reachedPackBorder || query.destinations.length === 0)) {
+    return new OfflineRouteError('outside_packs');
+  }
+  // The closed road on which the driver starts has an exit, and is not what stops the route.
+  const onwardLimits = listLimits(
+    steps.slice(query.startsOnClosedRoad ? Math.max(openIndex, 0) : 0),
+  );
   return new OfflineRouteError(
     'no_safe_route',
     onwardLimits.length > 0 ? onwardLimits : listLimits(steps),
