@@ -1,0 +1,52 @@
+import { MAX_NAME_LENGTH } from '@/lib/trips/limits';
+import {
+  createStop,
+  createTripContent,
+  createTripCopy,
+  findBestInsertionIndex,
+  getTripContent,
+  moveStop,
+  normalizeText,
+} from '@/lib/trips/tripContent';
+
+import { buildTrip } from '../../fakes/api/trips';
+
+const content = getTripContent(buildTrip());
+
+test.each([
+  ['Alpha', 2, ['Bravo', 'Charlie', 'Alpha']],
+  ['Charlie', 0, ['Charlie', 'Alpha', 'Bravo']],
+])('moveStop moves %s to index %d', (stopId, toIndex, expectedLabels) => {
+  expect(moveStop(content, stopId, toIndex).stops.map(({ label }) => label)).toEqual(
+    expectedLabels,
+  );
+});
+
+test.each([
+  ['between two stops', 35.5, 2],
+  ['beyond the last stop', 37, 3],
+  ['before the start, which stays first', 33.9, 1],
+])('findBestInsertionIndex places a point %s', (_, lat, expectedIndex) => {
+  expect(findBestInsertionIndex(content.stops, { lat, lng: -111 })).toBe(expectedIndex);
+});
+
+test('findBestInsertionIndex is 0 for an empty trip', () => {
+  expect(findBestInsertionIndex([], { lat: 35, lng: -111 })).toBe(0);
+});
+
+test('only a campground starts with a night', () => {
+  const place = { label: 'Sedona', lat: 35, lng: -111 };
+
+  expect(createStop('1', place).nights).toBe(0);
+  expect(createStop('2', { ...place, campgroundId: 'park-1' }).nights).toBe(1);
+});
+
+test('normalizeText removes control characters and never splits an emoji', () => {
+  expect(normalizeText(' a\tb\u0007 🚐🚐 ', 5)).toBe('a b 🚐');
+});
+
+test('the copy of a trip with the longest name keeps its suffix within the limit', () => {
+  const { name } = createTripCopy(createTripContent('x'.repeat(MAX_NAME_LENGTH)), '(copy)');
+
+  expect(name).toBe(`${'x'.repeat(MAX_NAME_LENGTH - 7)} (copy)`);
+});
