@@ -1,21 +1,24 @@
+import re
 from typing import Any
 
-from django.core.validators import RegexValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from routing.route_serializers import AvoidedRestrictionSerializer, RouteSerializer
-from routing.schema_enums import ENUM_NAMES
 from routing.services import serialize_route
 from trips import limits
 from trips.cache_keys import compute_stops_key
 from trips.models import RoutePlan, Trip, TripStop
 from trips.route_planning import TripRoute
+from trips.schema_enums import ENUM_NAMES
 
-# XML cannot represent these characters, so a name that contains one could not be exported.
-reject_control_characters = RegexValidator(
-    "[\\x00-\\x1f\ufffe\uffff]", "Control characters are not allowed.", inverse_match=True
-)
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\ufffe\uffff]")
+
+
+def reject_control_characters(text: str) -> None:
+    """XML cannot represent most of them, so such a name could not be exported."""
+    if CONTROL_CHARACTER_PATTERN.search(text):
+        raise serializers.ValidationError("Control characters are not allowed.")
 
 
 class TripPositionSerializer(serializers.Serializer[Any]):
@@ -115,7 +118,7 @@ def get_current_summary(trip: Trip) -> dict[str, Any] | None:
 class LegFailureSerializer(serializers.Serializer[Any]):
     origin = TripPositionSerializer()
     destination = TripPositionSerializer()
-    code = serializers.ChoiceField(ENUM_NAMES["RouteErrorCode"])
+    code = serializers.ChoiceField(ENUM_NAMES["LegFailureCode"])
     stopIndex = serializers.IntegerField(help_text="The stop at fault: 0 is the leg's origin.")
     limitingRestrictions = AvoidedRestrictionSerializer(many=True)
 

@@ -185,6 +185,14 @@ def test_a_stop_outside_the_road_data_splits_the_trip(client):
     ]
 
 
+def test_a_leg_over_the_distance_limit_is_marked(client):
+    stops = [*build_stops("juniperFlats"), build_stop("Paris", 48.86, 2.35)]
+
+    result = route_trip(client, create_trip(client, stops=stops))
+
+    assert [failure["code"] for failure in result["failures"]] == ["leg_too_long"]
+
+
 def test_the_same_stop_twice_in_a_row_is_a_leg_of_no_length(client):
     trip = create_trip(client, stops=build_stops("juniperFlats", "nearbyPark", "nearbyPark"))
 
