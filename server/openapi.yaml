@@ -3159,7 +3159,7 @@ components:
         destination:
           $ref: '#/components/schemas/TripPosition'
         code:
-          $ref: '#/components/schemas/RouteErrorCode'
+          $ref: '#/components/schemas/LegFailureCode'
         stopIndex:
           type: integer
           description: 'The stop at fault: 0 is the leg''s origin.'
@@ -3173,6 +3173,13 @@ components:
       - limitingRestrictions
       - origin
       - stopIndex
+    LegFailureCode:
+      enum:
+      - no_safe_route
+      - no_safe_exit
+      - outside_coverage
+      - leg_too_long
+      type: string
     MaintenanceTask:
       type: object
       properties:
@@ -5699,7 +5706,6 @@ components:
           description: In a request, the version that was edited; 0 creates the trip.
         name:
           type: string
-          pattern: '[\u0000-\u001f\ufffe\uffff]'
           maxLength: 80
         stops:
           type: array
@@ -5794,7 +5800,6 @@ components:
         name:
           type: string
           minLength: 1
-          pattern: '[\u0000-\u001f\ufffe\uffff]'
           maxLength: 80
         stops:
           type: array
@@ -5888,7 +5893,6 @@ components:
           readOnly: true
         label:
           type: string
-          pattern: '[\u0000-\u001f\ufffe\uffff]'
           maxLength: 120
         campgroundId:
           type: string
@@ -5926,7 +5930,6 @@ components:
         label:
           type: string
           minLength: 1
-          pattern: '[\u0000-\u001f\ufffe\uffff]'
           maxLength: 120
         campgroundId:
           type: string

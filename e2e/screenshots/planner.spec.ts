@@ -14,15 +14,14 @@ import {
   openPlanner,
   searchStop,
   updateTrip,
+  waitForPlannerMap,
   waitUntilRouted,
 } from '../trips/tripsDriver';
-
-const MAP_SETTLE_MS = 2_500;
 
 const capture = (page: Page, name: string) => captureScreenshot(page, `planner/${name}`);
 
 async function captureWithMap(page: Page, name: string) {
-  await page.waitForTimeout(MAP_SETTLE_MS);
+  await waitForPlannerMap(page);
   await capture(page, name);
 }
 

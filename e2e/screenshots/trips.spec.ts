@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import locations from '../../dev/demo-locations.json';
+import { setLocation } from '../guidance/simulator';
 import { waitForMapIdle } from '../map/mapDriver';
 import { createAccount, openDemoAccount, openSignedIn, setStanding } from '../support/accounts';
 import { goOffline } from '../support/connection';
@@ -23,12 +24,16 @@ async function captureOverview(page: Page, name: string) {
 }
 
 test('a planned trip', async ({ page }) => {
+  await setLocation(page, locations.lakesidePark);
   await openSignedIn(page, await openDemoAccount('pro'), '/trips');
   const card = page.getByText('Sapphire Lake and Ophir Pass');
   await card.waitFor();
   await capture(page, 'list');
   await card.click();
   await captureOverview(page, 'overview');
+  await clickButton(page, 'Start navigation');
+  await capture(page, 'next-stop');
+  await page.keyboard.press('Escape');
   await clickButton(page, 'Resize Trip');
   await capture(page, 'overview-expanded');
   await page.getByRole('button', { name: 'Delete trip' }).scrollIntoViewIfNeeded();

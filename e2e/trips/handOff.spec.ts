@@ -1,4 +1,5 @@
-import { acceptFirstDriveNotice } from '../guidance/simulator';
+import locations from '../../dev/demo-locations.json';
+import { acceptFirstDriveNotice, setLocation } from '../guidance/simulator';
 import { createAccount, openSignedIn } from '../support/accounts';
 import { PLANNER_URL } from '../support/addresses';
 import { goOffline } from '../support/connection';
@@ -46,6 +47,23 @@ test('a user buys Pro, plans five stops in the browser and drives them in the ap
   await acceptFirstDriveNotice(phone);
 
   await expect(phone.getByTestId('maneuver-card')).toBeVisible();
+});
+
+test('away from the start, the drive begins with the chosen stop', async ({ page }) => {
+  const account = await createAccount('pro');
+  const trip = await createTrip(account);
+  await setLocation(page, locations.restArea);
+  await openSignedIn(page, account, `/trips/${trip.id}`);
+
+  await clickButton(page, 'Start navigation');
+  const routeRequest = page.waitForRequest(
+    (request) => request.method() === 'POST' && request.url().endsWith('/routes'),
+  );
+  await page.getByRole('dialog').getByText(trip.stops[1].label).click();
+  await acceptFirstDriveNotice(page);
+
+  await expect(page.getByTestId('maneuver-card')).toBeVisible();
+  expect((await routeRequest).postDataJSON().stops.slice(1)).toMatchObject(trip.stops.slice(1));
 });
 
 test('a trip link opens after sign-in', async ({ page }) => {

@@ -16,6 +16,7 @@ import {
   openPlanner,
   searchStop,
   updateTrip,
+  waitForPlannerMap,
   waitUntilRouted,
 } from './tripsDriver';
 
@@ -63,6 +64,7 @@ test('a click on the map adds a stop there', async ({ page }) => {
   await openPlanner(page, account, trip);
   await waitUntilRouted(page);
 
+  await waitForPlannerMap(page);
   await page.locator('canvas').click({ position: { x: 700, y: 760 } });
   await clickButton(page, /^Add as stop/);
 

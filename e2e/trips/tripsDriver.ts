@@ -9,6 +9,8 @@ import { PLANNER_URL } from '../support/addresses';
 
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 
+const PARK_REQUEST_DELAY_MS = 1_000;
+
 type Trip = Schemas['Trip'];
 
 export function buildStop(locationKey: keyof typeof locations, nights = 0) {
@@ -78,6 +80,14 @@ export async function addStopBySearch(page: Page, query: string): Promise<void> 
 export async function waitUntilRouted(page: Page): Promise<void> {
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await expect(page.getByText('Checking roads for your RV…')).toHaveCount(0);
+}
+
+export async function waitForPlannerMap(page: Page): Promise<void> {
+  const map = page.getByRole('region', { name: 'Trip map' });
+  // Parks are requested only after the basemap has drawn.
+  await expect(map).toHaveAttribute('aria-busy', 'false');
+  await page.waitForTimeout(PARK_REQUEST_DELAY_MS);
+  await expect(map).toHaveAttribute('aria-busy', 'false');
 }
 
 /** Makes saves fail until the returned function is called. */

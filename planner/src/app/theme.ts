@@ -13,7 +13,7 @@ import {
 
 import { settings } from './browser';
 
-const SYSTEM_FONTS = 'system-ui, -apple-system, "Segoe UI", Roboto, sans-serif';
+const SYSTEM_FONTS = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif';
 const ROOT_FONT_SIZE = 16;
 const darkModeQuery = matchMedia('(prefers-color-scheme: dark)');
 

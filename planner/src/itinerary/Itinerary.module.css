@@ -30,9 +30,9 @@
 
 .stop {
   position: relative;
-  display: flex;
+  display: grid;
+  grid-template: minmax(40px, auto) / auto auto minmax(0, 1fr) auto;
   align-items: center;
-  min-height: 44px;
   border-radius: var(--radius-sm);
   background: var(--color-surface);
 
@@ -44,9 +44,16 @@
   }
 }
 
+/* The rail continues beside the nights. */
+.stop:has(.nights):not([data-dragging])::before {
+  content: '';
+  position: absolute;
+  inset: 40px auto 0 calc(var(--rail-offset) - 1px);
+  border-left: 2px solid var(--color-borderStrong);
+}
+
 .handle {
   display: grid;
-  flex: none;
   align-self: stretch;
   place-items: center;
   width: 24px;
@@ -65,8 +72,6 @@
 }
 
 .label {
-  flex: 1;
-  min-width: 0;
   margin: 0 var(--space-xs);
   font: var(--font-card);
   font-size: 0.9375rem;
@@ -75,20 +80,27 @@
 
 .nights {
   display: flex;
+  grid-column: 3;
   align-items: center;
+  justify-self: start;
+  margin: 0 0 var(--space-xs) 10px;
+  border: 1px solid var(--color-border);
   border-radius: var(--radius-sm);
-  color: var(--color-textMuted);
+  color: var(--color-textSecondary);
 
   &[data-overnight] {
+    border-color: transparent;
     background: var(--color-accentTint);
     color: var(--color-accentText);
   }
   & output {
     display: flex;
     align-items: center;
-    gap: 3px;
-    font-variant-numeric: tabular-nums;
-    font-weight: 700;
+    justify-content: center;
+    gap: var(--space-xs);
+    min-width: 8em;
+    font: var(--font-meta);
+    font-weight: 600;
   }
 }
 

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { IoHandLeftOutline, IoShieldCheckmarkOutline, IoWarningOutline } from 'react-icons/io5';
 
-import { describeDay, describeDriving, listLegNotices } from '@/lib/trips/describeTrip';
+import {
+  describeDay,
+  describeDriving,
+  describeLeg,
+  listLegNotices,
+} from '@/lib/trips/describeTrip';
 import type { DrivingDay } from '@/lib/trips/drivingDays';
 
 import { useUnitSystem } from '../app/browser';
@@ -40,7 +45,7 @@ export function LegRow({ legIndex }: { legIndex: number }) {
     editorState.conflict !== null;
   return (
     <div className={styles.leg} data-status={leg.status}>
-      {leg.status === 'routed' && <p>{describeDriving(leg, unitSystem)}</p>}
+      {leg.status === 'routed' && <p>{describeLeg(leg, unitSystem)}</p>}
       {leg.status === 'pending' && (
         <p>
           {!isRoutingBlocked && <Spinner />}

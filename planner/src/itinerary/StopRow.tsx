@@ -18,7 +18,6 @@ function NightsStepper({ stop }: { stop: TripStop }) {
   const { id, label, nights } = stop;
   const setNights = (count: number) =>
     editor.edit((content) => updateStop(content, id, { nights: count }));
-  const description = t('trips:nightCount', { count: nights });
   return (
     <div className={styles.nights} data-overnight={nights > 0 || undefined}>
       <IconButton
@@ -28,9 +27,9 @@ function NightsStepper({ stop }: { stop: TripStop }) {
         disabled={!isEditable || nights === 0}
         onClick={() => setNights(nights - 1)}
       />
-      <output aria-label={description} title={description}>
-        <IoMoonOutline size={14} aria-hidden />
-        {nights}
+      <output>
+        {nights > 0 && <IoMoonOutline size={13} aria-hidden />}
+        {nights > 0 ? t('trips:nightCount', { count: nights }) : t('itinerary.noNights')}
       </output>
       <IconButton
         icon={IoAdd}
@@ -94,7 +93,6 @@ export function StopRow({ stop, index }: { stop: TripStop; index: number }) {
           onCommit={(text) => editor.edit((content) => updateStop(content, id, { label: text }))}
         />
       </div>
-      {index > 0 && index < draft.stops.length - 1 && <NightsStepper stop={stop} />}
       {isEditable && (
         <IconButton
           icon={IoClose}
@@ -103,6 +101,7 @@ export function StopRow({ stop, index }: { stop: TripStop; index: number }) {
           onClick={() => editor.edit((content) => removeStop(content, id))}
         />
       )}
+      {index > 0 && index < draft.stops.length - 1 && <NightsStepper stop={stop} />}
     </div>
   );
 }

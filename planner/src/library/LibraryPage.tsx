@@ -29,17 +29,17 @@ export function ExpiredNotice() {
 }
 
 function CreationActions() {
-  const { t } = useTranslation(['planner', 'trips']);
+  const { t } = useTranslation('trips');
   const creation = useTripCreation();
   return (
     <>
       <ImportButton />
       <Button
         icon={IoAdd}
-        label={t('trips:newTrip')}
+        label={t('newTrip')}
         variant="primary"
         isLoading={creation.isPending}
-        onClick={() => creation.mutate(createTripContent(t('untitledTrip')))}
+        onClick={() => creation.mutate(createTripContent(t('untitled')))}
       />
     </>
   );

@@ -36,7 +36,7 @@
 
 .stopMarker {
   composes: stopNumber from '../ui/surfaces.module.css';
-  outline: 3px solid var(--color-onAccent);
+  outline: 3px solid var(--color-surface);
   box-shadow: 0 2px 8px 3px rgb(0 0 0 / 35%);
   cursor: pointer;
 }

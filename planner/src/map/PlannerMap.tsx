@@ -78,6 +78,7 @@ export function PlannerMap() {
   const { draft, tripRoute, rv, selection, setSelection, focus, setFocus } = useWorkspace();
   const [map, setMap] = useState<MapRef | null>(null);
   const [viewport, setViewport] = useState<{ bbox: BoundingBox; zoom: number } | null>(null);
+  const [isDrawing, setIsDrawing] = useState(true);
   const [cursor, setCursor] = useState<string>();
   const [areParksShown, setAreParksShown] = useState(true);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
@@ -95,10 +96,16 @@ export function PlannerMap() {
   const isZoomedOut = viewport !== null && viewport.zoom < MIN_PARK_ZOOM;
   const parkBbox = viewport && areParksShown && !isZoomedOut ? viewport.bbox : null;
   const { campgrounds, isError: hasParkError } = useVisibleCampgrounds(parkBbox, filters, rv);
-  const pins = useMemo(() => createPinFeatures(campgrounds), [campgrounds]);
+  const { stops } = draft;
+  const pins = useMemo(
+    () =>
+      createPinFeatures(
+        campgrounds.filter(({ id }) => !stops.some((stop) => stop.campgroundId === id)),
+      ),
+    [campgrounds, stops],
+  );
   const pinLayers = useMemo(() => createPinLayers(colorScheme), [colorScheme]);
 
-  const { stops } = draft;
   const sections = useMemo(() => getCurrentSections(stops, tripRoute), [stops, tripRoute]);
   const bounds = useMemo(() => getTripBounds(stops, sections), [stops, sections]);
 
@@ -141,7 +148,7 @@ export function PlannerMap() {
   }
 
   return (
-    <div className={styles.map}>
+    <div className={styles.map} role="region" aria-label={t('map.label')} aria-busy={isDrawing}>
       <div className={styles.toolbar}>
         <Button
           variant="floating"
@@ -187,6 +194,8 @@ export function PlannerMap() {
         touchPitch={false}
         cursor={cursor}
         onLoad={updateViewport}
+        onSourceData={() => setIsDrawing(true)}
+        onIdle={() => setIsDrawing(false)}
         onMoveEnd={updateViewport}
         onMoveStart={({ originalEvent }) => originalEvent && setFocus({ type: 'free' })}
         onWheel={() => focus.type !== 'free' && setFocus({ type: 'free' })}

@@ -79,3 +79,11 @@
   top: var(--space-sm);
   right: var(--space-sm);
 }
+
+.point {
+  display: block;
+  width: 34px;
+  height: 34px;
+  border: 3px solid var(--color-accentText);
+  border-radius: 50%;
+}

@@ -1,7 +1,8 @@
+import type { Offset } from 'maplibre-gl';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoClose, IoTrashOutline } from 'react-icons/io5';
-import { Popup } from 'react-map-gl/maplibre';
+import { Marker, Popup } from 'react-map-gl/maplibre';
 
 import {
   describeParkType,
@@ -30,6 +31,19 @@ import styles from './SelectionCard.module.css';
 
 const FIT_TONES = { fits: 'success', tooShort: 'error', unknown: 'neutral' } as const;
 
+/** Pixels by anchor. A card above its position leaves room for a park's pin. */
+const POPUP_OFFSETS: Offset = {
+  center: [0, 0],
+  top: [0, 14],
+  'top-left': [0, 14],
+  'top-right': [0, 14],
+  bottom: [0, -32],
+  'bottom-left': [0, -32],
+  'bottom-right': [0, -32],
+  left: [22, -10],
+  right: [-22, -10],
+};
+
 interface CardProps {
   position: LatLng;
   title: string;
@@ -47,7 +61,7 @@ function Card({ position, title, subtitle, picture, children }: CardProps) {
       className={styles.popup}
       latitude={position.lat}
       longitude={position.lng}
-      offset={12}
+      offset={POPUP_OFFSETS}
       maxWidth="none"
       closeButton={false}
       closeOnClick={false}
@@ -157,8 +171,13 @@ export function SelectionCard({ selection }: { selection: MapSelection }) {
   if (selection.type === 'stop') return <StopCard stopId={selection.stopId} />;
   const { candidate, description } = selection;
   return (
-    <Card position={candidate} title={candidate.label} subtitle={description}>
-      <AddActions candidate={candidate} />
-    </Card>
+    <>
+      <Marker latitude={candidate.lat} longitude={candidate.lng}>
+        <span className={styles.point} />
+      </Marker>
+      <Card position={candidate} title={candidate.label} subtitle={description}>
+        <AddActions candidate={candidate} />
+      </Card>
+    </>
   );
 }

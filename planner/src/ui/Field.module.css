@@ -18,7 +18,20 @@
     background: var(--color-surface);
     text-overflow: ellipsis;
   }
-  & :disabled {
-    background: var(--color-surfaceMuted);
+  & select {
+    padding-right: 26px;
+    appearance: none;
+    /* A chevron in the text colour. */
+    background-image:
+      linear-gradient(45deg, transparent 50%, currentcolor 50%),
+      linear-gradient(135deg, currentcolor 50%, transparent 50%);
+    background-position:
+      right 16px center,
+      right 11px center;
+    background-repeat: no-repeat;
+    background-size: 5px 5px;
+  }
+  & :is(input, select):disabled {
+    background-color: var(--color-surfaceMuted);
   }
 }

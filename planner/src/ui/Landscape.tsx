@@ -17,7 +17,7 @@ export function Landscape({
     <svg
       className={className}
       viewBox={`0 0 ${LANDSCAPE_WIDTH} ${LANDSCAPE_HEIGHT}`}
-      preserveAspectRatio="xMidYMax slice"
+      preserveAspectRatio="xMaxYMax slice"
       aria-hidden
     >
       <linearGradient id={skyId} x2={0} y2={1}>

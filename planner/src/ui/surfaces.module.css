@@ -20,6 +20,7 @@
   white-space: nowrap;
 }
 
+/* Not the accent colour, which the map's numbered park clusters have. */
 .stopNumber {
   display: grid;
   flex: none;
@@ -27,7 +28,7 @@
   width: 28px;
   height: 28px;
   border-radius: 50%;
-  background: var(--color-accent);
-  color: var(--color-onAccent);
+  background: var(--color-text);
+  color: var(--color-surface);
   font: var(--font-label);
 }

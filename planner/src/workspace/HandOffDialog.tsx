@@ -24,7 +24,7 @@ export function HandOffDialog({ tripId, onClose }: { tripId: string; onClose: ()
       />
       <div className={styles.link}>
         <Field label={t('link')}>
-          <input readOnly value={link} onFocus={(event) => event.target.select()} />
+          <input readOnly value={link} onClick={(event) => event.currentTarget.select()} />
         </Field>
         <Button label={t('openApp')} onClick={() => location.assign(link)} />
       </div>

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useApp, useIsOnline, useIsPro } from '@/components/app/runtimeContext';
-import { useStartGuidance } from '@/components/guidance/useStartGuidance';
+import { useApp, useIsPro } from '@/components/app/runtimeContext';
 import { BaseMap } from '@/components/map/BaseMap';
 import { PackRow } from '@/components/packs/PackRow';
 import { RestrictionSigns } from '@/components/routes/RestrictionSigns';
 import { RouteLayers } from '@/components/routes/RouteLayers';
 import {
+  Badge,
   Button,
   createStyles,
   describeRequestError,
@@ -30,6 +30,7 @@ import {
   type SheetHandle,
 } from '@/components/ui';
 import type { LatLng } from '@/lib/geo/geometry';
+import { CONTIGUOUS_US_BOUNDS } from '@/lib/map/camera';
 import { describeRoadDataDate } from '@/lib/routes/describeRoute';
 import type { MapController } from '@/lib/services/map';
 import { sizes, spacing } from '@/lib/theme';
@@ -38,10 +39,11 @@ import { getBlockingRestrictions, getTripBounds } from '@/lib/trips/tripLegs';
 import { deleteStoredTrip } from '@/lib/trips/tripRepository';
 import type { Trip } from '@/lib/trips/types';
 
+import { StartButton } from './StartButton';
 import { TripBanners } from './TripBanners';
 import { TripLoader } from './TripLoader';
 import { TripTimeline } from './TripTimeline';
-import { useTripRoute, type TripRouteState } from './useTripRoute';
+import { useTripRoute } from './useTripRoute';
 
 const SHEET_HEIGHT_RATIO = 0.56;
 const SNAP_POINTS = ['22%', `${SHEET_HEIGHT_RATIO * 100}%`, '100%'];
@@ -84,30 +86,6 @@ function DeleteTripButton({ trip }: { trip: Trip }) {
   );
 }
 
-function StartButton({ trip, route, isLoading }: TripRouteState & { trip: Trip }) {
-  const { t } = useTranslation('trips', { keyPrefix: 'overview' });
-  const startGuidance = useStartGuidance();
-  const isPro = useIsPro();
-  const needsPro = !useIsOnline() && !isPro;
-  return (
-    <>
-      {needsPro && (
-        <Text variant="support" color="textSecondary" align="center">
-          {t('offlineNeedsPro')}
-        </Text>
-      )}
-      <Button
-        label={t('startNavigation')}
-        icon="navigate"
-        size="large"
-        disabled={route === null || needsPro}
-        isLoading={route === null && isLoading}
-        onPress={() => route && startGuidance({ route, stops: trip.stops, tripId: trip.id })}
-      />
-    </>
-  );
-}
-
 function TripOverview({ trip }: { trip: Trip }) {
   const { t } = useTranslation(['trips', 'ui']);
   const styles = useStyles();
@@ -122,6 +100,7 @@ function TripOverview({ trip }: { trip: Trip }) {
   const routeState = useTripRoute(trip);
   const { legs, sections, route, isLoading } = routeState;
   const hasLegs = legs.length > 0;
+  const warningCount = sections.flatMap((section) => section.warningDetails).length;
 
   const topInset = insets.top + sizes.button + 2 * spacing.sm;
   const footerHeight = FOOTER_HEIGHT + insets.bottom;
@@ -136,8 +115,8 @@ function TripOverview({ trip }: { trip: Trip }) {
     [topInset, coveredHeight],
   );
   const camera = useMemo(() => {
-    const bounds = getTripBounds(trip.stops, sections);
-    return bounds && { bounds, padding, maxZoom: POSITION_ZOOM };
+    const bounds = getTripBounds(trip.stops, sections) ?? CONTIGUOUS_US_BOUNDS;
+    return { bounds, padding, maxZoom: POSITION_ZOOM };
   }, [trip.stops, sections, padding]);
   const blockingRestrictions = useMemo(() => getBlockingRestrictions(legs), [legs]);
 
@@ -153,13 +132,28 @@ function TripOverview({ trip }: { trip: Trip }) {
         <Text variant="sheet" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {trip.name}
         </Text>
-        <Text variant="support" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {describeTripDates(trip) ?? describeTripEnds(trip)}
-        </Text>
+        <View style={styles.subtitle}>
+          <Text
+            variant="support"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.shrink}
+          >
+            {describeTripDates(trip) ?? describeTripEnds(trip)}
+          </Text>
+          {warningCount > 0 && (
+            <Badge
+              tone="warning"
+              icon="warning-outline"
+              label={t('overview.warningCount', { count: warningCount })}
+            />
+          )}
+        </View>
       </View>
       {isPro && (
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           variant="filled"
           label={t('overview.edit')}
           onPress={openEditor}
@@ -185,8 +179,7 @@ function TripOverview({ trip }: { trip: Trip }) {
         <MapButton
           icon="scan-outline"
           label={t('overview.showRoute')}
-          disabled={camera === null}
-          onPress={() => camera && map.current?.moveCamera(camera)}
+          onPress={() => map.current?.moveCamera(camera)}
         />
       </View>
       <Sheet
@@ -234,6 +227,8 @@ export function TripOverviewScreen() {
 
 const useStyles = createStyles(() => ({
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   controls: {
     position: 'absolute',

@@ -10,6 +10,7 @@ import { radii, sizes, spacing } from '@/lib/theme';
 import {
   describeDay,
   describeDriving,
+  describeLeg,
   describeOverrun,
   listLegNotices,
 } from '@/lib/trips/describeTrip';
@@ -70,7 +71,7 @@ function LegRow({ leg, isLoading, onShowPosition }: TripTimelineProps & { leg: T
       {leg.status === 'pending' && isLoading && <Skeleton width={128} height={14} />}
       {leg.status === 'routed' && (
         <Text variant="support" color="textSecondary">
-          {describeDriving(leg, unitSystem)}
+          {describeLeg(leg, unitSystem)}
         </Text>
       )}
       {listLegNotices(leg, unitSystem).map(({ kind, position, ...text }, index) => (

@@ -17,8 +17,8 @@ import {
   type DayOverrun,
   type DrivingDay,
 } from './drivingDays';
-import type { DrivingMeasure } from './legGeometry';
-import { sumLegs, type DrivingTotals, type TripLeg } from './tripLegs';
+import { getLegManeuvers, type DrivingMeasure } from './legGeometry';
+import { sumLegs, type DrivingTotals, type RoutedLeg, type TripLeg } from './tripLegs';
 import type { LegFailure, Trip, TripContent } from './types';
 
 const t = i18n.getFixedT(null, 'trips');
@@ -36,6 +36,18 @@ export function describeDriving(
   unitSystem: UnitSystem,
 ): string {
   return `${formatDuration(durationS)} · ${formatDistance(distanceM, unitSystem)}`;
+}
+
+/** For example, "2 hr 5 min · 128 mi · via I 40". The road is the one driven furthest. */
+export function describeLeg(leg: RoutedLeg, unitSystem: UnitSystem): string {
+  const distancesByRoad = new Map<string, number>();
+  for (const { roadRefs, roadName, distanceM } of getLegManeuvers(leg)) {
+    const road = roadRefs[0] ?? roadName;
+    if (road) distancesByRoad.set(road, (distancesByRoad.get(road) ?? 0) + distanceM);
+  }
+  const [mainRoad] = [...distancesByRoad].sort((first, second) => second[1] - first[1]);
+  const driving = describeDriving(leg, unitSystem);
+  return mainRoad ? t('via', { driving, road: mainRoad[0] }) : driving;
 }
 
 export function formatAmount(measure: DrivingMeasure, amount: number, unitSystem: UnitSystem) {
@@ -95,6 +107,7 @@ export function listTripTotals(
 ) {
   const isPending = legs.some((leg) => leg.status === 'pending');
   const totals = isPending ? trip.routeSummary : sumLegs(legs);
+  const dayCount = countTripDays(trip);
   const unknown = t('totals.unknown');
   return [
     {
@@ -102,7 +115,7 @@ export function listTripTotals(
       value: totals ? formatDistance(totals.distanceM, unitSystem) : unknown,
     },
     { label: t('totals.duration'), value: totals ? formatDuration(totals.durationS) : unknown },
-    { label: t('totals.days'), value: String(countTripDays(trip)) },
+    { label: t('totals.days', { count: dayCount }), value: String(dayCount) },
     { label: t('totals.stops'), value: String(trip.stops.length) },
   ];
 }
@@ -124,7 +137,10 @@ export function describeTripVersion(content: TripContent, unitSystem: UnitSystem
 
 function describeFailure(failure: LegFailure, unitSystem: UnitSystem): LegNotice {
   const { code, limitingRestrictions, stopIndex, origin, destination } = failure;
-  const { title, message } = describeRouteError({ reason: code, limitingRestrictions, stopIndex });
+  const { title, message } =
+    code === 'leg_too_long'
+      ? { title: t('legTooLong.title'), message: t('legTooLong.message') }
+      : describeRouteError({ reason: code, limitingRestrictions, stopIndex });
   const names = new Set(limitingRestrictions.map((each) => describeRestriction(each, unitSystem)));
   return {
     kind: 'failure',

@@ -4,6 +4,13 @@ import type { RoutedLeg } from './tripLegs';
 
 export type DrivingMeasure = 'distanceM' | 'durationS';
 
+export function getLegManeuvers({ section, sectionLegIndex }: RoutedLeg) {
+  const { startIndex, endIndex } = section.legs[sectionLegIndex];
+  return section.maneuvers.filter(
+    ({ shapeIndex }) => shapeIndex >= startIndex && shapeIndex <= endIndex,
+  );
+}
+
 function findPointAtDistance(points: readonly LatLng[], distanceM: number): LatLng {
   let remainingM = distanceM;
   for (let index = 1; index < points.length; index++) {
@@ -17,11 +24,10 @@ function findPointAtDistance(points: readonly LatLng[], distanceM: number): LatL
 
 /** The point reached after driving `amount` on a leg. Speed is constant between two maneuvers. */
 export function findPointOnLeg(leg: RoutedLeg, measure: DrivingMeasure, amount: number): LatLng {
-  const { startIndex, endIndex } = leg.section.legs[leg.sectionLegIndex];
+  const { endIndex } = leg.section.legs[leg.sectionLegIndex];
   const points = decodePolyline(leg.section.polyline);
   let remainingAmount = amount;
-  for (const maneuver of leg.section.maneuvers) {
-    if (maneuver.shapeIndex < startIndex || maneuver.shapeIndex > endIndex) continue;
+  for (const maneuver of getLegManeuvers(leg)) {
     if (remainingAmount < maneuver[measure]) {
       const distanceM = (maneuver.distanceM * remainingAmount) / maneuver[measure];
       return findPointAtDistance(points.slice(maneuver.shapeIndex, endIndex + 1), distanceM);

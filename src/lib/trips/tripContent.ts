@@ -1,8 +1,11 @@
 /** Pure edits of a trip. Each returns new content and leaves its argument unchanged. */
 import type { Campground } from '../campgrounds/types';
 import { getDistanceM, type LatLng } from '../geo/geometry';
+import { i18n } from '../i18n';
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_STOP_COUNT } from './limits';
 import type { StopCandidate, Trip, TripContent, TripStop } from './types';
+
+const STATE_SUFFIX_PATTERN = /, [A-Z]{2}$/;
 
 export function createTripContent(name: string, stops: TripStop[] = []): TripContent {
   return {
@@ -13,6 +16,23 @@ export function createTripContent(name: string, stops: TripStop[] = []): TripCon
     dailyLimitM: null,
     stops,
   };
+}
+
+/** The name of a trip that the user has not named, such as "Kingman to Winslow". */
+export function getAutomaticName(stops: readonly TripStop[]): string {
+  if (stops.length < 2) return i18n.t('trips:untitled');
+  const [first, last] = [stops[0], stops[stops.length - 1]].map(({ label }) =>
+    label.replace(STATE_SUFFIX_PATTERN, ''),
+  );
+  const name = i18n.t(first === last ? 'trips:roundTrip' : 'trips:ends', { first, last });
+  return normalizeText(name, MAX_NAME_LENGTH);
+}
+
+/** Returns `edited`, renamed after its stops if `previous` had its automatic name. */
+export function updateAutomaticName(previous: TripContent, edited: TripContent): TripContent {
+  const isAutomatic =
+    edited.name === previous.name && previous.name === getAutomaticName(previous.stops);
+  return isAutomatic ? { ...edited, name: getAutomaticName(edited.stops) } : edited;
 }
 
 export function getTripContent(trip: Trip): TripContent {

@@ -6,7 +6,7 @@ import { hasErrorStatus, isTransientError } from '../api/errors';
 import { getBackoffDelayMs } from '../backoff';
 import { i18n } from '../i18n';
 import { createTrip, putTrip } from './api';
-import { createTripCopy, getTripContent } from './tripContent';
+import { createTripCopy, getTripContent, updateAutomaticName } from './tripContent';
 import type { Trip, TripContent } from './types';
 
 const MAX_UNDO_COUNT = 100;
@@ -165,7 +165,7 @@ export function createTripEditor(options: TripEditorOptions): TripEditor {
     store,
     edit(change) {
       const { draft, undoStack } = getState();
-      const changedDraft = change(draft);
+      const changedDraft = updateAutomaticName(draft, change(draft));
       if (isSameContent(draft, changedDraft)) return;
       setDraft({
         draft: changedDraft,

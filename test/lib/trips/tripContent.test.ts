@@ -7,9 +7,10 @@ import {
   getTripContent,
   moveStop,
   normalizeText,
+  updateAutomaticName,
 } from '@/lib/trips/tripContent';
 
-import { buildTrip } from '../../fakes/api/trips';
+import { buildStop, buildTrip } from '../../fakes/api/trips';
 
 const content = getTripContent(buildTrip());
 
@@ -49,4 +50,14 @@ test('the copy of a trip with the longest name keeps its suffix within the limit
   const { name } = createTripCopy(createTripContent('x'.repeat(MAX_NAME_LENGTH)), '(copy)');
 
   expect(name).toBe(`${'x'.repeat(MAX_NAME_LENGTH - 7)} (copy)`);
+});
+
+test.each([
+  ['Untitled trip', 'Kingman to Winslow'],
+  ['Spring break', 'Spring break'],
+])('a trip named "%s" is named "%s" after its second stop', (name, expectedName) => {
+  const stops = [buildStop('Kingman, AZ', 35), buildStop('Winslow, AZ', 36)];
+  const previous = createTripContent(name, stops.slice(0, 1));
+
+  expect(updateAutomaticName(previous, { ...previous, stops }).name).toBe(expectedName);
 });

@@ -1,0 +1,139 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useApp, useIsOnline, useIsPro } from '@/components/app/runtimeContext';
+import { useStartGuidance } from '@/components/guidance/useStartGuidance';
+import { LocationPermissionCard } from '@/components/location/LocationPermissionCard';
+import { useLocation } from '@/components/location/useLocation';
+import { RouteFailure } from '@/components/routes/RouteFailure';
+import {
+  Button,
+  ListRow,
+  ModalSheet,
+  Section,
+  Text,
+  useTheme,
+  useUnitSystem,
+} from '@/components/ui';
+import { useActiveRv } from '@/components/vehicles/useActiveRv';
+import { getDistanceM, type LatLng } from '@/lib/geo/geometry';
+import { requestRoute } from '@/lib/routes/requestRoute';
+import { convertToRouteError } from '@/lib/routes/routeError';
+import type { Route } from '@/lib/routes/types';
+import type { Trip } from '@/lib/trips/types';
+import { formatDistance } from '@/lib/units';
+import { getRouteDimensions } from '@/lib/vehicles/routeDimensions';
+import type { RvProfile } from '@/lib/vehicles/rvProfile';
+
+import { StopNumber } from './StopNumber';
+import type { TripRouteState } from './useTripRoute';
+
+/** A stop may be a town's centre, so a driver this near counts as being there. */
+const AT_STOP_RADIUS_M = 2_000;
+
+interface NextStopSheetProps {
+  trip: Trip;
+  onRouted: (route: Route) => void;
+  onClose: () => void;
+}
+
+/** Routes from the driver's position through the chosen stop and all that follow it. */
+function NextStopSheet({ trip, onRouted, onClose }: NextStopSheetProps) {
+  const { t } = useTranslation(['trips', 'routes']);
+  const app = useApp();
+  const unitSystem = useUnitSystem();
+  const { colors } = useTheme();
+  const activeRv = useActiveRv();
+  const { hasPermission, fix } = useLocation();
+  const routing = useMutation({
+    mutationFn: ({ origin, rv, index }: { origin: LatLng; rv: RvProfile; index: number }) =>
+      requestRoute(app, {
+        stops: [{ lat: origin.lat, lng: origin.lng }, ...trip.stops.slice(index)],
+        ...getRouteDimensions(rv),
+        rvId: rv.id,
+        tripId: trip.id,
+      }),
+  });
+
+  function describeDistance(distanceM: number) {
+    return distanceM < AT_STOP_RADIUS_M
+      ? t('nextStop.here')
+      : t('nextStop.distance', { distance: formatDistance(distanceM, unitSystem) });
+  }
+
+  function chooseStop(index: number) {
+    if (!fix || !activeRv || routing.isPending) return;
+    // Unlike an option of useMutation, this callback is skipped once the sheet has closed.
+    routing.mutate({ origin: fix, rv: activeRv, index }, { onSuccess: onRouted });
+  }
+
+  return (
+    <ModalSheet isVisible title={t('nextStop.title')} onClose={onClose}>
+      <LocationPermissionCard />
+      {hasPermission && (
+        <Text color="textSecondary">
+          {fix ? t('nextStop.message') : t('routes:preview.locating')}
+        </Text>
+      )}
+      {routing.error && <RouteFailure error={convertToRouteError(routing.error)} />}
+      {hasPermission && fix && (
+        <Section>
+          {trip.stops.map((stop, index) => (
+            <ListRow
+              key={stop.id}
+              leading={<StopNumber index={index} />}
+              title={stop.label}
+              subtitle={describeDistance(getDistanceM(fix, stop))}
+              trailing={
+                routing.isPending && routing.variables.index === index ? (
+                  <ActivityIndicator color={colors.accentText} />
+                ) : undefined
+              }
+              onPress={() => chooseStop(index)}
+            />
+          ))}
+        </Section>
+      )}
+    </ModalSheet>
+  );
+}
+
+/** Drives the planned route from its start. From anywhere else, it asks which stop comes next. */
+export function StartButton({ trip, route, isLoading }: TripRouteState & { trip: Trip }) {
+  const { t } = useTranslation('trips', { keyPrefix: 'overview' });
+  const startGuidance = useStartGuidance();
+  const { hasPermission, fix } = useLocation();
+  const isPro = useIsPro();
+  const needsPro = !useIsOnline() && !isPro;
+  const [isChoosing, setIsChoosing] = useState(false);
+  const isAtStart =
+    hasPermission && fix !== null && getDistanceM(fix, trip.stops[0]) < AT_STOP_RADIUS_M;
+
+  function startDrive(chosenRoute: Route) {
+    setIsChoosing(false);
+    void startGuidance({ route: chosenRoute, stops: trip.stops, tripId: trip.id });
+  }
+
+  return (
+    <>
+      {needsPro && (
+        <Text variant="support" color="textSecondary" align="center">
+          {t('offlineNeedsPro')}
+        </Text>
+      )}
+      <Button
+        label={t('startNavigation')}
+        icon="navigate"
+        size="large"
+        disabled={route === null || needsPro}
+        isLoading={route === null && isLoading}
+        onPress={() => (route && isAtStart ? startDrive(route) : setIsChoosing(true))}
+      />
+      {isChoosing && (
+        <NextStopSheet trip={trip} onRouted={startDrive} onClose={() => setIsChoosing(false)} />
+      )}
+    </>
+  );
+}
