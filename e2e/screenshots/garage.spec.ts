@@ -54,6 +54,11 @@ test('RVs and an empty garage', async ({ page }) => {
   await captureScreenshot(page, 'garage/starter-list');
 
   await account.api.post('/rvs', { body: trailer });
+  await page.goto('/');
+  await pressButton(page, /^Active RV/);
+  await expect(page.getByText(trailer.name)).toBeVisible();
+  await captureScreenshot(page, 'garage/switcher');
+
   await page.goto('/garage');
   await page.getByRole('radio', { name: trailer.name }).click();
   await captureScreenshot(page, 'garage/second-rv');
@@ -143,4 +148,22 @@ test('a garage that cannot load', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreenshot(page, 'garage/offline');
+});
+
+test('a refused write and a deleted task', async ({ page }) => {
+  const account = await createAccount('free', { rv: RV });
+  const task = await addTask(account);
+  await openSignedIn(page, account, '/garage');
+  await pressButton(page, /^Inspect roof seals/);
+  await pressButton(page, 'Edit task');
+  await fillField(page, 'Time interval', '120');
+  await account.api.delete('/maintenance-tasks/{task_id}', { path: { task_id: task.id } });
+  await pressButton(page, 'Save task');
+  await pressButton(page, 'Back');
+  await expect(page.getByText('1 change couldn’t be saved')).toBeVisible();
+  await captureScreenshot(page, 'garage/refused-write');
+
+  await page.goto(`/maintenance/${task.id}`);
+  await expect(page.getByText('This task is gone')).toBeVisible();
+  await captureScreenshot(page, 'garage/task-not-found');
 });

@@ -30,9 +30,7 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
               isInvalid && styles.invalid,
             ]}
           >
-            <Text variant="figure" maxFontSizeMultiplier={1.5}>
-              {value[index]}
-            </Text>
+            <Text variant="figure">{value[index]}</Text>
           </View>
         ))}
       </View>

@@ -58,7 +58,7 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palettes.dark.background },
   content: { flexGrow: 1 },
-  illustration: { flexGrow: 1, minHeight: 250, overflow: 'hidden' },
+  illustration: { flexGrow: 1, minHeight: 310, overflow: 'hidden' },
   column: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: spacing.xl },
   form: { gap: spacing.md },
 });

@@ -45,7 +45,7 @@ export function ModalSheet({
     <ModalLayer label={title} placement="bottom" onClose={requestClose}>
       <View style={[styles.sheet, { marginTop: insets.top + spacing.xl }]}>
         <View style={styles.header}>
-          <Text variant="sheet" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+          <Text variant="sheet" role="heading" style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" variant="filled" label={t('close')} onPress={requestClose} />

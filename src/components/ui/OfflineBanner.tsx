@@ -29,7 +29,13 @@ export function OfflineBanner({ variant = 'bar' }: OfflineBannerProps) {
         {t('offline')}
       </Text>
       {variant === 'bar' && (
-        <Text variant="meta" color="onInverse" numberOfLines={1} style={styles.detail}>
+        <Text
+          variant="meta"
+          color="onInverse"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.detail}
+        >
           {t('offlineDetail')}
         </Text>
       )}

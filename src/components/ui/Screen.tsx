@@ -38,17 +38,18 @@ function ScreenHeader({ title, subtitle, headerRight, variant, onBack }: ScreenH
   const goBack = useGoBack();
   const hasBackButton = variant === 'stack';
   return (
-    <View style={[styles.column, styles.header, hasBackButton && styles.stackHeader]}>
+    <View
+      style={[
+        styles.column,
+        styles.header,
+        hasBackButton ? styles.stackHeader : styles.wrappingHeader,
+      ]}
+    >
       {hasBackButton && (
         <IconButton icon="arrow-back" label={t('back')} onPress={onBack ?? goBack} />
       )}
-      <View style={styles.fill}>
-        <Text
-          variant={hasBackButton ? 'sheet' : 'page'}
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
+      <View style={hasBackButton ? styles.fill : styles.wrappingTitle}>
+        <Text variant={hasBackButton ? 'sheet' : 'page'} role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -154,6 +155,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   headerBorder: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  wrappingHeader: { flexWrap: 'wrap' },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
   stackHeader: { minHeight: 60, paddingLeft: spacing.xs, paddingRight: spacing.sm },
   content: {
     flexGrow: 1,

@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scheme }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -71,6 +71,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: 'transparent',
   },
   pressed: { backgroundColor: colors.surfacePressed },
-  selected: { backgroundColor: colors.surface, borderColor: colors.borderStrong },
+  selected: {
+    backgroundColor: scheme === 'dark' ? colors.inverseSurface : colors.surface,
+    borderColor: colors.borderStrong,
+  },
   label: { fontWeight: '700' },
 }));

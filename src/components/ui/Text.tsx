@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/lib/theme';
+import { getMaxFontScale, typography, type ColorName, type TextVariant } from '@/lib/theme';
 
 import { useTheme } from './theme';
 
@@ -14,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -29,3 +29,12 @@ export type TextVariant = keyof typeof typography;
 
 /** The largest system text scale that layouts support. */
 export const MAX_FONT_SCALE = 2;
+
+const MAX_TITLE_FONT_SCALE = 1.5;
+
+/** Titles grow less than running text, as they do in the platforms' own apps. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return typography[variant].fontSize > typography.section.fontSize
+    ? MAX_TITLE_FONT_SCALE
+    : MAX_FONT_SCALE;
+}
