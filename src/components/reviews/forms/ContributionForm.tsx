@@ -57,7 +57,8 @@ function LoadedForm<Kind extends ContributionKind, Values extends FieldValues, O
   const { t } = useTranslation('reviews', { keyPrefix: 'form' });
   const app = useApp();
   const toast = useToast();
-  const [id] = useState(() => editedWrite?.id ?? draft?.id ?? app.services.createUuid());
+  const [id] = useState(() => editedWrite?.id ?? app.services.createUuid());
+  const [isQueued, setIsQueued] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
@@ -70,21 +71,24 @@ function LoadedForm<Kind extends ContributionKind, Values extends FieldValues, O
   );
 
   useEffect(() => {
-    if (editedWrite) return;
+    if (editedWrite || isQueued) return;
     return form.subscribe({
       formState: { values: true },
       callback: ({ values }) =>
         void saveDraft(app, draftKey, { id, values }).catch(() => setHasSaveFailed(true)),
     });
-  }, [app, form, draftKey, id, editedWrite]);
+  }, [app, form, draftKey, id, editedWrite, isQueued]);
 
   async function submitForm(output: Output) {
     try {
-      await onSubmit(id, output);
+      // A restored draft may have been queued just before the app was killed. Unchanged, it keeps
+      // its id and is written once; changed, it needs a new id, or the server would ignore it.
+      await onSubmit(draft && !isDirty ? draft.id : id, output);
     } catch {
       setHasSaveFailed(true);
       return;
     }
+    setIsQueued(true);
     leaveScreen();
     toast.show({
       message: app.connectivity.isOnline() ? props.successMessage : t('queued'),
@@ -100,7 +104,7 @@ function LoadedForm<Kind extends ContributionKind, Values extends FieldValues, O
       <Button
         label={editedWrite ? t('sendAgain') : props.submitLabel}
         size="large"
-        isLoading={isSubmitting}
+        isLoading={isSubmitting || isQueued}
         onPress={form.handleSubmit(submitForm)}
       />
     </>
