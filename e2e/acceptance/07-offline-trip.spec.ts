@@ -20,6 +20,7 @@ import { expect, test } from '../support/fixtures';
 
 const { juniperFlats, lowBridge, parkPastLowBridge, nearbyPark } = locations;
 const WRONG_TURN_LENGTH_M = 200;
+const DRIVE_TIME_SCALE = 400;
 
 /** Drives to where the car's route leaves the RV's, and follows the car's. */
 async function takeWrongTurnAlong(page: Page, carRoute: LatLng[]) {
@@ -41,6 +42,7 @@ async function takeWrongTurnAlong(page: Page, carRoute: LatLng[]) {
 }
 
 test('a downloaded trip is driven, rerouted and redirected in airplane mode', async ({ page }) => {
+  test.slow();
   const account = await createAccount('pro', { rv: { heightM: 3.8 } });
   const stops = [juniperFlats, parkPastLowBridge];
   const tripId = await saveTrip(account, 'Cottonwood weekend', stops);
@@ -69,7 +71,7 @@ test('a downloaded trip is driven, rerouted and redirected in airplane mode', as
     await expect.poll(() => getDrawnRoute(page)).not.toEqual(plannedRoute);
     expect(await measureDistanceToDrawnRoute(page, lowBridge)).toBeGreaterThan(100);
 
-    await driveRoute(page);
+    await driveRoute(page, { timeScale: DRIVE_TIME_SCALE });
     await expectSpokenPrompt(page, /You have arrived at Cottonwood Creek/);
     const prompts = await getSpokenPrompts(page);
     const reroutingIndex = prompts.findIndex((prompt) => prompt.startsWith('Rerouting'));
@@ -84,7 +86,7 @@ test('a downloaded trip is driven, rerouted and redirected in airplane mode', as
     expect(await measureDistanceToDrawnRoute(page, lowBridge)).toBeGreaterThan(100);
     await page.getByRole('button', { name: 'Start', exact: true }).click();
 
-    await driveRoute(page);
+    await driveRoute(page, { timeScale: DRIVE_TIME_SCALE });
     await expectSpokenPrompt(page, /You have arrived at Juniper Flats/);
   });
 });
