@@ -83,7 +83,12 @@ test('community queues', async ({ page }) => {
 
 test('road safety', async ({ page }) => {
   await reportLowBridge(await createAccount(), { kind: 'weight' });
-  await openAsModerator(page, '/moderation');
+  const { api } = await openAsModerator(page, '/moderation');
+  // Higher than any RV, so that it changes no other screenshot's route.
+  const { lat, lng } = locations.tunnel;
+  await api.post('/moderation/restriction-overrides', {
+    body: { kind: 'height', lat, lng, limitM: 4.7244, note: 'Posted at both portals.' },
+  });
 
   await openQueue(page, 'Driver reports');
   await locateButton(page, 'Review report').first().waitFor();

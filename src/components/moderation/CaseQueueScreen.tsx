@@ -47,7 +47,8 @@ function CaseCard({ item }: { item: ModerationCase }) {
             <Image
               key={index}
               source={{ uri }}
-              alt={t('cases.photo', { number: index + 1 })}
+              accessible
+              accessibilityLabel={t('cases.photo', { number: index + 1 })}
               cachePolicy="none"
               contentFit="contain"
               style={styles.photo}

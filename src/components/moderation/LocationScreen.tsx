@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BaseMap } from '@/components/map/BaseMap';
 import { DestinationMarker } from '@/components/map/DestinationMarker';
@@ -9,10 +10,11 @@ const NEIGHBORHOOD_ZOOM = 13;
 
 /** Shows where a suggested park or a road limit is. */
 export function LocationScreen({ label, position }: { label: string; position: LatLng }) {
+  const { bottom } = useSafeAreaInsets();
   return (
     <Screen title={label} isScrollable={false}>
       <View style={useStyles().map}>
-        <BaseMap initialCamera={{ center: position, zoom: NEIGHBORHOOD_ZOOM }}>
+        <BaseMap initialCamera={{ center: position, zoom: NEIGHBORHOOD_ZOOM }} bottomInset={bottom}>
           <DestinationMarker position={position} />
         </BaseMap>
       </View>

@@ -24,7 +24,6 @@ interface QueueScreenProps<Item> {
   emptyMessage: string;
   filter?: ReactNode;
   footer?: ReactNode;
-  children?: ReactNode;
 }
 
 export function QueueScreen<Item extends { id: string }>({
@@ -35,7 +34,6 @@ export function QueueScreen<Item extends { id: string }>({
   emptyMessage,
   filter,
   footer,
-  children,
 }: QueueScreenProps<Item>) {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
@@ -59,29 +57,36 @@ export function QueueScreen<Item extends { id: string }>({
     />
   );
 
+  const hasItems = items !== undefined && items.length > 0;
+
   return (
-    <Screen title={title} footer={footer} isScrollable={false} showsOfflineBanner={Boolean(items)}>
-      {filter && <View style={styles.filter}>{filter}</View>}
-      <FlashList
-        data={items}
-        keyExtractor={(item) => item.id}
-        // The key keeps a recycled cell from inheriting another item's pending decision.
-        renderItem={({ item }) => <Fragment key={item.id}>{renderItem(item)}</Fragment>}
-        ItemSeparatorComponent={ListGap}
-        ListFooterComponent={queue.hasNextPage ? loadMoreButton : null}
-        ListEmptyComponent={
-          items ? (
-            <StatusView icon="checkmark-done-outline" title={emptyTitle} message={emptyMessage} />
-          ) : (
-            <QueueStatus query={queue} />
-          )
-        }
-        contentContainerStyle={contentStyle}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={refreshQueue}
-      />
-      {children}
+    <Screen
+      title={title}
+      footer={footer}
+      isScrollable={!hasItems}
+      showsOfflineBanner={items !== undefined}
+      onRefresh={refreshQueue}
+      isRefreshing={isRefreshing}
+    >
+      {filter && <View style={hasItems && styles.filter}>{filter}</View>}
+      {items === undefined && <QueueStatus query={queue} />}
+      {items?.length === 0 && (
+        <StatusView icon="checkmark-done-outline" title={emptyTitle} message={emptyMessage} />
+      )}
+      {hasItems && (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.id}
+          // The key keeps a recycled cell from inheriting another item's pending decision.
+          renderItem={({ item }) => <Fragment key={item.id}>{renderItem(item)}</Fragment>}
+          ItemSeparatorComponent={ListGap}
+          ListFooterComponent={queue.hasNextPage ? loadMoreButton : null}
+          contentContainerStyle={contentStyle}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshing={isRefreshing}
+          onRefresh={refreshQueue}
+        />
+      )}
     </Screen>
   );
 }

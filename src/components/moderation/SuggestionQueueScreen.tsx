@@ -92,5 +92,5 @@ export function SuggestionQueueScreen() {
 const useStyles = createStyles(() => ({
   fact: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xxs },
   label: { flex: 1 },
-  value: { flex: 2, fontWeight: '600' },
+  value: { flex: 2, minWidth: 0, fontWeight: '600' },
 }));

@@ -71,26 +71,27 @@ export function TicketQueueScreen() {
   );
   const options = LISTED_STATES.map((value) => ({ value, label: t(`support:states.${value}`) }));
   return (
-    <QueueScreen
-      title={t('tickets.title')}
-      queue={queue}
-      filter={
-        <SegmentedControl
-          label={t('stateFilter')}
-          options={options}
-          value={state}
-          onChange={setState}
-        />
-      }
-      renderItem={(ticket) => (
-        <ReceivedTicketCard ticket={ticket} onAnswer={() => setSelectedTicket(ticket)} />
-      )}
-      emptyTitle={t(`tickets.empty.${state}`)}
-      emptyMessage={t('tickets.emptyMessage')}
-    >
+    <>
+      <QueueScreen
+        title={t('tickets.title')}
+        queue={queue}
+        filter={
+          <SegmentedControl
+            label={t('stateFilter')}
+            options={options}
+            value={state}
+            onChange={setState}
+          />
+        }
+        renderItem={(ticket) => (
+          <ReceivedTicketCard ticket={ticket} onAnswer={() => setSelectedTicket(ticket)} />
+        )}
+        emptyTitle={t(`tickets.empty.${state}`)}
+        emptyMessage={t('tickets.emptyMessage')}
+      />
       {selectedTicket && (
         <ReplySheet ticket={selectedTicket} onClose={() => setSelectedTicket(null)} />
       )}
-    </QueueScreen>
+    </>
   );
 }
