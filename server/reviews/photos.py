@@ -1,11 +1,11 @@
 from uuid import UUID
 
 from django.core.files import File
-from django.db import transaction
 from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import User
+from core.background import dispatch_task
 from core.errors import ApiError
 from core.idempotency import create_once
 from reviews.images import InvalidImageError, measure_image
@@ -31,6 +31,5 @@ def add_photo(user: User, review_id: UUID, photo_id: UUID, file: "File[bytes]") 
         return photo
 
     photo = create_once(Photo.objects.filter(user=user), photo_id, insert_photo)
-    # Also on a replay, which follows a 500 when the broker was unreachable.
-    transaction.on_commit(lambda: process_photo.delay(str(photo.id)))
+    dispatch_task(process_photo, str(photo.id))
     return photo

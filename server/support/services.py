@@ -7,6 +7,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.models import User
+from core.background import dispatch_task
 from core.errors import ApiError
 from core.idempotency import create_once
 from core.rate_limits import RateLimit, enforce_rate_limit
@@ -36,7 +37,7 @@ def answer_ticket(ticket_id: UUID, reply: str) -> None:
     ticket.reply = reply
     ticket.replied_at = timezone.now()
     _save_state(ticket, TicketState.ANSWERED)
-    transaction.on_commit(lambda: send_reply_email.delay(str(ticket.id)))
+    dispatch_task(send_reply_email, str(ticket.id))
 
 
 @transaction.atomic

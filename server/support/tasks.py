@@ -2,11 +2,17 @@ import textwrap
 
 from celery import shared_task
 from django.core.mail import send_mail
+from django.db import OperationalError
 
 from support.models import SupportTicket
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=30, retry_backoff_max=3600, max_retries=10)
+@shared_task(
+    autoretry_for=(OSError, OperationalError),
+    retry_backoff=30,
+    retry_backoff_max=3600,
+    max_retries=10,
+)
 def send_reply_email(ticket_id: str) -> None:
     ticket = SupportTicket.objects.select_related("user").filter(id=ticket_id).first()
     if ticket is None:
