@@ -5,7 +5,7 @@ from psycopg import sql
 
 
 def connect_to_maintenance_database() -> psycopg.Connection:
-    parameters = {**connection.get_connection_params(), "dbname": "postgres"}  # type: ignore[attr-defined]
+    parameters = {**connection.get_connection_params(), "dbname": "postgres"}
     try:
         return psycopg.connect(**parameters, autocommit=True)
     except psycopg.OperationalError as error:
