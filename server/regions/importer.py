@@ -3,12 +3,14 @@
 import fcntl
 import shutil
 from collections.abc import Callable, Iterator, Sequence
-from concurrent.futures import ProcessPoolExecutor
+from concurrent.futures import ProcessPoolExecutor, as_completed
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from multiprocessing import get_context
 from pathlib import Path
+
+from tqdm import tqdm
 
 from core.region_directory import get_current_region_link, get_regions_root
 from regions.errors import RegionImportError
@@ -92,9 +94,19 @@ def build_region(
         if report.road_count == 0:
             raise RegionImportError(f"No road for cars in {', '.join(report.source_names)}.")
         futures += [executor.submit(step, directory) for step in steps.road_steps]
-        build_valhalla_tiles(directory / ENGINE_EXTRACT_FILENAME, directory / TILE_DIRECTORY_NAME)
-        for future in futures:
-            future.result()
+        with tqdm(
+            desc="Building graphs and maps",
+            total=len(futures) + 1,
+            unit=" steps",
+            disable=not shows_progress,
+        ) as progress:
+            build_valhalla_tiles(
+                directory / ENGINE_EXTRACT_FILENAME, directory / TILE_DIRECTORY_NAME
+            )
+            progress.update()
+            for future in as_completed(futures):
+                future.result()
+                progress.update()
     merged_path.unlink(missing_ok=True)
     write_report(directory, report)
 

@@ -19,7 +19,7 @@ from routing.restriction_lists import (
     list_route_restrictions,
 )
 from routing.road_network import RoadNetwork
-from routing.route_request import LegOptions, Stop
+from routing.route_request import LegOptions, Stop, is_leg_too_long
 from routing.route_warnings import list_warnings
 from routing.safe_exit import find_exit_paths, join_paths
 from routing.vehicle import Vehicle
@@ -56,7 +56,7 @@ def route_leg(
             build_stop_location(origin.coordinate, options.heading_deg),
             build_stop_location(destination.coordinate),
         )
-        car_path = search.find_car_path()
+        car_path = None if is_leg_too_long(origin, destination) else search.find_car_path()
         if car_path is None:
             raise explain_missing_car_path(network, origin, destination)
         search.pin_stops(car_path)

@@ -1,4 +1,3 @@
-import math
 from dataclasses import fields
 from itertools import pairwise
 from typing import Any
@@ -7,9 +6,7 @@ from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
 from core.fields import BoundingBox, BoundingBoxField
-from regions.geometry import METERS_PER_DEGREE
-from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
-from routing.route_request import Exclusion, LegOptions, RoadType, Stop
+from routing.route_request import Exclusion, LegOptions, RoadType, Stop, is_leg_too_long
 from routing.route_serializers import JsonSerializer
 from routing.schema_enums import list_values
 from routing.vehicle import Vehicle
@@ -88,20 +85,10 @@ class RouteRequestSerializer(VehicleSerializer):
     def validate_stops(self, values: list[dict[str, Any]]) -> list[Stop]:
         stops = [Stop(**value) for value in values]
         for index, (origin, destination) in enumerate(pairwise(stops)):
-            if compute_great_circle_distance(origin, destination) > MAX_LEG_DISTANCE_M:
+            if is_leg_too_long(origin, destination):
                 message = f"Stops {index} and {index + 1} are more than 5,000 km apart."
                 raise serializers.ValidationError(message)
         return stops
-
-
-def compute_great_circle_distance(first: Stop, second: Stop) -> float:
-    first_lat, second_lat = math.radians(first.lat), math.radians(second.lat)
-    lng_cosine = math.cos(math.radians(second.lng - first.lng))
-    cosine = (
-        math.sin(first_lat) * math.sin(second_lat)
-        + math.cos(first_lat) * math.cos(second_lat) * lng_cosine
-    )
-    return math.degrees(math.acos(max(-1, min(1, cosine)))) * METERS_PER_DEGREE
 
 
 def read_leg_options(data: dict[str, Any]) -> LegOptions:

@@ -25,6 +25,7 @@ from regions.segment_index import SegmentIndex
 from routing.engine import EnginePool
 from routing.models import OverrideKind, RestrictionOverride
 from routing.override_matching import RoadMatch, match_roads
+from routing.route_request import Exclusion
 from routing.vehicle import round_half_up
 
 SHIPPED_OVERRIDES_PATH = Path(__file__).with_name("shipped_overrides.json")
@@ -98,6 +99,8 @@ class RoadNetwork:
         self.posted_override_index = shapely.STRtree(
             [shapely.box(*compute_bbox(item.coordinates)) for item in self.posted_overrides]
         )
+        # The exclusions of each stretch that a search has avoided, by road id.
+        self.stretch_cache: dict[Restriction, dict[int, list[Exclusion]]] = {}
         self.get_approach_polylines = cache(
             lambda restriction: build_approach_polylines(self.store, restriction)
         )

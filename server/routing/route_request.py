@@ -1,7 +1,9 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from regions.geometry import Coordinate
+from regions.geometry import Coordinate, compute_great_circle_distance
+
+MAX_LEG_DISTANCE_M = 5_000_000
 
 
 class RoadType(StrEnum):
@@ -19,6 +21,11 @@ class Stop:
     @property
     def coordinate(self) -> Coordinate:
         return self.lng, self.lat
+
+
+def is_leg_too_long(origin: Stop, destination: Stop) -> bool:
+    distance_m = compute_great_circle_distance(origin.coordinate, destination.coordinate)
+    return distance_m > MAX_LEG_DISTANCE_M
 
 
 @dataclass(frozen=True)

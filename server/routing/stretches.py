@@ -2,7 +2,6 @@
 
 from collections import deque
 from collections.abc import Iterator
-from functools import lru_cache
 from itertools import pairwise
 
 from regions.geometry import compute_distance, compute_offsets, find_longest_segment, slice_line
@@ -25,14 +24,15 @@ def create_crossing_exclusions(
     exclusions = []
     restriction = crossing.restriction
     if not restriction.is_point and restriction.direction is Direction.BOTH:
-        stretch = find_stretch_exclusions(network, restriction)
+        if restriction not in network.stretch_cache:
+            network.stretch_cache[restriction] = find_stretch_exclusions(network, restriction)
+        stretch = network.stretch_cache[restriction]
         excluded_road_ids = stretch.keys() - kept_road_ids
         driven_edges = tuple(edge for edge in driven_edges if edge.road_id not in excluded_road_ids)
         exclusions = [item for road_id in sorted(excluded_road_ids) for item in stretch[road_id]]
     return [*map(path.create_exclusion, driven_edges), *exclusions]
 
 
-@lru_cache(maxsize=256)
 def find_stretch_exclusions(network: RoadNetwork, first: Restriction) -> dict[int, list[Exclusion]]:
     """Follow the rule of `first` along connected roads. Return an exclusion for each edge."""
     exclusions: dict[int, list[Exclusion]] = {}

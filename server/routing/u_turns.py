@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from regions.geometry import compute_bearing_at, compute_turn_angle
+from regions.geometry import compute_bearing, compute_bearing_at, compute_turn_angle
 from routing.edges import Edge
 from routing.maneuvers import get_maneuver_type
 from routing.paths import TracedPath
@@ -10,6 +10,7 @@ from routing.route_enums import ManeuverType
 
 U_TURN_TYPES = {ManeuverType.UTURN_LEFT, ManeuverType.UTURN_RIGHT}
 MIN_REVERSAL_ANGLE_DEG = 120
+MAX_RETRACE_ANGLE_DEG = 10
 # A shorter loop that returns along the same road is a turning circle. A longer one is a block.
 MAX_TURNING_LOOP_LENGTH_M = 150
 
@@ -44,8 +45,10 @@ def find_return_indexes(path: TracedPath) -> Iterator[int]:
 
 
 def is_reversed(path: TracedPath, earlier: Edge, later: Edge) -> bool:
-    return (
-        earlier.road_id == later.road_id
-        and earlier.is_forward != later.is_forward
-        and path.coordinates[earlier.end_index] == path.coordinates[later.start_index]
-    )
+    node = path.coordinates[later.start_index]
+    if earlier.road_id != later.road_id or path.coordinates[earlier.end_index] != node:
+        return False
+    # The direction on the way is not enough: a way can return to one of its own nodes.
+    bearing_back = compute_bearing(node, path.coordinates[earlier.end_index - 1])
+    bearing_out = compute_bearing(node, path.coordinates[later.start_index + 1])
+    return compute_turn_angle(bearing_back, bearing_out) < MAX_RETRACE_ANGLE_DEG

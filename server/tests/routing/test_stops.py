@@ -1,6 +1,10 @@
 import pytest
 
 from regions.geometry import METERS_PER_DEGREE, decode_polyline
+from routing.errors import RouteError
+from routing.route_request import Stop
+from routing.services import compute_leg
+from routing.vehicle import Vehicle
 
 LOW_BRIDGE = {"maxheight": "3.5"}
 
@@ -26,6 +30,23 @@ def test_stop_over_2_km_from_road_is_outside_coverage(draw_bypass):
 
     assert response.status_code == 422
     assert (response.json()["code"], response.json()["stopIndex"]) == ("outside_coverage", 1)
+
+
+def test_leg_to_another_continent_is_outside_coverage(draw_bypass):
+    origin = Stop(**draw_bypass({}).get_point("A"))
+
+    with pytest.raises(RouteError) as caught:
+        compute_leg(origin, Stop(-33.9, 151.2), Vehicle(3.8, 11, 9000))
+
+    assert (caught.value.code, caught.value.stop_index) == ("outside_coverage", 1)
+
+
+def test_origin_near_end_of_low_bridge_is_not_moved_past_it(draw_bypass):
+    region = draw_bypass(LOW_BRIDGE)
+    origin = region.get_point("C")
+    origin["lng"] -= 3 / METERS_PER_DEGREE
+
+    assert region.get_error("", stops=[origin, region.get_point("D")])["code"] == "no_safe_exit"
 
 
 def test_destination_on_restriction_is_refused_with_its_name(draw_bypass):
