@@ -69,9 +69,10 @@ class SegmentIndexWriter:
 
 
 class SegmentMatch(NamedTuple):
-    """The segment of a line that starts at `line_index` lies on the road `road_id`."""
+    """The part of a line between two indexes lies on the road `road_id`, without a junction."""
 
-    line_index: int
+    start_index: int
+    end_index: int
     road_id: int
     is_forward: bool
     starts_at_junction: bool
@@ -84,7 +85,7 @@ class SegmentIndex:
         self.keys = np.load(region_directory / KEYS_FILENAME, mmap_mode="r")
 
     def match_segments(self, line: ArrayLike) -> list[SegmentMatch]:
-        """Match each segment of `line` that joins two neighbouring nodes of a road."""
+        """Match each segment of `line` that joins two neighbouring nodes of a road, in order."""
         points = convert_to_units(line)
         keys = compute_keys(points)
         firsts = np.searchsorted(self.keys, keys - TOLERANCE_UNITS)
@@ -97,16 +98,38 @@ class SegmentIndex:
         starts, ends = points[line_indexes], points[line_indexes + 1]
         is_forward = is_close(candidates["start"], starts) & is_close(candidates["end"], ends)
         is_backward = is_close(candidates["end"], starts) & is_close(candidates["start"], ends)
-        first_flags, last_flags = candidates["starts_at_junction"], candidates["ends_at_junction"]
-        columns = (
-            line_indexes,
-            candidates["road_id"],
-            is_forward,
-            np.where(is_forward, first_flags, last_flags),
-            np.where(is_forward, last_flags, first_flags),
-        )
-        rows = zip(*(column[is_forward | is_backward].tolist() for column in columns), strict=True)
-        return list(map(SegmentMatch._make, rows))
+        is_match = is_forward | is_backward
+        return merge_matches(line_indexes[is_match], candidates[is_match], is_forward[is_match])
+
+
+def merge_matches(
+    line_indexes: NDArray[np.int64], segments: NDArray[np.void], is_forward: NDArray[np.bool_]
+) -> list[SegmentMatch]:
+    """Join the consecutive segments of each edge. A segment of several roads stays separate."""
+    if len(segments) == 0:
+        return []
+    first_flags, last_flags = segments["starts_at_junction"], segments["ends_at_junction"]
+    starts_at_junction = np.where(is_forward, first_flags, last_flags)
+    ends_at_junction = np.where(is_forward, last_flags, first_flags)
+    is_unique = np.bincount(line_indexes)[line_indexes] == 1
+    continues_previous = (
+        (np.diff(line_indexes) == 1)
+        & (np.diff(segments["road_id"]) == 0)
+        & (is_forward[1:] == is_forward[:-1])
+        & (is_unique[1:] & is_unique[:-1])
+        & ~starts_at_junction[1:]
+    )
+    firsts = np.flatnonzero(np.append(True, ~continues_previous))
+    lasts = np.append(firsts[1:], len(segments)) - 1
+    columns = (
+        line_indexes[firsts],
+        line_indexes[lasts] + 1,
+        segments["road_id"][firsts],
+        is_forward[firsts],
+        starts_at_junction[firsts],
+        ends_at_junction[lasts],
+    )
+    return list(map(SegmentMatch, *(column.tolist() for column in columns)))
 
 
 def is_close(first: NDArray[np.int32], second: NDArray[np.int64]) -> NDArray[np.bool_]:

@@ -13,8 +13,7 @@ from regions.errors import RegionImportError
 
 TILE_DIRECTORY_NAME = "valhalla"
 TILE_CACHE_BYTES = 256 * 1024 * 1024
-# Well above the longest leg that routing accepts.
-MAX_SEARCH_DISTANCE_M = 10_000_000
+MAX_LEG_DISTANCE_M = 5_000_000
 BUILDER_PATH = valhalla.PYVALHALLA_DIR / "bin" / "valhalla_build_tiles"
 
 
@@ -30,9 +29,9 @@ def build_valhalla_config(tile_directory: Path) -> dict[str, Any]:
     mjolnir["data_processing"]["use_admin_db"] = False
 
     limits = config["service_limits"]
-    limits["truck"]["max_distance"] = MAX_SEARCH_DISTANCE_M
+    limits["truck"]["max_distance"] = 2 * MAX_LEG_DISTANCE_M
     limits["max_exclude_locations"] = 10_000
-    limits["max_distance_disable_hierarchy_culling"] = MAX_SEARCH_DISTANCE_M
+    limits["max_distance_disable_hierarchy_culling"] = 2 * MAX_LEG_DISTANCE_M
     limits["allow_hard_exclusions"] = True
     return config
 

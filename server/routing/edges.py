@@ -4,12 +4,16 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+import numpy as np
+import shapely
+
 from regions.geometry import (
     Coordinate,
     compute_bbox,
-    compute_distance,
     compute_offsets,
     locate_point,
+    project_geometry,
+    project_to_meters,
 )
 from regions.road_store import RoadStore
 from regions.roads import Tags, get_speed_limit_kph
@@ -59,13 +63,13 @@ class Edge:
 
 def trace_edges(store: RoadStore, index: SegmentIndex, line: Sequence[Coordinate]) -> list[Edge]:
     """Return edges that cover `line` without a gap, or none if it has no length."""
-    matches_by_segment = match_line(store, index, line)
+    match_groups = match_line(store, index, line)
     tags_by_road_id = store.get_tags(
-        {match.road_id for matches in matches_by_segment for match in matches}
+        {match.road_id for matches in match_groups for match in matches}
     )
     edges: list[Edge] = []
     previous: SegmentMatch | None = None
-    for matches in matches_by_segment:
+    for matches in match_groups:
         if len(matches) > 1:
             matches.sort(key=lambda match: rank_match(match, tags_by_road_id[match.road_id]))
         match = matches[0]
@@ -76,7 +80,7 @@ def trace_edges(store: RoadStore, index: SegmentIndex, line: Sequence[Coordinate
             edges.append(
                 Edge(match.road_id, match.is_forward, start_index, 0, tags, overlapping_ids)
             )
-        edges[-1].end_index = match.line_index + 1
+        edges[-1].end_index = match.end_index
         previous = match
     if edges:
         edges[-1].end_index = len(line) - 1
@@ -101,11 +105,13 @@ def rank_match(match: SegmentMatch, tags: Tags) -> tuple[bool, bool]:
 def match_line(
     store: RoadStore, index: SegmentIndex, line: Sequence[Coordinate]
 ) -> list[list[SegmentMatch]]:
-    """Return the matches of each segment, in order. Unmatched slivers are left out."""
+    """Return the alternative matches of each part, in order. Unmatched slivers are left out."""
     matches_by_index: defaultdict[int, list[SegmentMatch]] = defaultdict(list)
+    is_matched = np.zeros(len(line) - 1, dtype=bool)
     for match in index.match_segments(line):
-        matches_by_index[match.line_index].append(match)
-    for line_index in set(range(len(line) - 1)) - matches_by_index.keys():
+        matches_by_index[match.start_index].append(match)
+        is_matched[match.start_index : match.end_index] = True
+    for line_index in np.flatnonzero(~is_matched).tolist():
         if compute_offsets(line[line_index : line_index + 2])[-1] > MATCH_TOLERANCE_M:
             matches_by_index[line_index] = match_partial_segment(store, line, line_index)
     return [matches_by_index[line_index] for line_index in sorted(matches_by_index)]
@@ -120,14 +126,15 @@ def match_partial_segment(
         (start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction)
         for fraction in (0.1, 0.9)
     ]
+    projected_points = shapely.points(project_to_meters(inner_points, start))
     matches = []
     for road in store.find_roads(compute_bbox([inner_points[0]], MATCH_TOLERANCE_M)):
-        if all(
-            compute_distance([point], road.coordinates) <= PARTIAL_SEGMENT_TOLERANCE_M
-            for point in inner_points
-        ):
+        road_line = project_geometry(road.coordinates, start)
+        if shapely.dwithin(road_line, projected_points, PARTIAL_SEGMENT_TOLERANCE_M).all():
             start_m, end_m = (locate_point(road.coordinates, point) for point in inner_points)
-            matches.append(SegmentMatch(line_index, road.id, start_m < end_m, False, False))
+            matches.append(
+                SegmentMatch(line_index, line_index + 1, road.id, start_m < end_m, False, False)
+            )
     if not matches:
         raise UnmatchedLineError(f"No road joins {start} and {end}.")
     return matches

@@ -2,8 +2,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from regions.geometry import Coordinate, compute_great_circle_distance
-
-MAX_LEG_DISTANCE_M = 5_000_000
+from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
 
 
 class RoadType(StrEnum):

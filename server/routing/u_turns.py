@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from regions.geometry import compute_bearing, compute_bearing_at, compute_turn_angle
+from regions.geometry import Coordinate, compute_bearing, compute_bearing_at, compute_turn_angle
 from routing.edges import Edge
 from routing.maneuvers import get_maneuver_type
 from routing.paths import TracedPath
@@ -32,21 +32,29 @@ def find_u_turn_edges(path: TracedPath, heading_deg: float | None) -> list[Edge]
 
 def find_return_indexes(path: TracedPath) -> Iterator[int]:
     """Yield each index at which the path starts back along the edge that it just came from."""
+    edge_index_by_end: dict[Coordinate, int] = {}
     for edge_index, edge in enumerate(path.edges):
-        # The edges between the two passes form the loop, which is empty at a dead end.
-        for earlier in reversed(path.edges[max(edge_index - 6, 0) : edge_index]):
-            if path.measure_span(earlier.end_index, edge.start_index) > MAX_TURNING_LOOP_LENGTH_M:
-                break
-            if earlier.is_roundabout:
-                break
-            if is_reversed(path, earlier, edge):
+        node = path.coordinates[edge.start_index]
+        # The edge before a dead end, and the edge before a loop that returns to this node.
+        for earlier_index in {edge_index - 1, edge_index_by_end.get(node, -1)} - {-1}:
+            earlier = path.edges[earlier_index]
+            if is_reversed(path, earlier, edge) and is_turning_loop(
+                path, path.edges[earlier_index + 1 : edge_index]
+            ):
                 yield edge.start_index
-                break
+        if edge_index > 0:
+            edge_index_by_end[node] = edge_index - 1
+
+
+def is_turning_loop(path: TracedPath, edges: list[Edge]) -> bool:
+    """True for a short loop that is no roundabout, and for no loop at all."""
+    length_m = sum(path.measure_span(edge.start_index, edge.end_index) for edge in edges)
+    return length_m <= MAX_TURNING_LOOP_LENGTH_M and not any(edge.is_roundabout for edge in edges)
 
 
 def is_reversed(path: TracedPath, earlier: Edge, later: Edge) -> bool:
     node = path.coordinates[later.start_index]
-    if earlier.road_id != later.road_id or path.coordinates[earlier.end_index] != node:
+    if earlier.road_id != later.road_id or earlier.is_forward == later.is_forward:
         return False
     # The direction on the way is not enough: a way can return to one of its own nodes.
     bearing_back = compute_bearing(node, path.coordinates[earlier.end_index - 1])

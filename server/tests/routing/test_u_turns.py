@@ -22,6 +22,20 @@ def test_unavoidable_turn_round_warns(draw_map):
     assert draw_map(DEAD_END_DRAWING, ways).get_warning_kinds("1A", headingDeg=EAST) == ["uTurn"]
 
 
+@pytest.mark.parametrize(
+    ("loop_tags", "expected_kinds"), [({}, ["uTurn"]), ({"junction": "roundabout"}, [])]
+)
+def test_turning_circle_is_u_turn_unless_roundabout(draw_map, loop_tags, expected_kinds):
+    drawing = """
+                    E
+        A---1------B D
+                    C
+    """
+    region = draw_map(drawing, {"AB": {}, "BCDEB": {"oneway": "yes", **loop_tags}}, cell_size_m=20)
+
+    assert region.get_warning_kinds("1A", headingDeg=EAST) == expected_kinds
+
+
 def test_leg_leaves_stop_in_either_direction(draw_map):
     region = draw_map(DEAD_END_DRAWING, {"ABC": {}, "CDEFC": {"oneway": "yes"}, "BG": {}})
 
