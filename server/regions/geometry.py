@@ -56,16 +56,6 @@ def compute_length(coordinates: Sequence[Coordinate]) -> float:
     return float(compute_offsets(coordinates)[-1])
 
 
-def compute_great_circle_distance(first: Coordinate, second: Coordinate) -> float:
-    first_lat, second_lat = math.radians(first[1]), math.radians(second[1])
-    lng_cosine = math.cos(math.radians(second[0] - first[0]))
-    cosine = (
-        math.sin(first_lat) * math.sin(second_lat)
-        + math.cos(first_lat) * math.cos(second_lat) * lng_cosine
-    )
-    return math.degrees(math.acos(max(-1, min(1, cosine)))) * METERS_PER_DEGREE
-
-
 def compute_bearing(start: Coordinate, end: Coordinate) -> float:
     east = (end[0] - start[0]) * math.cos(math.radians(start[1]))
     return math.degrees(math.atan2(east, end[1] - start[1])) % 360

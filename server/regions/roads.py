@@ -2,6 +2,7 @@ import re
 from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import lru_cache
 
 from regions.geometry import Coordinate
 
@@ -24,6 +25,7 @@ def get_structure(tags: Tags) -> Structure:
     return Structure.ROAD
 
 
+@lru_cache(maxsize=256)
 def parse_speed_kph(text: str) -> int | None:
     match = re.fullmatch(r"([0-9]{1,3}) ?(mph)?", text)
     return round(int(match[1]) * (KPH_PER_MPH if match[2] else 1)) if match else None

@@ -5,6 +5,7 @@ from dataclasses import replace
 from itertools import groupby
 from typing import TypedDict
 
+from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
 from routing.detours import apply_preferences
 from routing.edges import Edge
 from routing.engine import Json, build_location
@@ -19,7 +20,7 @@ from routing.restriction_lists import (
     list_route_restrictions,
 )
 from routing.road_network import RoadNetwork
-from routing.route_request import LegOptions, Stop, is_leg_too_long
+from routing.route_request import LegOptions, Stop, compute_great_circle_distance
 from routing.route_warnings import list_warnings
 from routing.safe_exit import find_exit_paths, join_paths
 from routing.vehicle import Vehicle
@@ -47,6 +48,8 @@ class Leg(TypedDict):
 def route_leg(
     network: RoadNetwork, origin: Stop, destination: Stop, vehicle: Vehicle, options: LegOptions
 ) -> Leg:
+    if compute_great_circle_distance(origin, destination) > MAX_LEG_DISTANCE_M:
+        raise explain_missing_car_path(network, origin, destination)
     with network.region.engine_pool.acquire_engine() as engine:
         search = PathSearch(
             engine,
@@ -56,7 +59,7 @@ def route_leg(
             build_stop_location(origin.coordinate, options.heading_deg),
             build_stop_location(destination.coordinate),
         )
-        car_path = None if is_leg_too_long(origin, destination) else search.find_car_path()
+        car_path = search.find_car_path()
         if car_path is None:
             raise explain_missing_car_path(network, origin, destination)
         search.pin_stops(car_path)

@@ -6,7 +6,14 @@ from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
 from core.fields import BoundingBox, BoundingBoxField
-from routing.route_request import Exclusion, LegOptions, RoadType, Stop, is_leg_too_long
+from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
+from routing.route_request import (
+    Exclusion,
+    LegOptions,
+    RoadType,
+    Stop,
+    compute_great_circle_distance,
+)
 from routing.route_serializers import JsonSerializer
 from routing.schema_enums import list_values
 from routing.vehicle import Vehicle
@@ -85,7 +92,7 @@ class RouteRequestSerializer(VehicleSerializer):
     def validate_stops(self, values: list[dict[str, Any]]) -> list[Stop]:
         stops = [Stop(**value) for value in values]
         for index, (origin, destination) in enumerate(pairwise(stops)):
-            if is_leg_too_long(origin, destination):
+            if compute_great_circle_distance(origin, destination) > MAX_LEG_DISTANCE_M:
                 message = f"Stops {index} and {index + 1} are more than 5,000 km apart."
                 raise serializers.ValidationError(message)
         return stops

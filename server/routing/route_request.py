@@ -1,8 +1,8 @@
+import math
 from dataclasses import dataclass
 from enum import StrEnum
 
-from regions.geometry import Coordinate, compute_great_circle_distance
-from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
+from regions.geometry import METERS_PER_DEGREE, Coordinate
 
 
 class RoadType(StrEnum):
@@ -22,9 +22,14 @@ class Stop:
         return self.lng, self.lat
 
 
-def is_leg_too_long(origin: Stop, destination: Stop) -> bool:
-    distance_m = compute_great_circle_distance(origin.coordinate, destination.coordinate)
-    return distance_m > MAX_LEG_DISTANCE_M
+def compute_great_circle_distance(first: Stop, second: Stop) -> float:
+    first_lat, second_lat = math.radians(first.lat), math.radians(second.lat)
+    lng_cosine = math.cos(math.radians(second.lng - first.lng))
+    cosine = (
+        math.sin(first_lat) * math.sin(second_lat)
+        + math.cos(first_lat) * math.cos(second_lat) * lng_cosine
+    )
+    return math.degrees(math.acos(max(-1, min(1, cosine)))) * METERS_PER_DEGREE
 
 
 @dataclass(frozen=True)
