@@ -34,9 +34,9 @@ export function StopSearch() {
       const isWaiting = type === InputKeyDownEnter && results.length === 0;
       return isWaiting ? state : changes;
     },
-    onInputValueChange: ({ inputValue }) => setText(inputValue),
     onSelectedItemChange({ type, selectedItem }) {
       if (!selectedItem || (type !== InputKeyDownEnter && type !== ItemClick)) return;
+      setText('');
       addStop(selectedItem.candidate);
       setFocus({ type: 'trip' });
     },
@@ -61,8 +61,9 @@ export function StopSearch() {
           autoFocus: draft.stops.length === 0,
           disabled: !canAddStop,
           maxLength: MAX_QUERY_LENGTH,
-          // Downshift reports changes after the render, which would move the caret to the end.
+          // Downshift reports text changes after the render, by when they may be out of date.
           onChange: (event) => setText(event.currentTarget.value),
+          onKeyDown: ({ key }) => key === 'Escape' && setText(''),
         })}
         data-typing={text !== '' || undefined}
       />

@@ -36,9 +36,22 @@
 
 .stopMarker {
   composes: stopNumber from '../ui/surfaces.module.css';
-  outline: 3px solid var(--color-surface);
-  box-shadow: 0 2px 8px 3px rgb(0 0 0 / 35%);
+  position: relative;
+  margin-bottom: 9px;
   cursor: pointer;
+
+  /* The pin's outline and tip. */
+  &::before {
+    content: '';
+    position: absolute;
+    inset: -2px;
+    z-index: -1;
+    border: 2px solid var(--color-surface);
+    border-radius: 50% 50% 0;
+    background: var(--color-text);
+    box-shadow: 1px 1px 6px rgb(0 0 0 / 35%);
+    rotate: 45deg;
+  }
 }
 
 .limitMarker {

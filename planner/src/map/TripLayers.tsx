@@ -41,6 +41,7 @@ function StopMarker({ stop, index }: { stop: TripStop; index: number }) {
     <Marker
       latitude={stop.lat}
       longitude={stop.lng}
+      anchor="bottom"
       draggable={isEditable}
       onDragEnd={relocateStop}
       onClick={({ originalEvent }) => {
@@ -48,7 +49,7 @@ function StopMarker({ stop, index }: { stop: TripStop; index: number }) {
         setSelection({ type: 'stop', stopId: stop.id });
       }}
     >
-      <span className={styles.stopMarker} title={stop.label} data-testid="stop-marker">
+      <span className={styles.stopMarker} title={stop.label}>
         {index + 1}
       </span>
     </Marker>

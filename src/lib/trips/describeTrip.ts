@@ -146,7 +146,7 @@ function describeFailure(failure: LegFailure, unitSystem: UnitSystem): LegNotice
     kind: 'failure',
     title,
     detail: names.size > 0 ? t('blockedBy', { restrictions: [...names].join('; ') }) : message,
-    position: limitingRestrictions[0] ?? (stopIndex === 0 ? origin : destination),
+    position: limitingRestrictions.at(-1) ?? (stopIndex === 0 ? origin : destination),
   };
 }
 
