@@ -25,7 +25,8 @@ def find_dead_end_edges(adjacency: Adjacency, road_classes: IntArray) -> BoolArr
     tree = build_search_tree(adjacency, roots.tolist())
     orders = np.array(tree.orders)
     # An edge belongs to the subtree of whichever of its nodes the search reached last.
-    owners = np.where(orders[edge_nodes[:, 0]] > orders[edge_nodes[:, 1]], *edge_nodes.T)
+    first_nodes, last_nodes = edge_nodes.T
+    owners = np.where(orders[first_nodes] > orders[last_nodes], first_nodes, last_nodes)
     is_major = road_classes <= RoadClass.TERTIARY
     major_counts = np.bincount(owners[is_major], minlength=len(orders)).tolist()
     node_counts = [1] * len(orders)
@@ -44,7 +45,7 @@ def find_dead_end_edges(adjacency: Adjacency, road_classes: IntArray) -> BoolArr
         is_cut_off = tree.lowest_orders[node] >= tree.orders[parent]
         is_minor = major_counts[node] == 0 and 2 * node_counts[node] <= component_size
         is_dead_end[node] = is_dead_end[parent] or (is_cut_off and is_minor)
-    is_minor_loop = (edge_nodes[:, 0] == edge_nodes[:, 1]) & ~is_major
+    is_minor_loop = (first_nodes == last_nodes) & ~is_major
     is_dead_end_edge: BoolArray = np.array(is_dead_end)[owners] | is_minor_loop
     return is_dead_end_edge
 

@@ -1,8 +1,6 @@
 import type { LatLng } from '@/lib/geo/geometry';
 
 import type { RoadNetwork } from './graph/roadNetwork';
-import { snapStop } from './graph/snapping';
-import { OfflineRouteError } from './offlineRouteError';
 import { findViolatedRestrictions } from './restrictions';
 import { buildSection } from './route/buildSection';
 import type { CurrentRoute } from './route/currentRoute';
@@ -14,7 +12,7 @@ import {
 } from './route/nearbyRestrictions';
 import type { RouteSection } from './route/section';
 import { Costing } from './search/costing';
-import { addNodeBehind, isOnClosedRoad, planPath } from './search/planPath';
+import { planLeg } from './search/planLeg';
 import type { NearbyRestriction, RouteRequest } from './types';
 
 export interface RoutingContext {
@@ -60,25 +58,9 @@ async function searchLeg(context: RoutingContext, costing: Costing, legIndex: nu
   const [origin, destination] = request.stops.slice(legIndex);
   const isFirstLeg = legIndex === 0;
   const headingDeg = (isFirstLeg ? request.headingDeg : null) ?? undefined;
-  const snappedOrigins = await snapStop(network, origin, 'origin', headingDeg);
-  const origins = addNodeBehind(costing, snappedOrigins, headingDeg);
-  const destinations = await snapStop(network, destination, 'destination');
   const findJoin = isFirstLeg ? currentRoute?.createJoinFinder(destination) : undefined;
-  if (origins.length === 0 || (destinations.length === 0 && !findJoin)) {
-    throw new OfflineRouteError('outside_packs');
-  }
-
-  const startsOnClosedRoad = isOnClosedRoad(costing, origins);
-  const query = {
-    origin,
-    destination,
-    origins,
-    destinations,
-    headingDeg,
-    startsOnClosedRoad,
-    findJoin,
-  };
-  const { lastStep, join } = await planPath(network, costing, query, legIndex);
+  const legQuery = { origin, destination, headingDeg, findJoin };
+  const { lastStep, join } = await planLeg(network, costing, legQuery, legIndex);
   const head = buildSection(
     lastStep,
     costing,

@@ -51,9 +51,6 @@ async function computeRoute(context: RoutingContext, id: string): Promise<Route>
     ...legs.flatMap((leg) => leg.nearbyRestrictions),
   ]);
   const sections = legs.map((leg) => leg.section);
-  return assembleRoute(request, sections, {
-    id,
-    roadDataDate: network.roadDataDate,
-    nearbyRestrictions,
-  });
+  const fields = { id, roadDataDate: network.roadDataDate, nearbyRestrictions };
+  return assembleRoute(request, sections, fields, currentRoute);
 }

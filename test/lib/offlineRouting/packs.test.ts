@@ -109,7 +109,7 @@ test('a route on older road data honours the limits of a newer pack that it pass
 });
 
 test('a short route reads only the tiles around it', async () => {
-  const map = await drawMap(`AB${'-'.repeat(200)}C`, { ABC: {} }, { cellSizeM: 1000 });
+  const map = await drawMap(`AB${'-'.repeat(400)}C`, { ABC: {} }, { cellSizeM: 1000 });
   const source = createSpiedSource(map.bytes);
 
   await computeRoute([await openRoadGraph(source)], map, 'AB');

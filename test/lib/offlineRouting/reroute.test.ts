@@ -126,6 +126,16 @@ test('a later leg that the active RV is too tall for is searched again', async (
   expect(map.listNodes(route)).toBe('JKCDELMFGHN');
 });
 
+test('a driver who has nearly reached a far stop by another road is not sent back', async () => {
+  const drawing = `
+    A-B-C-------------------H
+      J-w-------------------N`;
+  const map = await drawMap(drawing, { ABCH: {}, BJ: {}, JN: {}, HN: {} }, { cellSizeM: 1000 });
+  const original = await map.computeRoute('AH');
+
+  expect(map.listNodes(await reroute(map, original, 'wH', { headingDeg: 90 }))).toBe('NH');
+});
+
 test('a skipped stop is left out', async () => {
   const map = await drawRoads();
   const original = await map.computeRoute('ALN');

@@ -188,7 +188,7 @@ test('a remote minor road is used when it is the only connection', async () => {
 });
 
 test('a stop in a yard behind bollards is reached from the nearest connected road', async () => {
-  const drawing = `A${'-'.repeat(300)}B--C\n\n${' '.repeat(301)}D-E`;
+  const drawing = `A${'-'.repeat(600)}B--C\n\n${' '.repeat(601)}D-E`;
   const map = await drawMap(
     drawing,
     { ABC: {}, BDE: {} },

@@ -1,13 +1,7 @@
 /** Finds the edges on which a position lies. Restrictions play no part: a stop is never moved. */
 import { getTurnAngleDeg, type LatLng, METERS_PER_DEGREE } from '@/lib/geo/geometry';
 
-import {
-  convertLatToUnits,
-  convertLngToUnits,
-  getTileKey,
-  NodeKind,
-  UNITS_PER_DEGREE,
-} from './format';
+import { convertLatToUnits, convertLngToUnits, getTileKey, UNITS_PER_DEGREE } from './format';
 import { getMetersPerLngDegree, projectOntoLine } from './lines';
 import type { RoadNetwork } from './roadNetwork';
 import type { RoadTile } from './roadTile';
@@ -29,10 +23,6 @@ const TIE_DISTANCE_M = 0.25;
 const GPS_ERROR_M = 20;
 const MAX_HEADING_DIFFERENCE_DEG = 45;
 const MIN_REVERSAL_ANGLE_DEG = 110;
-/** A road that connects to less than both of these is an island, such as a yard behind bollards. */
-const MIN_CONNECTED_EDGE_COUNT = 100;
-const MIN_CONNECTED_LENGTH_M = 25_000;
-const MAX_SKIPPED_ISLAND_COUNT = 20;
 /** Positions and lengths are stored to about a metre. */
 const ROUNDING_ERROR_M = 3;
 
@@ -43,23 +33,12 @@ const ROUNDING_ERROR_M = 3;
 export async function snapStop(
   network: RoadNetwork,
   stop: LatLng,
-  role: 'origin' | 'destination',
   headingDeg?: number,
+  skippedEdgeIds?: Set<number>,
 ): Promise<EdgePosition[]> {
   if (!network.coversPosition(stop)) return [];
-  const islandEdgeIds = new Set<number>();
-  let nearestIsland: EdgePosition[] | undefined;
-  for (let attempt = 0; attempt <= MAX_SKIPPED_ISLAND_COUNT; attempt++) {
-    const marginM = headingDeg === undefined ? TIE_DISTANCE_M : GPS_ERROR_M;
-    const candidates = await findCandidates(network, stop, marginM, islandEdgeIds);
-    const positions = selectPositions(candidates, headingDeg);
-    if (positions.length === 0) break;
-    const island = await findIsland(network, positions, role);
-    if (!island) return positions;
-    nearestIsland ??= positions;
-    island.forEach((edgeId) => islandEdgeIds.add(edgeId));
-  }
-  return nearestIsland ?? [];
+  const marginM = headingDeg === undefined ? TIE_DISTANCE_M : GPS_ERROR_M;
+  return selectPositions(await findCandidates(network, stop, marginM, skippedEdgeIds), headingDeg);
 }
 
 /** The drivable directions of the road in `tile` that is nearest to a point on a road. */
@@ -117,7 +96,7 @@ async function findCandidates(
   network: RoadNetwork,
   stop: LatLng,
   marginM: number,
-  skippedEdgeIds: Set<number>,
+  skippedEdgeIds?: Set<number>,
 ): Promise<EdgePosition[]> {
   const candidates: EdgePosition[] = [];
   const getRadiusM = () => getNearestDistanceM(candidates, MAX_SNAP_DISTANCE_M) + marginM;
@@ -139,7 +118,12 @@ function findTileCandidates(
   skippedEdgeIds?: Set<number>,
 ): EdgePosition[] {
   const candidates: EdgePosition[] = [];
-  for (const { row, minDistanceM } of findNearbyRows(tile, position, radiusM)) {
+  for (const { row, minDistanceM } of findNearbyRows(
+    tile,
+    position,
+    radiusM,
+    skippedEdgeIds ? Infinity : marginM,
+  )) {
     if (minDistanceM > radiusM) break;
     const edge = 2 * row;
     if (skippedEdgeIds?.has(tile.getEdgeId(edge))) continue;
@@ -158,9 +142,10 @@ function findTileCandidates(
 
 /**
  * The edge rows that may lie within `radiusM`, nearest first, without decoding a shape: an edge
- * stays inside the ellipse that its two nodes and its length define.
+ * stays inside the ellipse that its two nodes and its length define. The radius shrinks to
+ * `marginM` beyond the nearest node.
  */
-function findNearbyRows(tile: RoadTile, position: LatLng, radiusM: number) {
+function findNearbyRows(tile: RoadTile, position: LatLng, radiusM: number, marginM: number) {
   const { nodeX, nodeY, startNodes, lengthsM } = tile;
   const x = convertLngToUnits(position.lng) - tile.originX;
   const y = convertLatToUnits(position.lat) - tile.originY;
@@ -170,7 +155,9 @@ function findNearbyRows(tile: RoadTile, position: LatLng, radiusM: number) {
   for (let node = 0; node < nodeX.length; node++) {
     const east = (nodeX[node] - x) * metersPerX;
     const north = (nodeY[node] - y) * metersPerY;
-    nodeDistancesM[node] = Math.sqrt(east * east + north * north);
+    const distanceM = Math.sqrt(east * east + north * north);
+    nodeDistancesM[node] = distanceM;
+    if (distanceM + marginM < radiusM) radiusM = distanceM + marginM;
   }
   const rows = [];
   for (let row = 0; row < lengthsM.length; row++) {
@@ -179,35 +166,4 @@ function findNearbyRows(tile: RoadTile, position: LatLng, radiusM: number) {
     if (minDistanceM <= radiusM) rows.push({ row, minDistanceM });
   }
   return rows.sort((first, second) => first.minDistanceM - second.minDistanceM);
-}
-
-/** The forward ids of the edges that connect to `positions`, or null if they are no island. */
-async function findIsland(
-  network: RoadNetwork,
-  positions: EdgePosition[],
-  role: 'origin' | 'destination',
-): Promise<Set<number> | null> {
-  // A destination is searched against the direction of travel.
-  const reversal = role === 'origin' ? 0 : 1;
-  const pending = positions.map(({ tile, edge }) => ({ tile, edge: edge ^ reversal }));
-  const edgeIds = new Set(pending.map(({ tile, edge }) => tile.getEdgeId(edge & ~1)));
-  const visitEdge = (tile: RoadTile, edge: number) => {
-    const edgeId = tile.getEdgeId(edge & ~1);
-    if (edgeIds.has(edgeId) || !tile.isDrivable(edge ^ reversal)) return;
-    edgeIds.add(edgeId);
-    pending.push({ tile, edge });
-  };
-  let lengthM = 0;
-  for (const { tile, edge } of pending) {
-    lengthM += tile.lengthsM[edge >> 1];
-    if (edgeIds.size >= MIN_CONNECTED_EDGE_COUNT || lengthM >= MIN_CONNECTED_LENGTH_M) return null;
-    const node = tile.startNodes[edge ^ 1];
-    if (tile.isBorderNode(node)) {
-      const nextTile = await network.loadTile(tile.borderTileKeys[node]);
-      if (nextTile) visitEdge(nextTile, tile.borderEdges[node]);
-    } else if (tile.nodeKinds[node] !== NodeKind.blocked) {
-      tile.getExits(node).forEach((exit) => visitEdge(tile, exit));
-    }
-  }
-  return edgeIds;
 }

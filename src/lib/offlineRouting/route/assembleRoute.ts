@@ -2,6 +2,7 @@ import { encodePolyline } from '@/lib/geo/polyline';
 
 import { applyVehicleDefaults } from '../restrictions';
 import type { Route, RouteRequest } from '../types';
+import type { CurrentRoute } from './currentRoute';
 import { formatWarning } from './instructions';
 import { concatSections, type RouteSection, sumManeuvers } from './section';
 
@@ -10,6 +11,7 @@ export function assembleRoute(
   request: RouteRequest,
   sections: RouteSection[],
   fields: Pick<Route, 'id' | 'roadDataDate' | 'nearbyRestrictions'>,
+  currentRoute?: CurrentRoute,
 ): Route {
   let startIndex = 0;
   const legs = sections.map(({ points, maneuvers }) => {
@@ -30,7 +32,7 @@ export function assembleRoute(
     computedAt: new Date().toISOString(),
     stops: request.stops.map(({ lat, lng, label }) => ({ lat, lng, label: label ?? '' })),
     vehicle: applyVehicleDefaults(request),
-    polyline: encodePolyline(points),
+    polyline: currentRoute?.encodePolyline(points) ?? encodePolyline(points),
     distanceM: sumManeuvers(lists.maneuvers, 'distanceM'),
     durationS: sumManeuvers(lists.maneuvers, 'durationS'),
     legs,

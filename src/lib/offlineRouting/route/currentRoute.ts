@@ -1,6 +1,6 @@
 /** The route being driven: which of its parts the request's vehicle may keep, and where to rejoin. */
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@/lib/geo/geometry';
-import { decodePolyline } from '@/lib/geo/polyline';
+import { decodePolyline, encodePolyline } from '@/lib/geo/polyline';
 
 import { convertLatToUnits, convertLngToUnits, ROUNDABOUT } from '../graph/format';
 import { measureLengthM, projectOntoLine } from '../graph/lines';
@@ -19,13 +19,15 @@ export interface RouteProgress {
 }
 
 /** A reroute that meets none of these vertices goes all the way to the stop. */
-const JOIN_WINDOW_VERTEX_COUNT = 1500;
+const JOIN_WINDOW_VERTEX_COUNT = 800;
 /** A shorter edge can lie inside a junction, whose maneuver the route announces before it. */
 const MIN_JOIN_EDGE_LENGTH_M = 40;
 const SAME_POSITION_DISTANCE_M = 1;
 const EXCLUSION_DISTANCE_M = 25;
 const EXCLUSION_PREFILTER_DEG = 0.001;
 const POSITION_KEY_FACTOR = 2 ** 15;
+/** In a polyline, a character below this one ends a value. */
+const FIRST_CONTINUATION_CODE = 95;
 
 export class CurrentRoute {
   readonly route: Route;
@@ -123,6 +125,26 @@ export class CurrentRoute {
     const tail = sliceSection(this.section, shapeIndex, endIndex);
     const leg = concatSections({ ...head, maneuvers, points: head.points.slice(0, -1) }, tail);
     return { ...leg, warningDetails: mergeSplitWarnings(leg, head.warningDetails.length) };
+  }
+
+  /** Encodes `points`, and copies the text of the vertices with which this route ends too. */
+  encodePolyline(points: LatLng[]): string {
+    const { polyline } = this.route;
+    const ownPoints = this.section.points;
+    let sharedCount = 0;
+    while (
+      sharedCount < points.length &&
+      points[points.length - 1 - sharedCount] === ownPoints[ownPoints.length - 1 - sharedCount]
+    ) {
+      sharedCount++;
+    }
+    // Each vertex is stored relative to the one before, so the first shared one is encoded anew.
+    const copiedCount = Math.max(sharedCount - 1, 0);
+    let offset = 0;
+    for (let valueCount = 2 * (ownPoints.length - copiedCount); valueCount > 0; offset++) {
+      if (polyline.charCodeAt(offset) < FIRST_CONTINUATION_CODE) valueCount--;
+    }
+    return encodePolyline(points.slice(0, points.length - copiedCount)) + polyline.slice(offset);
   }
 
   private findLegIndex(shapeIndex: number): number {

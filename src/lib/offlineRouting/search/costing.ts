@@ -28,9 +28,10 @@ export const TOP_SPEED_MPS = 105 / 3.6;
 
 export const DEAD_END_TURN_PENALTY_S = 1e6;
 export const U_TURN_PENALTY_S = 2e6;
-const THROUGH_TRAFFIC_PENALTY_S = 1e7;
-const EXEMPTION_PENALTY_S = 1e8;
-const CLOSURE_PENALTY_S = 1e9;
+const UNPAVED_PENALTY_S = 1e7;
+const LOCAL_ACCESS_PENALTY_S = 1e8;
+const EXEMPTION_PENALTY_S = 1e9;
+const CLOSURE_PENALTY_S = 1e10;
 const DISCOURAGED_PENALTY_S = 600;
 
 const MINOR_ROAD_FACTOR = 2;
@@ -98,10 +99,10 @@ export class Costing {
   }
 
   getZoneExitPenaltyS(zones: number): number {
-    const throughZones = this.options.alternatesSurfaces ? LOCAL_ACCESS : LOCAL_ACCESS | UNPAVED;
     return (
       (zones & EXEMPTION_ZONE ? EXEMPTION_PENALTY_S : 0) +
-      (zones & throughZones ? THROUGH_TRAFFIC_PENALTY_S : 0) +
+      (zones & LOCAL_ACCESS ? LOCAL_ACCESS_PENALTY_S : 0) +
+      (zones & UNPAVED && !this.options.alternatesSurfaces ? UNPAVED_PENALTY_S : 0) +
       (zones & DEAD_END ? DEAD_END_TURN_PENALTY_S : 0) +
       (zones & (UNPAVED | DRIVEWAY | TRUCK_RULE_ZONE) ? DISCOURAGED_PENALTY_S : 0)
     );
@@ -138,6 +139,16 @@ export class Costing {
   findSpans(stretch: Omit<Stretch, 'zones'>): ActiveSpan[] {
     const spans = this.getActiveSpans(stretch.tile).get(stretch.edge) ?? [];
     return spans.filter((span) => overlapsStretch(span, stretch));
+  }
+
+  findRestrictions(stretches: Stretch[]): Restriction[] {
+    return stretches
+      .flatMap((stretch) => this.findSpans(stretch))
+      .flatMap(({ restriction }) => restriction ?? []);
+  }
+
+  isClosed(stretch: Omit<Stretch, 'zones'>): boolean {
+    return this.findSpans(stretch).some((span) => span.isClosed);
   }
 
   private evaluateSpan(span: ActiveSpan, stretch: Stretch, mayExitClosure: boolean): number {

@@ -17,6 +17,8 @@ export interface PathQuery {
   headingDeg?: number;
   startsOnClosedRoad: boolean;
   findJoin?: (step: PathStep) => RouteJoin | null;
+  /** The destination is not snapped, and the search gives up when it gets near it. */
+  isJoinOnly?: boolean;
 }
 
 export interface Path {

@@ -32,7 +32,7 @@ const REMOTE_MINOR_ROAD_PENALTY_S = 3600;
 /** Turning round at the next junction is safer than where the vehicle stands. */
 const ON_THE_SPOT_PENALTY_S = 600;
 /** The first meeting with the route ahead is not always the best, so the search goes on a little. */
-const EXTRA_STEP_COUNT_AFTER_JOIN = 300;
+const EXTRA_STEP_COUNT_AFTER_JOIN = 40;
 const YIELD_CHECK_INTERVAL = 256;
 
 export class PathSearch {
@@ -69,6 +69,8 @@ export class PathSearch {
       if (this.query.findJoin && this.joinRouteAhead(step, this.query.findJoin)) continue;
       const { tile } = step;
       const node = tile.startNodes[step.edge ^ 1];
+      const { isJoinOnly } = this.query;
+      if (isJoinOnly && this.getDistanceToDestinationM(tile, node) < STOP_VICINITY_M) return null;
       if (!tile.isBorderNode(node)) {
         this.expandNode(step, node);
         continue;
