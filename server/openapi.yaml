@@ -3159,7 +3159,7 @@ components:
         destination:
           $ref: '#/components/schemas/TripPosition'
         code:
-          $ref: '#/components/schemas/LegFailureCode'
+          $ref: '#/components/schemas/RouteErrorCode'
         stopIndex:
           type: integer
           description: 'The stop at fault: 0 is the leg''s origin.'
@@ -3173,13 +3173,6 @@ components:
       - limitingRestrictions
       - origin
       - stopIndex
-    LegFailureCode:
-      enum:
-      - no_safe_route
-      - no_safe_exit
-      - outside_coverage
-      - leg_too_long
-      type: string
     MaintenanceTask:
       type: object
       properties:

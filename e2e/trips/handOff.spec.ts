@@ -15,10 +15,10 @@ import {
 
 const STOP_QUERIES = [
   'Juniper Flats',
-  'Cottonwood Creek',
+  'Cottonwood Creek RV Resort',
   'Sapphire Lake KOA',
   'Silver Ford',
-  'Golden Nugget',
+  'Golden Nugget RV Park',
 ];
 
 test('a user buys Pro, plans five stops in the browser and drives them in the app', async ({

@@ -33,6 +33,7 @@ test('a new member plans three days from Kingman to Winslow', async ({ page }) =
     'Day 3 · Sun, Apr 11',
   ]);
   await expect(page.getByText(/^Avoids steep, winding pass/).first()).toBeVisible();
+  await expect(page.getByText(/^Unpaved road/)).toHaveCount(0);
   await waitForPlannerMap(page);
   await captureScreenshot(page, 'planner/northern-arizona');
 

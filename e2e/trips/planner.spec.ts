@@ -105,7 +105,9 @@ test('a blocked leg is marked beside the routed one', async ({ page }) => {
   await openPlanner(page, account, await createTrip(account, { stops }));
 
   await expect(page.getByText(/^Avoids .* on Old Mill Road/)).toBeVisible();
-  await expect(page.getByText(/^In the way: .*10′6″ clearance on Trestle Canyon Road/)).toBeVisible();
+  await expect(
+    page.getByText(/^In the way: .*10′6″ clearance on Trestle Canyon Road/),
+  ).toBeVisible();
 });
 
 test('a failed save is shown and retried', async ({ page }) => {

@@ -6,10 +6,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from core.errors import ApiError
-from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
 from routing.errors import RouteError
 from routing.legs import Stop
-from routing.request_serializers import compute_great_circle_distance
 from routing.services import compute_leg, get_routing_revision
 from routing.vehicle import Vehicle
 from trips.cache_keys import compute_cache_key
@@ -60,9 +58,6 @@ def _compute_outcome(
     trip: Trip, cache_key: str, origin: Stop, destination: Stop, vehicle: Vehicle
 ) -> CachedLeg:
     outcome = CachedLeg(trip=trip, cache_key=cache_key, used_at=timezone.now())
-    if compute_great_circle_distance(origin, destination) > MAX_LEG_DISTANCE_M:
-        outcome.failure = {"code": "leg_too_long", "limitingRestrictions": [], "stopIndex": 1}
-        return outcome
     try:
         outcome.leg = compute_leg(origin, destination, vehicle)
     except RouteError as error:

@@ -5,12 +5,12 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from routing.route_serializers import AvoidedRestrictionSerializer, RouteSerializer
+from routing.schema_enums import ENUM_NAMES
 from routing.services import serialize_route
 from trips import limits
 from trips.cache_keys import compute_stops_key
 from trips.models import RoutePlan, Trip, TripStop
 from trips.route_planning import TripRoute
-from trips.schema_enums import ENUM_NAMES
 
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\ufffe\uffff]")
 
@@ -118,7 +118,7 @@ def get_current_summary(trip: Trip) -> dict[str, Any] | None:
 class LegFailureSerializer(serializers.Serializer[Any]):
     origin = TripPositionSerializer()
     destination = TripPositionSerializer()
-    code = serializers.ChoiceField(ENUM_NAMES["LegFailureCode"])
+    code = serializers.ChoiceField(ENUM_NAMES["RouteErrorCode"])
     stopIndex = serializers.IntegerField(help_text="The stop at fault: 0 is the leg's origin.")
     limitingRestrictions = AvoidedRestrictionSerializer(many=True)
 

@@ -17,7 +17,7 @@
 .zoomControls {
   position: absolute;
   top: var(--space-lg);
-  z-index: 1;
+  z-index: 2;
   display: flex;
   gap: var(--space-sm);
 }
@@ -46,9 +46,9 @@
     position: absolute;
     inset: -2px;
     z-index: -1;
-    border: 2px solid var(--color-surface);
+    border: 2px solid var(--color-onAccent);
     border-radius: 50% 50% 0;
-    background: var(--color-text);
+    background: var(--color-accent);
     box-shadow: 1px 1px 6px rgb(0 0 0 / 35%);
     rotate: 45deg;
   }

@@ -42,6 +42,7 @@ function StopMarker({ stop, index }: { stop: TripStop; index: number }) {
       latitude={stop.lat}
       longitude={stop.lng}
       anchor="bottom"
+      style={{ zIndex: 1 }}
       draggable={isEditable}
       onDragEnd={relocateStop}
       onClick={({ originalEvent }) => {

@@ -20,7 +20,6 @@
   white-space: nowrap;
 }
 
-/* Not the accent colour, which the map's numbered park clusters have. */
 .stopNumber {
   display: grid;
   flex: none;
@@ -28,7 +27,7 @@
   width: 28px;
   height: 28px;
   border-radius: 50%;
-  background: var(--color-text);
-  color: var(--color-surface);
+  background: var(--color-accent);
+  color: var(--color-onAccent);
   font: var(--font-label);
 }

@@ -190,7 +190,7 @@ def test_a_leg_over_the_distance_limit_is_marked(client):
 
     result = route_trip(client, create_trip(client, stops=stops))
 
-    assert [failure["code"] for failure in result["failures"]] == ["leg_too_long"]
+    assert [failure["code"] for failure in result["failures"]] == ["outside_coverage"]
 
 
 def test_the_same_stop_twice_in_a_row_is_a_leg_of_no_length(client):

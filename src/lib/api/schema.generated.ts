@@ -1355,13 +1355,11 @@ export interface components {
         LegFailure: {
             origin: components["schemas"]["TripPosition"];
             destination: components["schemas"]["TripPosition"];
-            code: components["schemas"]["LegFailureCode"];
+            code: components["schemas"]["RouteErrorCode"];
             /** @description The stop at fault: 0 is the leg's origin. */
             stopIndex: number;
             limitingRestrictions: components["schemas"]["AvoidedRestriction"][];
         };
-        /** @enum {string} */
-        LegFailureCode: "no_safe_route" | "no_safe_exit" | "outside_coverage" | "leg_too_long";
         MaintenanceTask: {
             /** Format: uuid */
             id: string;

@@ -137,10 +137,7 @@ export function describeTripVersion(content: TripContent, unitSystem: UnitSystem
 
 function describeFailure(failure: LegFailure, unitSystem: UnitSystem): LegNotice {
   const { code, limitingRestrictions, stopIndex, origin, destination } = failure;
-  const { title, message } =
-    code === 'leg_too_long'
-      ? { title: t('legTooLong.title'), message: t('legTooLong.message') }
-      : describeRouteError({ reason: code, limitingRestrictions, stopIndex });
+  const { title, message } = describeRouteError({ reason: code, limitingRestrictions, stopIndex });
   const names = new Set(limitingRestrictions.map((each) => describeRestriction(each, unitSystem)));
   return {
     kind: 'failure',
