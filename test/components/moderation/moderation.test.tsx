@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiError } from '../../fakes/api/fakeApi';
 import { buildCase, buildOverride, buildReport, SENDER } from '../../fakes/api/moderationBuilders';
@@ -7,8 +7,11 @@ import { renderApp } from '../../support/renderApp';
 import { createTestApp } from '../../support/testApp';
 
 const createModeratorApp = () => createTestApp({ user: { role: 'moderator' } });
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('an RVer who follows a link is refused', async () => {
   renderApp(await createTestApp(), '/moderation/cases');
