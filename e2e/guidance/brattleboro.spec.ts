@@ -8,7 +8,9 @@ test.skip(
   'REGION_FILE is not brattleboro-vermont.osm.pbf',
 );
 
-test('a 13′4″ RV is guided by voice around the West Dummerston covered bridge', async ({ page }) => {
+test('a 13′4″ RV is guided by voice around the West Dummerston covered bridge', async ({
+  page,
+}) => {
   const rv = { heightM: 4.064, lengthM: 12.8, weightKg: 10_886 };
   const origin = { lat: 42.929138, lng: -72.612858 };
   const destination = { lat: 42.934782, lng: -72.578525, label: 'Dummerston Center' };

@@ -16,7 +16,12 @@ export async function waitForRoute(page: Page): Promise<RoutePlan> {
   return buildRoutePlan(await response.json());
 }
 
-export async function openPreview(page: Page, account: Account, from: Destination, to: Destination) {
+export async function openPreview(
+  page: Page,
+  account: Account,
+  from: Destination,
+  to: Destination,
+) {
   await setLocation(page, from);
   const query = new URLSearchParams({ lat: `${to.lat}`, lng: `${to.lng}`, label: to.label ?? '' });
   const plan = waitForRoute(page);

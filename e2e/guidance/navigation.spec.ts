@@ -42,7 +42,10 @@ test('guidance resumes after the app is killed, without a connection', async ({ 
   await expectSpokenPrompt(page, /^You have arrived/);
 });
 
-test('an alert reported in one browser shows in another within 2 s', async ({ page, otherPage }) => {
+test('an alert reported in one browser shows in another within 2 s', async ({
+  page,
+  otherPage,
+}) => {
   const { juniperFlats, parkPastTunnel } = places;
   await startDrive(page, await createAccount(), juniperFlats, parkPastTunnel);
   await driveToDistance(page, 4000);
@@ -97,7 +100,9 @@ test('a confirmed closure ahead reroutes the driver', async ({ page }) => {
   }
 });
 
-test('a low clearance reported offline is avoided once a moderator accepts it', async ({ page }) => {
+test('a low clearance reported offline is avoided once a moderator accepts it', async ({
+  page,
+}) => {
   const account = await createAccount();
   const { route, track } = await startDrive(page, account, places.silverFord, places.parkPastPass);
   await driveToDistance(page, track.lengthM / 2);

@@ -21,10 +21,15 @@ test('seeded drives with GPS noise and wrong turns all arrive, with every prompt
 
   function createRouter({ lat, lng }: LatLng): Router {
     return async (origin, headingDeg, excludedPoint) => {
-      const stops = [{ lat: origin.lat, lng: origin.lng }, { lat, lng }];
+      const stops = [
+        { lat: origin.lat, lng: origin.lng },
+        { lat, lng },
+      ];
       const excludedPoints = excludedPoint ? [excludedPoint] : [];
       try {
-        return await api.post('/routes', { body: { ...VEHICLE, stops, headingDeg, excludedPoints } });
+        return await api.post('/routes', {
+          body: { ...VEHICLE, stops, headingDeg, excludedPoints },
+        });
       } catch (error) {
         if (isAxiosError(error) && error.response?.status === 422) return null;
         throw error;
@@ -32,7 +37,13 @@ test('seeded drives with GPS noise and wrong turns all arrive, with every prompt
     };
   }
 
-  const totals = { driveCount: 0, distanceKm: 0, promptCount: 0, wrongTurnCount: 0, rerouteCount: 0 };
+  const totals = {
+    driveCount: 0,
+    distanceKm: 0,
+    promptCount: 0,
+    wrongTurnCount: 0,
+    rerouteCount: 0,
+  };
   const faults: string[] = [];
   for (let seed = FIRST_SEED; totals.driveCount < DRIVE_COUNT; seed += 1) {
     const random = createRandom(-seed - 2);

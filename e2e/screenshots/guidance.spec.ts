@@ -53,7 +53,12 @@ test('highway drive', async ({ page }) => {
   const position = getPositionAt(plan.track, alertM);
   const reporter = await createAccount();
   await reporter.api.post('/traffic', {
-    body: { id: randomUUID(), kind: 'jam', ...position, headingDeg: getBearingAt(plan.track, alertM) },
+    body: {
+      id: randomUUID(),
+      kind: 'jam',
+      ...position,
+      headingDeg: getBearingAt(plan.track, alertM),
+    },
   });
   await driveToDistance(page, alertM - 350);
   await captureDrive(page, 'traffic-alert');
@@ -80,7 +85,12 @@ test('highway drive', async ({ page }) => {
 });
 
 test('town drive', async ({ page }) => {
-  const plan = await startDrive(page, await createAccount(), places.juniperFlats, places.nearbyPark);
+  const plan = await startDrive(
+    page,
+    await createAccount(),
+    places.juniperFlats,
+    places.nearbyPark,
+  );
   await driveToDistance(page, findStep(plan, 'roundaboutEnter').startM - 110);
   await captureDrive(page, 'roundabout');
 
@@ -152,7 +162,9 @@ test('road reports', async ({ page }) => {
   const report = { lat, lng, kind: 'height' as const, roadName: 'Old Mill Road' };
   const weightReport = { kind: 'weight' as const, limitKg: 4536, roadName: 'Ford Crossing Road' };
   for (const values of [weightReport, {}]) {
-    await account.api.post('/restriction-reports', { body: { id: randomUUID(), ...report, ...values } });
+    await account.api.post('/restriction-reports', {
+      body: { id: randomUUID(), ...report, ...values },
+    });
   }
   await page.reload();
   await expect(page.getByText('Add details')).toBeVisible();

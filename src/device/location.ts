@@ -99,9 +99,13 @@ export function createDeviceLocation(): LocationService {
   ): Promise<void> {
     await stopUpdates();
     guidanceListener = listener;
-    tickTimer = setInterval(() => listener({ type: 'tick', timeMs: Date.now() }), UPDATE_INTERVAL_MS);
+    tickTimer = setInterval(
+      () => listener({ type: 'tick', timeMs: Date.now() }),
+      UPDATE_INTERVAL_MS,
+    );
     if (notification) await startBackgroundUpdates(notification);
-    else foregroundSubscription = await Location.watchPositionAsync(GUIDANCE_OPTIONS, deliverLocation);
+    else
+      foregroundSubscription = await Location.watchPositionAsync(GUIDANCE_OPTIONS, deliverLocation);
   }
 
   return {

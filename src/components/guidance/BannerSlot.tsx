@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/ui';
+import { IconTile, useUnitSystem } from '@/components/ui';
 import { findVisibleHazard } from '@/lib/guidance/driveFigures';
+import { isOnRoute } from '@/lib/guidance/guidanceState';
 import { isDangerousFailure } from '@/lib/guidance/rerouting';
 import type { GuidanceSession } from '@/lib/guidance/session';
+import { formatDistance, type UnitSystem } from '@/lib/units';
 
 import { DriveBanner } from './DriveBanner';
 import { RestrictionBanner, TrafficBanner, WarningBanner } from './HazardBanners';
@@ -14,22 +16,23 @@ const SCREEN_NOTICE_MS = 15_000;
 const ICON_SIZE = 52;
 
 /** The banners in order of importance. Only one shows, so that they never cover the map. */
-function selectBanner(session: GuidanceSession) {
+function selectBanner(session: GuidanceSession, unitSystem: UnitSystem) {
   const { state, rerouteFailure, locationMode, startedAtMs } = session;
   const hazard = findVisibleHazard(session);
   if (state.approachedHazard) {
     const { hazard, distanceM } = state.approachedHazard;
-    return { type: 'restriction', restriction: hazard.restriction, distanceM } as const;
+    const distance = formatDistance(distanceM, unitSystem);
+    return { type: 'restriction', restriction: hazard.restriction, distance } as const;
   }
   if (hazard?.type === 'restriction') {
-    const distanceM = hazard.startM - state.progressM;
-    return { type: 'restriction', restriction: hazard.restriction, distanceM } as const;
+    const distance = formatDistance(hazard.startM - state.progressM, unitSystem);
+    return { type: 'restriction', restriction: hazard.restriction, distance } as const;
   }
   if (locationMode === 'unavailable') return { type: 'unavailable' } as const;
   if (state.signal === 'lost') return { type: 'signalLost' } as const;
-  if (rerouteFailure && rerouteFailure.kind !== 'noSafeExit') {
-    return { type: 'failure', kind: rerouteFailure.kind } as const;
-  }
+  // Off route, the instruction panel itself says that there is no safe exit.
+  if (rerouteFailure?.kind === 'noSafeExit' && !isOnRoute(state)) return null;
+  if (rerouteFailure) return { type: 'failure', kind: rerouteFailure.kind } as const;
   if (hazard?.type === 'warning') return { type: 'warning', hazard } as const;
   if (hazard?.type === 'traffic') return { type: 'traffic', hazard } as const;
   const isStarting = state.nowMs - startedAtMs < SCREEN_NOTICE_MS;
@@ -40,13 +43,14 @@ export function BannerSlot() {
   const { t } = useTranslation('guidance');
   const { startLocationUpdates } = useGuidance();
   const requestBackgroundPermission = useBackgroundPermission();
-  const banner = useSession(selectBanner);
+  const unitSystem = useUnitSystem();
+  const banner = useSession((session) => selectBanner(session, unitSystem));
 
   switch (banner?.type) {
     case undefined:
       return null;
     case 'restriction':
-      return <RestrictionBanner restriction={banner.restriction} distanceM={banner.distanceM} />;
+      return <RestrictionBanner restriction={banner.restriction} distance={banner.distance} />;
     case 'warning':
       return <WarningBanner hazard={banner.hazard} />;
     case 'traffic':

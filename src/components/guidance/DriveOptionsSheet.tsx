@@ -23,11 +23,10 @@ import { VoiceRateRow } from './VoiceRateRow';
 
 interface StopRowProps {
   legIndex: number;
-  number: number;
   onSkip?: () => void;
 }
 
-function StopRow({ legIndex, number, onSkip }: StopRowProps) {
+function StopRow({ legIndex, onSkip }: StopRowProps) {
   const { t } = useTranslation('guidance');
   const styles = useStyles();
   const unitSystem = useUnitSystem();
@@ -42,7 +41,7 @@ function StopRow({ legIndex, number, onSkip }: StopRowProps) {
       leading={
         <View style={styles.number}>
           <Text variant="card" color="accentText" maxFontSizeMultiplier={1.3}>
-            {number}
+            {legIndex + 1}
           </Text>
         </View>
       }
@@ -88,7 +87,6 @@ export function DriveOptionsSheet({ onClose }: { onClose: () => void }) {
           <StopRow
             key={legIndex + index}
             legIndex={legIndex + index}
-            number={index + 1}
             onSkip={index === 0 && stopCount > 1 ? closeAndRun(guidance.skipNextStop) : undefined}
           />
         ))}

@@ -8,6 +8,7 @@ import { getCurrentStep } from '@/lib/guidance/driveFigures';
 import {
   createManeuverFeatures,
   createTrafficFeatures,
+  listExceededRestrictions,
   MANEUVER_LAYERS,
   TRAFFIC_LAYERS,
 } from '@/lib/guidance/mapFeatures';
@@ -39,16 +40,15 @@ function ManeuverLayer() {
 export function DriveOverlays() {
   const { drive, context } = useSession(({ drive, context }) => ({ drive, context }));
   const trafficFeatures = useMemo(() => createTrafficFeatures(context), [context]);
-  const exceededRestrictions = useMemo(
-    () =>
-      [...context.hazards, ...context.nearbyHazards].flatMap((hazard) =>
-        'restriction' in hazard ? [hazard.restriction] : [],
-      ),
-    [context],
-  );
+  const exceededRestrictions = useMemo(() => listExceededRestrictions(context), [context]);
   return (
     <>
-      <RouteLayers route={drive.route} showAvoided={false} />
+      <RouteLayers
+        route={drive.route}
+        stops={drive.stops}
+        areStopsNumbered={drive.stops.length > 1}
+        showAvoided={false}
+      />
       <ManeuverLayer />
       <RestrictionSigns restrictions={exceededRestrictions} variant="blocking" />
       <MapOverlay id="traffic" data={trafficFeatures} layers={TRAFFIC_LAYERS} />

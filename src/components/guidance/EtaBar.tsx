@@ -68,7 +68,7 @@ export function EtaBar({ onEnd, onOpenOptions, onShowOverview }: EtaBarProps) {
       />
       <EtaButton onPress={onOpenOptions} />
       <IconButton
-        icon="mci:map-marker-path"
+        icon="map-outline"
         variant="filled"
         label={t('controls.overview')}
         onPress={onShowOverview}

@@ -41,14 +41,19 @@ function useDistanceAhead({ startM }: Hazard): string | null {
   );
 }
 
-export function RestrictionBanner(props: { restriction: Restriction; distanceM: number }) {
+export function RestrictionBanner({
+  restriction,
+  distance,
+}: {
+  restriction: Restriction;
+  distance: string;
+}) {
   const { t } = useTranslation('guidance');
-  const distance = formatDistance(props.distanceM, useUnitSystem());
   return (
     <DriveBanner
       tone="danger"
-      leading={<RestrictionSign restriction={props.restriction} />}
-      title={getRestrictionTitle(props.restriction)}
+      leading={<RestrictionSign restriction={restriction} />}
+      title={getRestrictionTitle(restriction)}
       detail={`${t('banner.inDistance', { distance })} · ${t('banner.exceeded')}`}
     />
   );

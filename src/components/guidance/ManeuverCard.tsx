@@ -28,6 +28,7 @@ function StepDistance() {
   const styles = useStyles();
   const unitSystem = useUnitSystem();
   const { value, unit } = useSession((session) => {
+    if (session.state.signal === 'lost') return { value: '–', unit: '' };
     const distanceM = getDistanceToStepM(session);
     return distanceM < NOW_DISTANCE_M
       ? { value: t('maneuver.now'), unit: '' }

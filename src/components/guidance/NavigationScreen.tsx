@@ -22,7 +22,7 @@ const LANDSCAPE_COLUMN_WIDTH = 360;
 /** Leaves the map's attribution visible below the speed panel. */
 const ATTRIBUTION_HEIGHT = 28;
 /** The instruction panel at its tallest, which the route overview stays below. */
-const INSTRUCTION_HEIGHT = 190;
+const INSTRUCTION_HEIGHT = 230;
 
 function StatusPills() {
   const { t } = useTranslation('guidance');

@@ -82,7 +82,7 @@ export function LimitAhead() {
   });
   if (limit === null) return null;
   return (
-    <View testID="limit-ahead" style={styles.panel}>
+    <View testID="limit-ahead" style={[styles.panel, styles.limit]}>
       <RestrictionSign restriction={limit.restriction} />
       <View style={styles.limitText}>
         <DrivingText variant="figure">{limit.distance}</DrivingText>
@@ -111,6 +111,7 @@ const useStyles = createStyles(({ colors }) => ({
   speeding: { borderColor: colors.errorFill, backgroundColor: colors.errorFill },
   speed: { minWidth: 54, minHeight: 56, alignItems: 'center', justifyContent: 'center' },
   speedFigure: { fontSize: 32, lineHeight: 33 },
-  limitText: { paddingHorizontal: spacing.sm },
+  limit: { flexDirection: 'column', padding: spacing.sm },
+  limitText: { alignItems: 'center' },
   fit: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 }));

@@ -37,11 +37,10 @@ export function getStepLabels(step: Step, stops: readonly Destination[]): StepLa
     return { title: getStopLabel(stops, legIndex), detail, roadRefs: [], exit: null };
   }
   const { roadName, roadRefs, toward } = exitManeuver;
-  const road = roadName ?? roadRefs.at(0);
   const places = toward.slice(0, MAX_TOWARD_COUNT).join(', ');
   return {
-    title: road ?? (places || maneuver.instruction.replace(/\.$/, '')),
-    detail: road && places ? t('toward', { places }) : null,
+    title: roadName || places || roadRefs.at(0) || maneuver.instruction.replace(/\.$/, ''),
+    detail: roadName && places ? t('toward', { places }) : null,
     roadRefs: roadRefs.slice(0, MAX_SHIELD_COUNT),
     exit: getExitLabel(maneuver),
   };

@@ -1,15 +1,18 @@
 import type { FeatureCollection, Geometry } from 'geojson';
 
+import { getDistanceM } from '@/lib/geo/geometry';
 import { convertToLngLat, createFeatureCollection, createPointFeature } from '@/lib/map/features';
 import type { OverlayLayer } from '@/lib/services/map';
 
 import type { GuidanceContext } from './guidanceState';
 import { isArrival, type Step } from './routePlan';
 import { findSegmentIndex, getBearingAt, getPositionAt, type Track } from './track';
+import type { Restriction } from './types';
 
 /** How much of the route the maneuver arrow covers on either side of the junction. */
 const ARROW_ARM_M = 45;
 const ARROW_MIN_ZOOM = 14.5;
+const SAME_SIGN_DISTANCE_M = 200;
 
 const ARROW_LINE = {
   type: 'line',
@@ -66,4 +69,22 @@ export function createTrafficFeatures({ plan, hazards }: GuidanceContext): Featu
       .filter(({ type }) => type === 'traffic')
       .map(({ startM }) => createPointFeature(getPositionAt(plan.track, startM))),
   );
+}
+
+/** The restrictions on and near the route that the RV exceeds. One that is both is listed once. */
+export function listExceededRestrictions({
+  hazards,
+  nearbyHazards,
+}: GuidanceContext): Restriction[] {
+  const onRoute = hazards.flatMap((hazard) =>
+    hazard.type === 'restriction' ? [hazard.restriction] : [],
+  );
+  const isOnRoute = (nearby: Restriction) =>
+    onRoute.some(
+      (each) => each.kind === nearby.kind && getDistanceM(each, nearby) < SAME_SIGN_DISTANCE_M,
+    );
+  return [
+    ...onRoute,
+    ...nearbyHazards.map(({ restriction }) => restriction).filter((each) => !isOnRoute(each)),
+  ];
 }

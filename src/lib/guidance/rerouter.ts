@@ -150,7 +150,8 @@ export function createRerouter(app: App, { getSession, updateSession }: SessionA
     handleTransition(needsReroute: boolean): void {
       const session = getSession()!;
       if (needsReroute) void reroute('offRoute');
-      else if (session.state.status === 'driving' && isOnRoute(session.state)) handleOnRoute(session);
+      else if (session.state.status === 'driving' && isOnRoute(session.state))
+        handleOnRoute(session);
     },
 
     skipNextStop(): void {

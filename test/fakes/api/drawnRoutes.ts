@@ -36,7 +36,11 @@ function appendLine(vertices: LatLng[], end: LatLng): number {
 }
 
 /** A route from `start` with one leg per list of stretches, and a vertex every 50 m. */
-export function drawRoute(start: Point, legs: DrawnStretch[][], values: Partial<Route> = {}): Route {
+export function drawRoute(
+  start: Point,
+  legs: DrawnStretch[][],
+  values: Partial<Route> = {},
+): Route {
   const vertices: LatLng[] = [];
   const maneuvers: Maneuver[] = [];
   const routeLegs = legs.map((stretches) => {
@@ -52,7 +56,9 @@ export function drawRoute(start: Point, legs: DrawnStretch[][], values: Partial<
       leg.durationS += durationS;
     }
     leg.endIndex = vertices.length - 1;
-    maneuvers.push(buildManeuver({ type: 'arrive', instruction: 'Arrive.', shapeIndex: leg.endIndex }));
+    maneuvers.push(
+      buildManeuver({ type: 'arrive', instruction: 'Arrive.', shapeIndex: leg.endIndex }),
+    );
     return leg;
   });
   const stopIndexes = [0, ...routeLegs.map((leg) => leg.endIndex)];

@@ -53,14 +53,17 @@ describe('location updates', () => {
   test.each([
     ['foreground', false],
     ['background', true],
-  ] as const)('with %s permission continue on a locked screen: %s', async (permission, expected) => {
-    const { startDrive, services } = await createGuidedApp();
-    services.location.permission = permission;
+  ] as const)(
+    'with %s permission continue on a locked screen: %s',
+    async (permission, expected) => {
+      const { startDrive, services } = await createGuidedApp();
+      services.location.permission = permission;
 
-    await startDrive(drawTownRoute());
+      await startDrive(drawTownRoute());
 
-    expect(services.location.guidanceUpdates!.notification !== null).toBe(expected);
-  });
+      expect(services.location.guidanceUpdates!.notification !== null).toBe(expected);
+    },
+  );
 
   test('stop on arrival, with a haptic cue', async () => {
     const { startDrive, driveTo, services } = await createGuidedApp();

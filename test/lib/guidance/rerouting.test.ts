@@ -4,12 +4,7 @@ import { getDistanceM } from '@/lib/geo/geometry';
 import { estimateStop } from '@/lib/guidance/driveFigures';
 import { getVoice } from '@/lib/guidance/voice';
 
-import {
-  convertPoint,
-  drawRoute,
-  drawTownRoute,
-  drawTripRoute,
-} from '../../fakes/api/drawnRoutes';
+import { convertPoint, drawRoute, drawTownRoute, drawTripRoute } from '../../fakes/api/drawnRoutes';
 import { createApiError } from '../../fakes/api/fakeApi';
 import { buildRestriction } from '../../fakes/api/routes';
 import { TEST_VEHICLE } from './support/engineDriver';

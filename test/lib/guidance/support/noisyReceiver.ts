@@ -44,7 +44,8 @@ export function createNoisyReceiver(random: () => number) {
     lastFix = {
       ...position,
       accuracyM: deviationM * 1.5,
-      headingDeg: (vehicle.headingDeg + 360 + (isMoving ? 6 * sampleNormal() : 360 * random())) % 360,
+      headingDeg:
+        (vehicle.headingDeg + 360 + (isMoving ? 6 * sampleNormal() : 360 * random())) % 360,
       speedMps: Math.max(0, vehicle.speedMps + 0.3 * sampleNormal()),
       timeMs,
     };

@@ -54,7 +54,11 @@ function findAlongM({ track }: RoutePlan, vehicle: SimulatedVehicle): number | n
  * Drives `route` to its end with GPS noise, red lights and wrong turns. A wrong turn follows real
  * roads: it is the router's answer when the road after the next turn is excluded.
  */
-export async function simulateDrive(route: Route, router: Router, seed: number): Promise<DriveResult> {
+export async function simulateDrive(
+  route: Route,
+  router: Router,
+  seed: number,
+): Promise<DriveResult> {
   const random = createRandom(seed);
   const receiveSignal = createNoisyReceiver(random);
   const result: DriveResult = {
@@ -82,7 +86,8 @@ export async function simulateDrive(route: Route, router: Router, seed: number):
   }
 
   for (let timeS = 1; timeS < MAX_DRIVE_S && state.status !== 'arrived'; timeS += 1) {
-    if (random() < RED_LIGHT_PROBABILITY && vehicle.speedMps < 16) redLightEndS = timeS + RED_LIGHT_S;
+    if (random() < RED_LIGHT_PROBABILITY && vehicle.speedMps < 16)
+      redLightEndS = timeS + RED_LIGHT_S;
     const speedCapMps = timeS < redLightEndS ? Math.max(0, vehicle.speedMps - 3) : Infinity;
     const endM = Math.min(drivenPlan.track.lengthM, vehicle.alongM + speedCapMps);
     const moved = driveAlongRoute(drivenPlan, vehicle, endM);
@@ -105,7 +110,11 @@ export async function simulateDrive(route: Route, router: Router, seed: number):
 
     const isInTunnel = findSpanAt(drivenPlan.tunnels, vehicle.alongM) !== null;
     const context = { plan: guidedPlan, hazards: [], nearbyHazards: [] };
-    const transition = advanceGuidance(context, state, receiveSignal(vehicle, timeS * 1000, isInTunnel));
+    const transition = advanceGuidance(
+      context,
+      state,
+      receiveSignal(vehicle, timeS * 1000, isInTunnel),
+    );
     state = transition.state;
     for (const announcement of transition.announcements) {
       if (announcement.type !== 'maneuver') continue;

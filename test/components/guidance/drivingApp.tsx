@@ -1,0 +1,25 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { Route } from '@/lib/guidance/types';
+
+import type { Point } from '../../fakes/api/drawnRoutes';
+import { createGuidedApp } from '../../lib/guidance/support/guidedApp';
+import { renderApp } from '../../support/renderApp';
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+/** The driving screen at the start of `route`. */
+export async function renderDrive(route: Route) {
+  const context = await createGuidedApp();
+  await context.startDrive(route);
+  const view = renderApp(context, '/navigation');
+  await screen.findByTestId('map');
+  return {
+    ...context,
+    view,
+    driveTo: (point: Point, speedMps?: number) => act(() => context.driveTo(point, speedMps)),
+  };
+}
