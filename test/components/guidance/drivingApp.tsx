@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Route } from '@/lib/guidance/types';
 
 import type { Point } from '../../fakes/api/drawnRoutes';
 import { createGuidedApp } from '../../lib/guidance/support/guidedApp';
+import { addCleanup } from '../../support/cleanup';
 import { renderApp } from '../../support/renderApp';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -16,6 +17,8 @@ export async function renderDrive(route: Route) {
   const context = await createGuidedApp();
   await context.startDrive(route);
   const view = renderApp(context, '/navigation');
+  // Closing the app ends the drive, which a mounted screen would render outside `act`.
+  addCleanup(cleanup);
   await screen.findByTestId('map');
   return {
     ...context,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, cleanup, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler, type ReactNode } from 'react';
 
@@ -6,16 +6,19 @@ import { RuntimeContext } from '@/components/app/runtimeContext';
 
 import { drawHighwayRoute } from '../../fakes/api/drawnRoutes';
 import { createGuidedApp, flushPromises } from '../../lib/guidance/support/guidedApp';
+import { addCleanup } from '../../support/cleanup';
+// For its reanimated mock.
+import '../../support/renderApp';
 
 const FIX_COUNT = 60;
 const SPEED_MPS = 29;
 
 const getMapProps = () => screen.getAllByTestId(/^map/).map(({ props }) => props);
-const getScreenText = () =>
-  screen
-    .getAllByText(/./)
-    .map(({ children }) => String(children))
-    .join();
+const getScreenText = () => collectText(screen.root);
+
+function collectText(node: typeof screen.root | string): string {
+  return typeof node === 'string' ? node : node.children.map(collectText).join();
+}
 
 /** For each fix on a highway: its React commits, camera moves, and whether the text or the map changed. */
 async function measureFixes() {
@@ -30,6 +33,7 @@ async function measureFixes() {
   );
   renderRouter('src/app', { initialUrl: '/navigation', wrapper });
   jest.useRealTimers();
+  addCleanup(cleanup);
   await screen.findByTestId('map');
   await act(flushPromises);
 

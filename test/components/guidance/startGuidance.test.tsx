@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { cleanup, screen } from '@testing-library/react-native';
 
 import type { Route } from '@/lib/guidance/types';
 
 import { drawTownRoute } from '../../fakes/api/drawnRoutes';
 import { buildRestriction } from '../../fakes/api/routes';
 import { createGuidedApp } from '../../lib/guidance/support/guidedApp';
+import { addCleanup } from '../../support/cleanup';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from './drivingApp';
 
@@ -13,6 +14,7 @@ async function pressStartOnPreview(route: Route) {
   context.fakeApi.handle('post', '/routes', () => route);
   context.gps.sendFix([0, 0]);
   const view = renderApp(context, '/route-preview?lat=35.02&lng=-110.98&label=Camp');
+  addCleanup(cleanup);
   await screen.findByText('Turn right onto Oak Road.');
   await pressButton('Start');
   return { ...context, view };
