@@ -1,4 +1,4 @@
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler, type ReactNode } from 'react';
 
@@ -33,7 +33,7 @@ async function measureFixes() {
   );
   renderRouter('src/app', { initialUrl: '/navigation', wrapper });
   jest.useRealTimers();
-  addCleanup(cleanup);
+  addCleanup(cleanupAsync);
   await screen.findByTestId('map');
   await act(flushPromises);
 

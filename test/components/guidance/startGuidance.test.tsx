@@ -1,4 +1,4 @@
-import { cleanup, screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 
 import type { Route } from '@/lib/guidance/types';
 
@@ -14,7 +14,7 @@ async function pressStartOnPreview(route: Route) {
   context.fakeApi.handle('post', '/routes', () => route);
   context.gps.sendFix([0, 0]);
   const view = renderApp(context, '/route-preview?lat=35.02&lng=-110.98&label=Camp');
-  addCleanup(cleanup);
+  addCleanup(cleanupAsync);
   await screen.findByText('Turn right onto Oak Road.');
   await pressButton('Start');
   return { ...context, view };
