@@ -150,7 +150,10 @@ export function extrapolateProgress(plan: RoutePlan, state: GuidanceState): Guid
     return { ...state, progressM, signal: 'tunnel' };
   }
   if (isOverdue) return { ...state, signal: 'lost' };
-  // In the open, nothing says that the driver made the next turn.
-  const progressM = Math.min(estimatedM, plan.steps[state.stepIndex].startM);
+  // In the open, nothing says that the driver made the next turn. Only a chain of close turns is
+  // followed, because its prompts cannot wait for the next fix.
+  let lastStepIndex = state.stepIndex;
+  while (plan.steps[lastStepIndex].isChainedToNext) lastStepIndex += 1;
+  const progressM = Math.min(estimatedM, plan.steps[lastStepIndex].startM);
   return { ...state, progressM: Math.max(state.progressM, progressM) };
 }

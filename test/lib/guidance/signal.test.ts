@@ -1,7 +1,12 @@
 import { estimateStop } from '@/lib/guidance/driveFigures';
 import { getFollowCamera } from '@/lib/guidance/followCamera';
 
-import { drawHighwayRoute, drawTownRoute } from '../../fakes/api/drawnRoutes';
+import {
+  drawHighwayRoute,
+  type DrawnStretch,
+  drawRoute,
+  drawTownRoute,
+} from '../../fakes/api/drawnRoutes';
 import { createEngineDriver } from './support/engineDriver';
 
 function driveTownRouteTo(northM: number) {
@@ -70,6 +75,21 @@ test('does not assume that a turn was made during a dropout', () => {
   loseSignalFor(9);
 
   expect(session.state.stepIndex).toBe(0);
+});
+
+test('announces the third of three close turns during a dropout at the first', () => {
+  const stretches: DrawnStretch[] = [
+    { points: [[0, 500]] },
+    { type: 'right', instruction: 'Turn right.', points: [[40, 500]] },
+    { type: 'right', instruction: 'Turn right again.', points: [[40, 470]] },
+    { type: 'left', instruction: 'Turn left.', points: [[2000, 470]] },
+  ];
+  const { gps, loseSignalFor, getTexts } = createEngineDriver(drawRoute([0, 0], [stretches]));
+  gps.driveTo([0, 495], 7);
+
+  loseSignalFor(5);
+
+  expect(getTexts().at(-1)).toBe('Turn right again, then turn left.');
 });
 
 describe('in a tunnel that ends at an exit', () => {
