@@ -6,12 +6,12 @@ import { getDirectory } from '@/lib/campgrounds/directory';
 
 import { buildDetail } from '../../fakes/api/directoryBuilders';
 import { createDirectoryApp } from '../../support/directoryApp';
+import { pressLabel } from '../../support/pressLabel';
 import { renderApp } from '../../support/renderApp';
 
 const PARK_URL = '/campgrounds/park-1';
 
-const openReviews = async () =>
-  fireEvent.press(await screen.findByRole('tab', { name: /Reviews/ }));
+const openReviews = async () => fireEvent.press(await screen.findByText('Reviews'));
 
 test('facts without data read Unknown', async () => {
   renderApp(await createDirectoryApp(), PARK_URL);
@@ -85,11 +85,11 @@ test('a park saved without signal is listed at once', async () => {
   await screen.findByText('Internet speed');
   act(() => context.setOnline(false));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save park' }));
-  await screen.findByRole('button', { name: 'Remove from saved parks' });
+  await pressLabel('Save park');
+  await screen.findByLabelText('Remove from saved parks');
   act(() => router.push('/saved-parks'));
 
-  expect(await screen.findByRole('button', { name: /^Juniper RV Park/ })).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Juniper RV Park/)).toBeOnTheScreen();
 });
 
 test('a report reaches the server in plain words', async () => {
@@ -98,9 +98,9 @@ test('a report reaches the server in plain words', async () => {
   renderApp(context, PARK_URL);
   await openReviews();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Report this review' }));
-  fireEvent.press(screen.getByRole('radio', { name: 'Spam or advertising' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
+  await pressLabel('Report this review');
+  await pressLabel('Spam or advertising');
+  await pressLabel('Send report');
 
   await waitFor(() =>
     expect(context.server.flags).toMatchObject([

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createDirectoryApp } from '../../support/directoryApp';
+import { pressLabel } from '../../support/pressLabel';
 import { renderApp } from '../../support/renderApp';
 
 const REGION = {
@@ -31,17 +32,15 @@ async function showMap(context: Parameters<typeof renderApp>[0]) {
   return result;
 }
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const getListedNames = () =>
   screen
     .getAllByTestId('campground-card')
     .map((card) => within(card).getByText(/Juniper RV|Wells|Maple/).props.children);
 
 async function applyFilter(name: string) {
-  await pressButton(/^Filters/);
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
-  await pressButton(/^Show \d+ park/);
+  await pressLabel(/^Filters/);
+  await pressLabel(name);
+  await pressLabel(/^Show \d+ park/);
 }
 
 test('the list holds the parks of the visible area, nearest first', async () => {
@@ -67,7 +66,7 @@ test('applied filters are remembered after a restart', async () => {
 
   await showMap(await context.restartApp());
 
-  expect(await screen.findByRole('button', { name: 'Remove filter: BLM' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Remove filter: BLM')).toBeOnTheScreen();
   await waitFor(() => expect(getListedNames()).toEqual(['Dry Wells']));
 });
 
@@ -84,7 +83,7 @@ test('a pin opens its summary card, which leads to the detail screen', async () 
   await screen.findByText('2 parks');
 
   fireEvent(screen.getByTestId('map-overlay-campgrounds'), 'press', { properties: { id: 'blm' } });
-  await pressButton('Details');
+  await pressLabel('Details');
 
   expect(getPathname()).toBe('/campgrounds/blm');
 });

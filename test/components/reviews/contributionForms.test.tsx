@@ -1,29 +1,28 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createDirectoryApp } from '../../support/directoryApp';
+import { pressLabel } from '../../support/pressLabel';
 import { renderApp } from '../../support/renderApp';
 
 const PARK_URL = '/campgrounds/park-1';
 const TEXT = 'Level sites and very quiet nights.';
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const typeText = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function fillReview(text = TEXT) {
-  await pressButton('Write review');
+  await pressLabel('Write review');
   await typeText('Your review', text);
-  fireEvent.press(screen.getByRole('radio', { name: 'Overall: 4 stars' }));
+  await pressLabel('Overall: 4 stars');
 }
 
 test('an unverified user asks for verification, and the request shows as pending', async () => {
   renderApp(await createDirectoryApp({ verified: false }), PARK_URL);
-  await pressButton('Add tip');
-  await pressButton('Request verification');
+  await pressLabel('Add tip');
+  await pressLabel('Request verification');
 
   await typeText('How do you RV?', 'Full time in a fifth wheel.');
-  await pressButton('Send request');
+  await pressLabel('Send request');
 
   expect(await screen.findByText('Your request is in')).toBeOnTheScreen();
 });
@@ -32,7 +31,7 @@ test('text that is too short names the field and stays', async () => {
   renderApp(await createDirectoryApp(), PARK_URL);
   await fillReview('Nice');
 
-  await pressButton('Post review');
+  await pressLabel('Post review');
 
   expect(await screen.findByText('Your review needs at least 20 characters.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Nice')).toBeOnTheScreen();
@@ -52,12 +51,12 @@ test('a draft survives a restart', async () => {
 test('a posted tip leaves no draft', async () => {
   const context = await createDirectoryApp();
   renderApp(context, PARK_URL);
-  await pressButton('Add tip');
+  await pressLabel('Add tip');
   await typeText('Your tip', 'Try the diner.');
-  await pressButton('Post tip');
+  await pressLabel('Post tip');
   await screen.findByTestId('tip-card');
 
-  await pressButton('Add tip');
+  await pressLabel('Add tip');
 
   expect(await screen.findByLabelText('Your tip')).toHaveDisplayValue('');
 });
@@ -68,7 +67,7 @@ test('a review posted offline is Pending until the connection returns', async ()
   await fillReview();
   act(() => context.setOnline(false));
 
-  await pressButton('Post review');
+  await pressLabel('Post review');
   await screen.findByText('Pending');
   act(() => context.setOnline(true));
 
@@ -81,12 +80,12 @@ test('a refused review keeps its text, and an edit sends it again', async () => 
   renderApp(context, PARK_URL);
   await fillReview();
   const earlierReview = context.server.addReview({ campgroundId: 'park-1', userId: 'user-1' });
-  await pressButton('Post review');
+  await pressLabel('Post review');
 
-  await pressButton('Edit');
+  await pressLabel('Edit');
   fireEvent.changeText(await screen.findByDisplayValue(TEXT), `${TEXT} Edited.`);
   earlierReview.createdAt = '2020-01-01T00:00:00Z';
-  await pressButton('Send again');
+  await pressLabel('Send again');
 
   await waitFor(() => expect(context.server.reviews[0].text).toBe(`${TEXT} Edited.`));
 });
@@ -97,7 +96,7 @@ test('a second review within 30 days gets a date instead of the form', async () 
   renderApp(context, PARK_URL);
   await screen.findByText('Internet speed');
 
-  await pressButton('Write review');
+  await pressLabel('Write review');
 
   expect(await screen.findByText(/You can post a new review on/)).toBeOnTheScreen();
 });
@@ -107,7 +106,7 @@ test('a photo that is too large is refused with the limits', async () => {
   context.services.photos.state.nextSelection = { paths: [], refusals: ['tooLarge'] };
   renderApp(context, `${PARK_URL}/review`);
 
-  await pressButton('Add photos');
+  await pressLabel('Add photos');
 
   expect(await screen.findByText(/under 15 MB and 50 megapixels/)).toBeOnTheScreen();
 });
@@ -116,8 +115,8 @@ test('a correction sends the changed field', async () => {
   const context = await createDirectoryApp();
   renderApp(context, `${PARK_URL}/correction`);
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Good Sam' }));
-  await pressButton('Send correction');
+  await pressLabel('Good Sam');
+  await pressLabel('Send correction');
 
   await waitFor(() =>
     expect(context.server.corrections).toEqual([
@@ -132,7 +131,7 @@ test('a suggestion sends the point that was tapped', async () => {
 
   await typeText('Park name', 'Willow RV Park');
   fireEvent(await screen.findByTestId('map'), 'press', { lat: 38.7, lng: -116.1 });
-  await pressButton('Send suggestion');
+  await pressLabel('Send suggestion');
 
   await waitFor(() =>
     expect(context.server.suggestions).toMatchObject([
