@@ -5,7 +5,7 @@ import { expect, type Page } from '@playwright/test';
 import locations from '../../dev/demo-locations.json';
 import type { Schemas } from '../../src/lib/api/types';
 import { movePoint, type LatLng } from '../../src/lib/geo/geometry';
-import { getOverlayFeatures, jumpMapTo, pressMapAt } from '../map/mapDriver';
+import { getOverlayFeatures, jumpMapTo, pressMapAt, waitForMapIdle } from '../map/mapDriver';
 import { createAccount, type Account } from '../support/accounts';
 
 const PIN_ZOOM = 13;
@@ -73,6 +73,7 @@ export async function getPinNames(page: Page): Promise<string[]> {
 }
 
 export async function waitForPins(page: Page): Promise<void> {
+  await waitForMapIdle(page);
   await expect.poll(() => getPinNames(page)).toContain(locations.lakesidePark.label);
 }
 
