@@ -76,7 +76,7 @@ test('older reviews load on request, each once', async () => {
 
   fireEvent.press(await screen.findByText('Show more reviews'));
 
-  await waitFor(() => expect(screen.getAllByTestId('review-card')).toHaveLength(22));
+  await waitFor(() => expect(screen.getAllByTestId('review-card').length).toBe(22));
 });
 
 test('a park saved without signal is listed at once', async () => {

@@ -1,12 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/components/app/runtimeContext';
 import { SuggestParkPrompt } from '@/components/reviews/SuggestParkPrompt';
-import { ListGap, Sheet, SheetList, StatusView } from '@/components/ui';
+import { Banner, ListGap, Sheet, SheetList } from '@/components/ui';
 import { useActiveRv } from '@/components/vehicles/useActiveRv';
 import { VISIBLE_MAP_PADDING } from '@/lib/campgrounds/browseStore';
 import { queryCampgrounds } from '@/lib/campgrounds/campgroundIndex';
@@ -34,6 +33,7 @@ function useBboxPreview(bbox: BoundingBox | undefined, isEnabled: boolean) {
   });
 }
 
+/** An empty result is a banner, because that fits in the collapsed sheet. */
 function EmptyList() {
   const { t } = useTranslation('campgrounds');
   const { index, status, syncError, synchronize } = useDirectory();
@@ -47,15 +47,12 @@ function EmptyList() {
   }
   if (status !== 'complete' || region === null) return <CampgroundCardSkeletons />;
   if (hasFilters) {
+    const clearFilters = () => setBrowseState({ filters: EMPTY_FILTERS });
     return (
-      <StatusView
+      <Banner
         icon="options-outline"
         title={t('list.noMatches')}
-        action={{ label: t('list.editFilters'), onPress: () => router.push('/filters') }}
-        secondaryAction={{
-          label: t('list.clearFilters'),
-          onPress: () => setBrowseState({ filters: EMPTY_FILTERS }),
-        }}
+        action={{ label: t('list.clearFilters'), onPress: clearFilters }}
       />
     );
   }
@@ -68,7 +65,7 @@ function EmptyList() {
     });
   };
   return (
-    <StatusView
+    <Banner
       icon="map-outline"
       title={t('list.emptyTitle')}
       message={t('list.emptyMessage')}
@@ -104,7 +101,9 @@ export function CampgroundSheet({ snapPoints }: { snapPoints: number[] }) {
         : [],
     [index, region, filters, rv, sortOrder, position],
   );
-  useEffect(() => listRef.current?.scrollToTop(), [region, filters, sortOrder]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [region, filters, sortOrder]);
 
   const isCounted = campgrounds.length > 0 || (status === 'complete' && region !== null);
   const header = (
