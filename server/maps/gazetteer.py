@@ -27,10 +27,10 @@ def merge_with_gazetteer(region_places: Sequence[Place]) -> list[Place]:
     postal_codes = _load_postal_codes()
     located_places = _assign_areas(region_places, postal_codes)
     settlements = [place for place in located_places if place.kind in SETTLEMENT_KINDS]
-    settlements += _load_geonames_towns()
-    settlements += [_convert_to_postal_town(postal_code) for postal_code in postal_codes]
+    settlements = _deduplicate_settlements([*settlements, *_load_geonames_towns()])
     return [
-        *_deduplicate_settlements(settlements),
+        *settlements,
+        *_list_postal_towns(postal_codes, settlements),
         *(place for place in located_places if place.kind not in SETTLEMENT_KINDS),
         *postal_codes,
     ]
@@ -74,9 +74,19 @@ def _load_postal_codes() -> list[Place]:
     ]
 
 
-def _convert_to_postal_town(postal_code: Place) -> Place:
-    town_name = postal_code.area.rpartition(", ")[0]
-    return replace(postal_code, name=town_name, kind=PlaceKind.TOWN, area=postal_code.state_code)
+def _list_postal_towns(postal_codes: Sequence[Place], settlements: Sequence[Place]) -> list[Place]:
+    """Return the towns that only the ZIP codes name, once per state.
+
+    Distance cannot identify them: a rural ZIP code's centroid can be 50 km from its town.
+    """
+    known_keys = {(normalize_place_name(place.name), place.area) for place in settlements}
+    towns = []
+    for postal_code in postal_codes:
+        name, _, state_code = postal_code.area.rpartition(", ")
+        if (key := (normalize_place_name(name), state_code)) not in known_keys:
+            known_keys.add(key)
+            towns.append(replace(postal_code, name=name, kind=PlaceKind.TOWN, area=state_code))
+    return towns
 
 
 def _assign_areas(places: Sequence[Place], postal_codes: Sequence[Place]) -> list[Place]:

@@ -22,6 +22,7 @@ from routing.services import serialize_route
 # A tile's share of the archive's gzipped directory.
 DIRECTORY_BYTES_PER_TILE = 2
 DEGREE_E7 = 10_000_000
+TILE_METADATA = {"attribution": "© OpenStreetMap contributors"}
 
 
 class PackContents:
@@ -65,18 +66,18 @@ class PackContents:
             "max_lat_e7": north,
         }
         with output_path.open("wb") as output:
-            writer = Writer(output)
+            writer = Writer(output)  # type: ignore[no-untyped-call]
             for tile_id in list_corridor_tile_ids(self._corridor):
                 if tile := self._archive.read_tile(tile_id):
-                    writer.write_tile(tile_id, tile)
-            writer.finalize(header, {"attribution": "© OpenStreetMap contributors"})
+                    writer.write_tile(tile_id, tile)  # type: ignore[no-untyped-call]
+            writer.finalize(header, TILE_METADATA)  # type: ignore[no-untyped-call]
 
     def _encode_json_sections(self) -> dict[PackSectionName, bytes]:
         places = load_place_index(self._region_directory).list_places_within(self._corridor)
         documents = {
             PackSectionName.ROUTE: serialize_route(self._route),
             PackSectionName.CAMPGROUNDS: self._serialize_campgrounds(),
-            PackSectionName.PLACES: PlaceSerializer(places, many=True).data,
+            PackSectionName.PLACES: list(map(PlaceSerializer().to_representation, places)),
         }
         # mtime=0 keeps equal content byte-identical, so a resumed download reuses its chunks.
         return {

@@ -52,6 +52,13 @@ def test_town_in_region_and_gazetteer_is_listed_once_at_the_region_position(clie
     assert [(town["lat"], town["lng"]) for town in towns] == [(34.8697, -111.761)]
 
 
+def test_distant_zip_code_centroid_is_not_listed_as_its_town(client):
+    places = search_places(client, "Prescott, AZ", {"lat": 35.19, "lng": -114.05})
+
+    longitudes = [place["lng"] for place in places if place["name"] == "Prescott"]
+    assert longitudes == [pytest.approx(-112.47, abs=0.02)]
+
+
 @pytest.mark.parametrize("query", ["zzzzqq", "%%%", "東京", "Sedona, VT"])
 def test_query_without_match_returns_no_results(client, query):
     assert search_places(client, query) == []
