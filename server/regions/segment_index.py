@@ -32,7 +32,7 @@ SEGMENT_TYPE = np.dtype(
 
 
 def convert_to_units(coordinates: ArrayLike) -> NDArray[np.int64]:
-    return np.asarray(np.rint(np.multiply(coordinates, UNITS_PER_DEGREE)), dtype=np.int64)
+    return np.asarray(np.rint(np.asarray(coordinates) * UNITS_PER_DEGREE), dtype=np.int64)
 
 
 def compute_keys(points: NDArray[np.int64]) -> NDArray[np.int32]:

@@ -5,13 +5,13 @@ from dataclasses import replace
 from itertools import groupby
 from typing import TypedDict
 
+from regions.geometry import Coordinate
 from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
 from routing.detours import apply_preferences
 from routing.edges import Edge
 from routing.engine import Json, build_location
 from routing.errors import RouteError, RouteErrorCode
 from routing.maneuvers import build_maneuvers
-from routing.override_matching import find_roads_near
 from routing.path_search import MAX_STOP_DISTANCE_M, PathSearch, build_stop_location
 from routing.paths import TracedPath
 from routing.restriction_lists import (
@@ -19,6 +19,7 @@ from routing.restriction_lists import (
     list_nearby_restrictions,
     list_route_restrictions,
 )
+from routing.road_matching import find_roads_near, is_along_heading, snap_to_road
 from routing.road_network import RoadNetwork
 from routing.route_request import LegOptions, Stop, compute_great_circle_distance
 from routing.route_warnings import list_warnings
@@ -26,6 +27,8 @@ from routing.safe_exit import find_exit_paths, join_paths
 from routing.vehicle import Vehicle
 
 __all__ = ["Leg", "Stop", "route_leg"]
+
+GPS_ERROR_M = 15
 
 
 class Leg(TypedDict):
@@ -50,13 +53,14 @@ def route_leg(
 ) -> Leg:
     if compute_great_circle_distance(origin, destination) > MAX_LEG_DISTANCE_M:
         raise explain_missing_car_path(network, origin, destination)
+    origin_coordinate = locate_driver(network, origin.coordinate, options.heading_deg)
     with network.region.engine_pool.acquire_engine() as engine:
         search = PathSearch(
             engine,
             network,
             vehicle,
             options,
-            build_stop_location(origin.coordinate, options.heading_deg),
+            build_stop_location(origin_coordinate, options.heading_deg),
             build_stop_location(destination.coordinate),
         )
         car_path = search.find_car_path()
@@ -65,6 +69,17 @@ def route_leg(
         search.pin_stops(car_path)
         path = find_vehicle_path(search, car_path)
     return build_leg(search, path, car_path, origin, destination)
+
+
+def locate_driver(
+    network: RoadNetwork, position: Coordinate, heading_deg: float | None
+) -> Coordinate:
+    """Prefer a road that fits the heading. Valhalla would take the nearest, even an underpass."""
+    if heading_deg is not None:
+        for road in find_roads_near(network.store, position, GPS_ERROR_M):
+            if is_along_heading(road, position, heading_deg):
+                return snap_to_road(road, position)
+    return position
 
 
 def explain_missing_car_path(network: RoadNetwork, origin: Stop, destination: Stop) -> RouteError:

@@ -15,15 +15,19 @@ from core.errors import ApiError
 from core.idempotency import create_once
 from core.rate_limits import RateLimit, enforce_rate_limit
 from core.region_directory import get_region_directory
-from regions.geometry import compute_bearing_at, compute_turn_angle, interpolate_point, locate_point
 from regions.roads import Road
 from routing.models import RestrictionOverride, RestrictionReport, RestrictionReportState
-from routing.override_matching import MAX_POINT_DISTANCE_M, find_roads_near, has_name
 from routing.override_serializers import LIMIT_FIELDS, get_limit_attribute, validate_limit
+from routing.road_matching import (
+    MAX_POINT_DISTANCE_M,
+    find_roads_near,
+    has_name,
+    is_along_heading,
+    snap_to_road,
+)
 from routing.road_network import match_override, open_region
 
 REPORT_RATE_LIMIT = RateLimit("restriction_report", 30, timedelta(hours=1))
-MAX_HEADING_DIFFERENCE_DEG = 45
 
 
 def create_override(moderator: User, values: Mapping[str, Any]) -> RestrictionOverride:
@@ -86,8 +90,7 @@ def accept_report(
     validate_limit(report.kind, values, is_required=True)
     road = select_reported_road(report, find_nearest_roads(RestrictionOverride(**values)))
     # On the road itself, so that an unnamed road cannot be confused with a nearer one.
-    offset_m = locate_point(road.coordinates, (values["lng"], values["lat"]))
-    values["lng"], values["lat"] = interpolate_point(road.coordinates, offset_m)
+    values["lng"], values["lat"] = snap_to_road(road, (values["lng"], values["lat"]))
     override = create_override(moderator, {**values, "road_name": get_road_name(road)})
     report.state = RestrictionReportState.ACCEPTED
     report.save(update_fields=["state"])
@@ -100,19 +103,14 @@ def select_reported_road(report: RestrictionReport, roads: list[Road]) -> Road:
     At a low bridge, the nearest road to a GPS fix is often the one overhead.
     """
 
-    def is_along_heading(road: Road) -> bool:
-        if report.heading_deg is None:
-            return False
-        offset_m = locate_point(road.coordinates, (report.lng, report.lat))
-        angle = compute_turn_angle(
-            compute_bearing_at(road.coordinates, offset_m), report.heading_deg
-        )
-        return min(angle, 180 - angle) <= MAX_HEADING_DIFFERENCE_DEG
+    def has_reported_heading(road: Road) -> bool:
+        position, heading_deg = (report.lng, report.lat), report.heading_deg
+        return heading_deg is not None and is_along_heading(road, position, heading_deg)
 
     def has_reported_name(road: Road) -> bool:
         return bool(report.road_name) and has_name(road, report.road_name)
 
-    return max(roads, key=lambda road: (has_reported_name(road), is_along_heading(road)))
+    return max(roads, key=lambda road: (has_reported_name(road), has_reported_heading(road)))
 
 
 @transaction.atomic

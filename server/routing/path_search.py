@@ -9,8 +9,8 @@ from regions.restrictions import Direction, Restriction
 from routing.edges import MATCH_TOLERANCE_M
 from routing.engine import CAR_COSTING, Engine, Json, build_location, build_vehicle_costing
 from routing.errors import RoutingUnavailableError
-from routing.override_matching import find_roads_near
 from routing.paths import TracedPath, trace_path
+from routing.road_matching import find_roads_near
 from routing.road_network import RoadNetwork
 from routing.route_request import Exclusion, LegOptions, RoadType
 from routing.stretches import create_crossing_exclusions

@@ -24,7 +24,7 @@ from regions.road_store import RoadStore
 from regions.segment_index import SegmentIndex
 from routing.engine import EnginePool
 from routing.models import OverrideKind, RestrictionOverride
-from routing.override_matching import RoadMatch, match_roads
+from routing.road_matching import RoadMatch, match_roads
 from routing.route_request import Exclusion
 from routing.vehicle import round_half_up
 

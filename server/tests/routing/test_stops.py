@@ -49,6 +49,19 @@ def test_origin_near_end_of_low_bridge_is_not_moved_past_it(draw_bypass):
     assert region.get_error("", stops=[origin, region.get_point("D")])["code"] == "no_safe_exit"
 
 
+def test_heading_keeps_driver_on_overpass_off_low_road_below(draw_map):
+    drawing = """
+            C
+        A-------B
+            1
+            |
+            D
+    """
+    region = draw_map(drawing, {"AB": {"bridge": "yes"}, "CD": LOW_BRIDGE}, cell_size_m=8)
+
+    assert region.get_route("1B", headingDeg=90)["maneuvers"][0]["roadName"] == "AB"
+
+
 def test_destination_on_restriction_is_refused_with_its_name(draw_bypass):
     error = draw_bypass(LOW_BRIDGE).get_error("A1")
 

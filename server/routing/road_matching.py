@@ -1,4 +1,4 @@
-"""Finds the roads that an override means, from its position and road name."""
+"""Finds the roads that a position means, with the help of a road name or a heading."""
 
 import re
 from collections.abc import Iterator
@@ -9,8 +9,11 @@ import numpy as np
 from regions.geometry import (
     Coordinate,
     compute_bbox,
+    compute_bearing_at,
     compute_distance,
     compute_length,
+    compute_turn_angle,
+    interpolate_point,
     interpolate_points,
     locate_point,
     project_to_meters,
@@ -19,6 +22,7 @@ from regions.road_store import RoadStore
 from regions.roads import Road, split_refs
 
 MAX_POINT_DISTANCE_M = 50
+MAX_HEADING_DIFFERENCE_DEG = 45
 SAMPLE_INTERVAL_M = 10
 
 
@@ -50,6 +54,19 @@ def find_roads_near(
     distances = {road.id: compute_distance([position], road.coordinates) for road in roads}
     near_roads = [road for road in roads if distances[road.id] <= distance_m]
     return sorted(near_roads, key=lambda road: distances[road.id])
+
+
+def is_along_heading(road: Road, position: Coordinate, heading_deg: float) -> bool:
+    """True if `road` can be driven in about that direction where it passes `position`."""
+    bearing = compute_bearing_at(road.coordinates, locate_point(road.coordinates, position))
+    angle = compute_turn_angle(bearing, heading_deg)
+    return (road.can_drive_forward and angle <= MAX_HEADING_DIFFERENCE_DEG) or (
+        road.can_drive_backward and angle >= 180 - MAX_HEADING_DIFFERENCE_DEG
+    )
+
+
+def snap_to_road(road: Road, position: Coordinate) -> Coordinate:
+    return interpolate_point(road.coordinates, locate_point(road.coordinates, position))
 
 
 def match_roads(
