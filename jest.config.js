@@ -24,6 +24,8 @@ const sharedOptions = {
 const createPlatformProject = (platform) => ({
   ...sharedOptions,
   displayName: platform,
+  // renderRouter fakes timers. Clearing a fake immediate with the real function stalls Node's queue.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/{components,device}/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupNative.ts'],
