@@ -155,7 +155,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   headerBorder: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  wrappingHeader: { flexWrap: 'wrap' },
+  wrappingHeader: { flexWrap: 'wrap', alignContent: 'center' },
   wrappingTitle: { flexGrow: 1, flexShrink: 1 },
   stackHeader: { minHeight: 60, paddingLeft: spacing.xs, paddingRight: spacing.sm },
   content: {

@@ -101,11 +101,6 @@ export function getSpeedParts(
   };
 }
 
-export function formatSpeed(metersPerSecond: number, unitSystem: UnitSystem): string {
-  const { value, unit } = getSpeedParts(metersPerSecond, unitSystem);
-  return `${value} ${unit}`;
-}
-
 export function formatOdometer(distanceKm: number, unitSystem: UnitSystem): string {
   return `${formatNumber(toDisplayOdometer(distanceKm, unitSystem))} ${unitSymbols[unitSystem].distance}`;
 }

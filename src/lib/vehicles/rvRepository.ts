@@ -97,14 +97,6 @@ export function getActiveRvId(user: User, writes: QueuedWrite[]): string | null 
   return activation ? (activation.body as { id: string }).id : user.activeRvId;
 }
 
-/** Reads the active RV from the phone's storage, for code outside React. */
-export async function readActiveRv(app: App): Promise<RvProfile | null> {
-  const storedRvs = (await app.cache.read<RvProfile[]>(RVS_QUERY_KEY)) ?? [];
-  const { writes } = app.queue.store.getState();
-  const activeRvId = getActiveRvId(app.getUser(), writes);
-  return applyPendingRvWrites(storedRvs, writes).find(({ id }) => id === activeRvId) ?? null;
-}
-
 /** Stores the result of each accepted RV write. Calls after the first have no effect. */
 export const trackRvWrites = defineAppResource((app) =>
   app.queue.onSent(async ({ kind }, response) => {
