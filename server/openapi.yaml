@@ -341,7 +341,7 @@ paths:
           type: integer
           maximum: 5000
           minimum: 1
-          default: 2000
+          default: 5000
       - in: query
         name: updatedSince
         schema:

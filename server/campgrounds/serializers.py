@@ -64,7 +64,7 @@ class ChangesQuerySerializer(serializers.Serializer[None]):
         required=False,
         help_text="The previous response's nextUpdatedSince, with its microseconds.",
     )
-    limit = serializers.IntegerField(default=2000, min_value=1, max_value=MAX_PAGE_SIZE)
+    limit = serializers.IntegerField(default=MAX_PAGE_SIZE, min_value=1, max_value=MAX_PAGE_SIZE)
 
 
 class CampgroundChangesSerializer(serializers.Serializer[None]):
