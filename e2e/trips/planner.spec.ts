@@ -71,6 +71,25 @@ test('a click on the map adds a stop there', async ({ page }) => {
   await expect.poll(async () => (await fetchTrip(account, trip)).stops.length).toBe(4);
 });
 
+test('a rest area on the basemap becomes a stop with its name', async ({ page }) => {
+  const query = { query: locations.restArea.label };
+  const [restArea] = (await account.api.get('/places', { query })).results;
+  const start = { ...buildStop('juniperFlats'), lat: restArea.lat, lng: restArea.lng - 0.05 };
+  await openPlanner(page, account, await createTrip(account, { stops: [start] }));
+  await waitForPlannerMap(page);
+
+  // A trip of one stop is shown at zoom 11, and the marker's tip is on the stop.
+  const pixelsPerDegree = (512 * 2 ** 11) / 360;
+  const marker = (await page.locator('.maplibregl-marker').boundingBox())!;
+  await page.mouse.click(
+    marker.x + marker.width / 2 + 0.05 * pixelsPerDegree,
+    marker.y + marker.height,
+  );
+  await clickButton(page, 'Add as stop 2');
+
+  await expect(locateStopNames(page).last()).toHaveValue(restArea.name);
+});
+
 test('leaving the search adds no stop', async ({ page }) => {
   await openPlanner(page, account, await createTrip(account));
 

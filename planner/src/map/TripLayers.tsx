@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { IoTimeOutline } from 'react-icons/io5';
 import { Marker, type MarkerDragEvent } from 'react-map-gl/maplibre';
 
-import { formatCoordinates } from '@/lib/map/coordinates';
 import { createSignLayers } from '@/lib/map/markerLayers';
 import { ROUTE_LINE_LAYERS } from '@/lib/map/routeLayers';
 import { createRouteLineFeatures, createSignFeatures } from '@/lib/routes/routeFeatures';
 import type { Route } from '@/lib/routes/types';
-import { updateStop } from '@/lib/trips/tripContent';
+import { relocateStop, updateStop } from '@/lib/trips/tripContent';
 import { getBlockingRestrictions } from '@/lib/trips/tripLegs';
 import type { TripStop } from '@/lib/trips/types';
 
@@ -31,11 +30,10 @@ const OUTDATED_LINE_LAYERS = ROUTE_LINE_LAYERS.map((layer) =>
 function StopMarker({ stop, index }: { stop: TripStop; index: number }) {
   const { editor, isEditable, setSelection, setFocus } = useWorkspace();
 
-  function relocateStop({ lngLat }: MarkerDragEvent) {
+  function dropMarker({ lngLat }: MarkerDragEvent) {
     const { lat, lng } = lngLat.wrap();
-    const changes = { lat, lng, label: formatCoordinates({ lat, lng }), campgroundId: null };
     setFocus({ type: 'free' });
-    editor.edit((content) => updateStop(content, stop.id, changes));
+    editor.edit((content) => updateStop(content, stop.id, relocateStop(stop, { lat, lng })));
   }
   return (
     <Marker
@@ -44,7 +42,7 @@ function StopMarker({ stop, index }: { stop: TripStop; index: number }) {
       anchor="bottom"
       style={{ zIndex: 1 }}
       draggable={isEditable}
-      onDragEnd={relocateStop}
+      onDragEnd={dropMarker}
       onClick={({ originalEvent }) => {
         originalEvent.stopPropagation();
         setSelection({ type: 'stop', stopId: stop.id });

@@ -22,6 +22,7 @@ import { getDistanceM, type LatLng } from '@/lib/geo/geometry';
 import { requestRoute } from '@/lib/routes/requestRoute';
 import { convertToRouteError } from '@/lib/routes/routeError';
 import type { Route } from '@/lib/routes/types';
+import { SAME_PLACE_RADIUS_M } from '@/lib/trips/tripContent';
 import type { Trip } from '@/lib/trips/types';
 import { formatDistance } from '@/lib/units';
 import { getRouteDimensions } from '@/lib/vehicles/routeDimensions';
@@ -29,9 +30,6 @@ import type { RvProfile } from '@/lib/vehicles/rvProfile';
 
 import { StopNumber } from './StopNumber';
 import type { TripRouteState } from './useTripRoute';
-
-/** A stop may be a town's centre, so a driver this near counts as being there. */
-const AT_STOP_RADIUS_M = 2_000;
 
 interface NextStopSheetProps {
   trip: Trip;
@@ -58,7 +56,7 @@ function NextStopSheet({ trip, onRouted, onClose }: NextStopSheetProps) {
   });
 
   function describeDistance(distanceM: number) {
-    return distanceM < AT_STOP_RADIUS_M
+    return distanceM < SAME_PLACE_RADIUS_M
       ? t('nextStop.here')
       : t('nextStop.distance', { distance: formatDistance(distanceM, unitSystem) });
   }
@@ -109,7 +107,7 @@ export function StartButton({ trip, route, isLoading }: TripRouteState & { trip:
   const needsPro = !useIsOnline() && !isPro;
   const [isChoosing, setIsChoosing] = useState(false);
   const isAtStart =
-    hasPermission && fix !== null && getDistanceM(fix, trip.stops[0]) < AT_STOP_RADIUS_M;
+    hasPermission && fix !== null && getDistanceM(fix, trip.stops[0]) < SAME_PLACE_RADIUS_M;
 
   function startDrive(chosenRoute: Route) {
     setIsChoosing(false);

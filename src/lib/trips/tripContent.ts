@@ -2,9 +2,12 @@
 import type { Campground } from '../campgrounds/types';
 import { getDistanceM, type LatLng } from '../geo/geometry';
 import { i18n } from '../i18n';
+import { formatCoordinates } from '../map/coordinates';
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_STOP_COUNT } from './limits';
 import type { StopCandidate, Trip, TripContent, TripStop } from './types';
 
+/** A stop may be a town's centre, so any position this near counts as that place. */
+export const SAME_PLACE_RADIUS_M = 2_000;
 const STATE_SUFFIX_PATTERN = /, [A-Z]{2}$/;
 
 export function createTripContent(name: string, stops: TripStop[] = []): TripContent {
@@ -100,6 +103,15 @@ export function updateStop(
 ): TripContent {
   const stops = content.stops.map((stop) => (stop.id === stopId ? { ...stop, ...changes } : stop));
   return { ...content, stops };
+}
+
+/** A stop that moves a short way, such as to a park's entrance, is still the same place. */
+export function relocateStop(stop: TripStop, position: LatLng): TripStop {
+  const isSamePlace =
+    stop.label !== formatCoordinates(stop) && getDistanceM(stop, position) < SAME_PLACE_RADIUS_M;
+  return isSamePlace
+    ? { ...stop, ...position }
+    : { ...stop, ...position, label: formatCoordinates(position), campgroundId: null };
 }
 
 /** The index, never before the start, at which `point` adds the least straight-line distance. */

@@ -7,6 +7,7 @@ import {
   getTripContent,
   moveStop,
   normalizeText,
+  relocateStop,
   updateAutomaticName,
 } from '@/lib/trips/tripContent';
 
@@ -60,4 +61,13 @@ test.each([
   const previous = createTripContent(name, stops.slice(0, 1));
 
   expect(updateAutomaticName(previous, { ...previous, stops }).name).toBe(expectedName);
+});
+
+test.each([
+  [35.001, { label: 'Camp', campgroundId: 'park-1' }],
+  [36, { label: '36.00000, -111.00000', campgroundId: null }],
+])('a park that is moved to latitude %d becomes %o', (lat, expected) => {
+  const stop = buildStop('Camp', 35, { campgroundId: 'park-1' });
+
+  expect(relocateStop(stop, { lat, lng: -111 })).toMatchObject({ lat, ...expected });
 });
