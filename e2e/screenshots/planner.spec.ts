@@ -5,6 +5,7 @@ import { PLANNER_URL } from '../support/addresses';
 import { test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshots';
 import {
+  buildBlockedStops,
   buildStop,
   clickButton,
   createTrip,
@@ -99,11 +100,7 @@ test('a day over the limit', async ({ page }) => {
 
 test('faults', async ({ page }) => {
   const account = await createAccount('pro');
-  const stops = [
-    buildStop('juniperFlats'),
-    buildStop('lakesidePark', 1),
-    buildStop('parkBehindLowBridge'),
-  ];
+  const stops = buildBlockedStops();
   const trip = await createTrip(account, { stops });
   await openPlanner(page, account, trip);
   await waitUntilRouted(page);

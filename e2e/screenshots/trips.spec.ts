@@ -8,7 +8,7 @@ import { goOffline } from '../support/connection';
 import { test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshots';
 import {
-  buildStop,
+  buildBlockedStops,
   clickButton,
   createTrip,
   interruptSaves,
@@ -66,11 +66,7 @@ test('a first trip', async ({ page }) => {
 
 test('faults', async ({ page }) => {
   const account = await createAccount('pro');
-  const stops = [
-    buildStop('juniperFlats'),
-    buildStop('lakesidePark', 1),
-    buildStop('parkBehindLowBridge'),
-  ];
+  const stops = buildBlockedStops();
   const trip = await createTrip(account, { stops });
   await openSignedIn(page, account, `/trips/${trip.id}`);
   await captureOverview(page, 'overview-blocked');

@@ -17,6 +17,15 @@ export function buildStop(locationKey: keyof typeof locations, nights = 0) {
   return { id: randomUUID(), ...locations[locationKey], nights };
 }
 
+/** The last stop is behind a bridge that no test RV fits under. */
+export function buildBlockedStops() {
+  return [
+    buildStop('juniperFlats'),
+    buildStop('lakesidePark', 1),
+    buildStop('parkBehindLowBridge'),
+  ];
+}
+
 export function createTrip(account: Account, values: Partial<Schemas['TripRequest']> = {}) {
   const stops = [buildStop('juniperFlats'), buildStop('lakesidePark'), buildStop('silverFord')];
   return account.api.put('/trips/{id}', {

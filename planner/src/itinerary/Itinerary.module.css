@@ -68,7 +68,14 @@
 }
 
 .number {
-  composes: stopNumber from '../ui/surfaces.module.css';
+  display: grid;
+  place-items: center;
+  width: 28px;
+  height: 28px;
+  border-radius: 50%;
+  background: var(--color-accent);
+  color: var(--color-onAccent);
+  font: var(--font-label);
 }
 
 .label {

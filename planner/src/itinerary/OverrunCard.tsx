@@ -22,6 +22,19 @@ import styles from './OverrunCard.module.css';
 /** A shorter detour is described as on the route. */
 const MIN_DETOUR_S = 60;
 
+function StayButton({ label, onClick }: { label: string; onClick: () => void }) {
+  const { t } = useTranslation('planner', { keyPrefix: 'overrun' });
+  return (
+    <Button
+      size="small"
+      icon={IoMoonOutline}
+      label={t('stay')}
+      aria-label={t('stayAt', { label })}
+      onClick={onClick}
+    />
+  );
+}
+
 function SuggestionRow({
   suggestion,
   overrun,
@@ -57,11 +70,8 @@ function SuggestionRow({
           ])}
         </p>
       </div>
-      <Button
-        size="small"
-        icon={IoMoonOutline}
-        label={t('stay')}
-        aria-label={t('stayAt', { label: campground.name })}
+      <StayButton
+        label={campground.name}
         onClick={() => addStop(createCampgroundCandidate(campground), overrun.legIndex + 1)}
       />
     </li>
@@ -130,11 +140,8 @@ export function OverrunCard({ day, overrun }: { day: DrivingDay; overrun: DayOve
                 ])}
               </p>
             </div>
-            <Button
-              size="small"
-              icon={IoMoonOutline}
-              label={t('stay')}
-              aria-label={t('stayAt', { label: lastStopInLimit.label })}
+            <StayButton
+              label={lastStopInLimit.label}
               onClick={() =>
                 editor.edit((content) => updateStop(content, lastStopInLimit.id, { nights: 1 }))
               }

@@ -5,7 +5,7 @@ import {
   IoCopyOutline,
   IoDownloadOutline,
   IoEllipsisHorizontal,
-  IoPencilOutline,
+  IoCreateOutline,
   IoTrashOutline,
 } from 'react-icons/io5';
 
@@ -93,7 +93,7 @@ export function TripMenu({ trip }: { trip: Trip }) {
         }
       >
         <MenuItem
-          icon={IoPencilOutline}
+          icon={IoCreateOutline}
           label={t('menu.rename')}
           disabled={!isPro}
           onSelect={() => setOpenDialog('rename')}

@@ -34,23 +34,28 @@
   flex-direction: column;
 }
 
+/* Square, so that a stop stands out among the parks' round pins. */
 .stopMarker {
-  composes: stopNumber from '../ui/surfaces.module.css';
-  position: relative;
+  display: grid;
+  place-items: center;
+  width: 34px;
+  height: 34px;
   margin-bottom: 9px;
+  border: 3px solid var(--color-onAccent);
+  border-radius: var(--radius-sm);
+  background: var(--color-accent);
+  color: var(--color-onAccent);
+  font: var(--font-card);
+  filter: drop-shadow(0 2px 4px rgb(0 0 0 / 45%));
   cursor: pointer;
 
-  /* The pin's outline and tip. */
-  &::before {
+  &::after {
     content: '';
     position: absolute;
-    inset: -2px;
-    z-index: -1;
-    border: 2px solid var(--color-onAccent);
-    border-radius: 50% 50% 0;
-    background: var(--color-accent);
-    box-shadow: 1px 1px 6px rgb(0 0 0 / 35%);
-    rotate: 45deg;
+    top: calc(100% + 2px);
+    border: 7px solid transparent;
+    border-top: 10px solid var(--color-onAccent);
+    border-bottom: 0;
   }
 }
 

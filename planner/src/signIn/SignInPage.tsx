@@ -64,7 +64,9 @@ export function SignInPage() {
         <Wordmark />
         <form className={styles.form} onSubmit={submitForm}>
           <h1>{isCodeSent ? t('codeTitle') : t('planner:signIn.headline')}</h1>
-          <p>{isCodeSent ? t('codeMessage', { email }) : t('planner:signIn.tagline')}</p>
+          <p>
+            {isCodeSent ? t('planner:signIn.codeSent', { email }) : t('planner:signIn.tagline')}
+          </p>
           {isCodeSent ? (
             <Field key="code" label={t('code')}>
               <input

@@ -19,15 +19,3 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
-
-.stopNumber {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 28px;
-  height: 28px;
-  border-radius: 50%;
-  background: var(--color-accent);
-  color: var(--color-onAccent);
-  font: var(--font-label);
-}

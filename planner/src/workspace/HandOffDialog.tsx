@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getTripLink } from '@/lib/trips/tripLink';
 
 import { useAccount } from '../app/account';
-import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { Field } from '../ui/Field';
 import styles from './WorkspacePage.module.css';
 
 export function HandOffDialog({ tripId, onClose }: { tripId: string; onClose: () => void }) {
@@ -22,12 +20,9 @@ export function HandOffDialog({ tripId, onClose }: { tripId: string; onClose: ()
         marginSize={4}
         title={t('qrCode')}
       />
-      <div className={styles.link}>
-        <Field label={t('link')}>
-          <input readOnly value={link} onClick={(event) => event.currentTarget.select()} />
-        </Field>
-        <Button label={t('openApp')} onClick={() => location.assign(link)} />
-      </div>
+      <a className={styles.link} href={link}>
+        {link}
+      </a>
     </Dialog>
   );
 }

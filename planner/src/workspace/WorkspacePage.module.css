@@ -126,13 +126,13 @@
 }
 
 .link {
-  display: flex;
-  align-items: end;
-  gap: var(--space-sm);
-
-  & label {
-    flex: 1;
-  }
+  padding: var(--space-sm);
+  border-radius: var(--radius-sm);
+  background: var(--color-surfaceMuted);
+  color: var(--color-accentText);
+  font: var(--font-meta);
+  overflow-wrap: anywhere;
+  text-align: center;
 }
 
 @media (width < 720px) {

@@ -108,7 +108,7 @@ function TripOverview({ trip }: { trip: Trip }) {
   const padding = useMemo(
     () => ({
       top: topInset + spacing.lg,
-      bottom: coveredHeight + spacing.xxl,
+      bottom: coveredHeight + spacing.xxxl,
       left: 40,
       right: 40,
     }),

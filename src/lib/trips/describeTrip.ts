@@ -38,11 +38,11 @@ export function describeDriving(
   return `${formatDuration(durationS)} · ${formatDistance(distanceM, unitSystem)}`;
 }
 
-/** For example, "2 hr 5 min · 128 mi · via I 40". The road is the one driven furthest. */
+/** For example, "2 hr 5 min · 128 mi · via I-40". The road is the one driven furthest. */
 export function describeLeg(leg: RoutedLeg, unitSystem: UnitSystem): string {
   const distancesByRoad = new Map<string, number>();
   for (const { roadRefs, roadName, distanceM } of getLegManeuvers(leg)) {
-    const road = roadRefs[0] ?? roadName;
+    const road = roadRefs[0]?.replace(/^I /, 'I-') ?? roadName;
     if (road) distancesByRoad.set(road, (distancesByRoad.get(road) ?? 0) + distanceM);
   }
   const [mainRoad] = [...distancesByRoad].sort((first, second) => second[1] - first[1]);
