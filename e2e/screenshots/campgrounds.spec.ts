@@ -60,6 +60,7 @@ test('map, list and filters', async ({ page }) => {
   await page.getByRole('radio', { name: '3+' }).click();
   await captureScrolled(page, 'filters', 2);
   await locateButton(page, /^Show \d+ parks?$/).click();
+  await captureMap(page, 'map-filtered');
   await resizeSheet(page);
   await captureMap(page, 'list-filtered');
   await applyFilters(page, ['BLM', 'Pool']);
