@@ -51,6 +51,7 @@ test('search', async ({ page }) => {
   await page.getByRole('textbox').fill('silver');
   const town = page.getByRole('button', { name: /^Silver Ford Town/ });
   await expect(town).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'RV parks' })).toBeVisible();
   await captureScreenshot(page, 'search/results');
   await town.click();
   await waitForMapIdle(page);

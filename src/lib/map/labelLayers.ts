@@ -181,6 +181,9 @@ function createPlaceLayers(palette: MapPalette): TileLayer[] {
           13, ['case', matchKinds('city'), 20, 17],
         ],
         'text-max-width': 7,
+        // A town's name moves aside for a pin instead of disappearing.
+        'text-variable-anchor': ['center', 'bottom', 'top', 'right', 'left'],
+        'text-radial-offset': 1.6,
       },
       paint: createTextPaint(palette.label, palette),
     },
