@@ -36,7 +36,7 @@ ROUTE_REF_PATTERN = re.compile(r"([A-Z]{1,3})[ -](\d{1,4}[A-Z]?)")
 def abbreviate_road_name(name: str) -> str:
     """Shorten "East Butler Avenue" to "E Butler Ave", but keep "West" in "West Street"."""
     words = name.split()
-    if len(words) > 2:
+    if len(words) > 2 and words[1] not in DIRECTION_ABBREVIATIONS:
         words[0] = DIRECTION_ABBREVIATIONS.get(words[0], words[0])
     if len(words) > 1:
         words[-1] = SUFFIX_ABBREVIATIONS.get(words[-1], words[-1])

@@ -8,6 +8,7 @@ from maps.road_labels import abbreviate_road_name, parse_route_shield
     [
         ("East Butler Avenue", "E Butler Ave"),
         ("West Street", "West St"),
+        ("East West Road", "East West Rd"),
         ("Broadway", "Broadway"),
         ("Circle", "Circle"),
         ("", ""),
