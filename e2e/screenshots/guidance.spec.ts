@@ -152,6 +152,24 @@ test('trip with several stops', async ({ page }) => {
   await captureDrive(page, 'stop-reached');
 });
 
+test('tunnel', async ({ page }) => {
+  const plan = await startDrive(
+    page,
+    await createAccount(),
+    places.juniperFlats,
+    places.parkPastTunnel,
+  );
+  await driveToDistance(page, plan.tunnels[0].startM);
+  await updateSimulator(page, { hasSignal: false });
+  await driveToDistance(page, plan.tunnels[0].startM + 150);
+  await captureDrive(page, 'tunnel');
+
+  await updateSimulator(page, { hasSignal: true });
+  const chainedStep = plan.steps.findLast(({ isChainedToNext }) => isChainedToNext)!;
+  await driveToDistance(page, chainedStep.startM - 150);
+  await captureDrive(page, 'then');
+});
+
 test('road reports', async ({ page }) => {
   const account = await createAccount();
   await openSignedIn(page, account, '/reports');

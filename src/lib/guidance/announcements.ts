@@ -1,5 +1,3 @@
-import { getDistanceM } from '@/lib/geo/geometry';
-
 import { getAccuracyM } from './fixFilter';
 import {
   type Announcement,
@@ -9,7 +7,6 @@ import {
 } from './guidanceState';
 import { findApproachedHazard, getLeadDistanceM, isReminderDue } from './hazards';
 import { findDuePrompt, TWO_MILES_M } from './prompts';
-import { getPositionAt } from './track';
 
 /** The departure instruction is out of date this far into a leg. */
 const DEPARTURE_DISTANCE_M = 100;
@@ -61,30 +58,22 @@ function announceRouteHazard({ plan, hazards }: GuidanceContext, state: Guidance
   return { state, announcements: [] };
 }
 
-function hasDiverged({ plan }: GuidanceContext, state: GuidanceState): boolean {
-  if (state.fix === null) return false;
-  const offsetM = getDistanceM(state.fix, getPositionAt(plan.track, state.matchedM));
-  return offsetM > Math.max(DIVERGENCE_DISTANCE_M, getAccuracyM(state.fix));
-}
-
-function announceNearbyHazard(context: GuidanceContext, state: GuidanceState): Announced {
-  const { fix, headingDeg, announcedHazardKeys } = state;
-  const approachedHazard =
-    context.nearbyHazards.length > 0 && fix && headingDeg !== null && hasDiverged(context, state)
-      ? findApproachedHazard(context.nearbyHazards, fix, headingDeg)
-      : null;
-  if (approachedHazard === null) {
-    return {
-      state: state.approachedHazard ? { ...state, approachedHazard } : state,
-      announcements: [],
-    };
+function announceNearbyHazard({ nearbyHazards }: GuidanceContext, state: GuidanceState): Announced {
+  const { fix, headingDeg, offsetM } = state;
+  const hasDiverged = fix !== null && offsetM > Math.max(DIVERGENCE_DISTANCE_M, getAccuracyM(fix));
+  if (!hasDiverged || headingDeg === null) {
+    const isClear = state.approachedHazard === null && state.announcedNearbyKey === null;
+    const cleared = isClear
+      ? state
+      : { ...state, approachedHazard: null, announcedNearbyKey: null };
+    return { state: cleared, announcements: [] };
   }
-  const { key } = approachedHazard.hazard;
-  if (announcedHazardKeys.includes(key)) {
+  const approachedHazard = findApproachedHazard(nearbyHazards, fix, headingDeg);
+  if (approachedHazard === null || approachedHazard.hazard.key === state.announcedNearbyKey) {
     return { state: { ...state, approachedHazard }, announcements: [] };
   }
   return {
-    state: { ...state, approachedHazard, announcedHazardKeys: [...announcedHazardKeys, key] },
+    state: { ...state, approachedHazard, announcedNearbyKey: approachedHazard.hazard.key },
     announcements: [{ type: 'nearbyHazard', ...approachedHazard }],
   };
 }

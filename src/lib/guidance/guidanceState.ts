@@ -32,6 +32,8 @@ export interface GuidanceState {
   /** Where the last fix matched the route; `progressM` adds the extrapolation since. */
   matchedM: number;
   progressM: number;
+  /** How far the last fix was from the route. */
+  offsetM: number;
   /** Null until the vehicle has been matched to this route, or since guidance was resumed. */
   travelledSinceMatchM: number | null;
   /** False while the vehicle may be on any leg, as at the start of a trip's second day. */
@@ -47,6 +49,8 @@ export interface GuidanceState {
   announcedHazardKeys: readonly string[];
   /** The exceeded restriction off the route that the vehicle is heading towards. */
   approachedHazard: { hazard: NearbyHazard; distanceM: number } | null;
+  /** Cleared back on the route, so that a second approach is announced again. */
+  announcedNearbyKey: string | null;
 }
 
 export interface ManeuverAnnouncement {
@@ -89,6 +93,7 @@ export function createGuidanceState(nowMs: number): GuidanceState {
     headingDeg: null,
     matchedM: 0,
     progressM: 0,
+    offsetM: 0,
     travelledSinceMatchM: null,
     isLegKnown: false,
     offRouteSinceMs: null,
@@ -98,6 +103,7 @@ export function createGuidanceState(nowMs: number): GuidanceState {
     lastPrompt: null,
     announcedHazardKeys: [],
     approachedHazard: null,
+    announcedNearbyKey: null,
   };
 }
 

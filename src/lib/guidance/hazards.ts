@@ -57,7 +57,7 @@ export function findRouteHazards({ route, track }: RoutePlan, vehicle: Vehicle):
 
 export function findNearbyHazards({ route }: RoutePlan, vehicle: Vehicle): NearbyHazard[] {
   return findViolatedRestrictions(route.nearbyRestrictions, vehicle).map((restriction) => ({
-    key: `nearby:${createKey(restriction)}`,
+    key: createKey(restriction),
     restriction,
     approaches: restriction.approachPolylines
       .map((polyline) => decodePolyline(polyline))

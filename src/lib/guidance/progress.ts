@@ -98,6 +98,7 @@ export function applyFix(
     fixDeliveredAtMs: state.nowMs,
     rejectedFix: null,
     signal: 'good',
+    offsetM: match.offsetM,
     speedMps: motion.speedMps,
     headingDeg: motion.headingDeg ?? state.headingDeg,
     legIndex,

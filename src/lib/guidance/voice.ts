@@ -6,7 +6,7 @@ import type { Message } from './describeAnnouncement';
 import { createSpeechQueue } from './speechQueue';
 import { expandUnitSymbols } from './spokenQuantities';
 import { expandRouteNumbers } from './spokenText';
-import { getVoiceRate } from './voiceRate';
+import { getVoiceRate, trackVoiceRateWrites } from './voiceRate';
 
 const MUTED_KEY = 'guidance.isMuted';
 
@@ -17,6 +17,7 @@ export const getVoice = defineAppResource((app) => {
   const queue = createSpeechQueue(speech, () =>
     getVoiceRate(app.getUser(), app.queue.store.getState().writes),
   );
+  trackVoiceRateWrites(app);
   void app.keyValueStore.getItem(MUTED_KEY).then((value) => {
     if (value === 'true') store.setState({ isMuted: true });
   });

@@ -24,3 +24,8 @@ export async function saveVoiceRate(app: App, voiceRate: number): Promise<void> 
   });
   app.session.setUser({ ...app.getUser(), voiceRate });
 }
+
+/** Reloads the user after a rate was sent: a reload while it waited brought back the old one. */
+export function trackVoiceRateWrites(app: App): void {
+  app.queue.onSent(({ kind }) => kind === WRITE_KIND && app.reloadUser().catch(() => undefined));
+}

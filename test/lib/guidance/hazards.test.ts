@@ -88,6 +88,11 @@ describe('a low bridge 400 m straight on from a turn', () => {
     expect(countWarnings(driveThrough([[0, 2350]]))).toBe(1);
   });
 
+  test('warns again on a second approach', () => {
+    // prettier-ignore
+    expect(countWarnings(driveThrough([[0, 2100], [0, 1990], [0, 2100]]))).toBe(2);
+  });
+
   test('does not warn an RV that fits', () => {
     expect(countWarnings(driveThrough([[0, 2350]], 4.5))).toBe(0);
   });
