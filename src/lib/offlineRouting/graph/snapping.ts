@@ -16,7 +16,9 @@ export interface EdgePosition {
   bearingDeg: number;
 }
 
-export const MAX_SNAP_DISTANCE_M = 2000;
+/** A driver this near to a node is at that node. */
+export const NODE_RADIUS_M = 2;
+const MAX_SNAP_DISTANCE_M = 2000;
 /** Edges that are this much farther than the nearest one count as equally near. */
 const TIE_DISTANCE_M = 0.25;
 /** A GPS fix can be this much nearer to another road than to the one that is being driven. */
@@ -47,7 +49,7 @@ export function snapWithinTile(tile: RoadTile, point: LatLng, headingDeg?: numbe
     findTileCandidates(tile, point, GPS_ERROR_M, Infinity),
     headingDeg,
   );
-  return positions.filter((position) => !isAgainstHeading(position, headingDeg));
+  return positions.filter((position) => !isAgainstHeading(position.bearingDeg, headingDeg));
 }
 
 export function isAlongHeading({ bearingDeg }: EdgePosition, headingDeg?: number): boolean {
@@ -57,7 +59,7 @@ export function isAlongHeading({ bearingDeg }: EdgePosition, headingDeg?: number
   );
 }
 
-export function isAgainstHeading({ bearingDeg }: EdgePosition, headingDeg?: number): boolean {
+export function isAgainstHeading(bearingDeg: number, headingDeg?: number): boolean {
   return (
     headingDeg !== undefined &&
     Math.abs(getTurnAngleDeg(bearingDeg, headingDeg)) > MIN_REVERSAL_ANGLE_DEG

@@ -4,7 +4,7 @@ import FlatQueue from 'flatqueue';
 import { RESIDENTIAL, ROAD_CLASS_MASK } from '../graph/format';
 import type { RoadNetwork } from '../graph/roadNetwork';
 import type { RoadTile } from '../graph/roadTile';
-import { type EdgePosition, isAgainstHeading } from '../graph/snapping';
+import { type EdgePosition, isAgainstHeading, NODE_RADIUS_M } from '../graph/snapping';
 import {
   CLOSED_ZONE,
   type Costing,
@@ -120,7 +120,7 @@ export class PathSearch {
 
   private pushOrigin(origin: EdgePosition): void {
     const { tile, edge, offsetM } = origin;
-    const isReversal = isAgainstHeading(origin, this.query.headingDeg);
+    const isReversal = isAgainstHeading(origin.bearingDeg, this.query.headingDeg);
     this.pushStep({
       tile,
       edge,
@@ -142,12 +142,15 @@ export class PathSearch {
     const endIndex = tile.exitOffsets[node + 1];
     const isJunction = endIndex - firstIndex > 2;
     const nodeKind = tile.nodeKinds[node];
+    const isAtOrigin = !step.previous && step.endM - step.startM <= NODE_RADIUS_M;
     for (let index = firstIndex; index < endIndex; index++) {
       const edge = tile.exits[index];
       if (!tile.isDrivable(edge)) continue;
       if (edge === (step.edge ^ 1) && !mayReverseAt(tile, node)) continue;
       const angleDeg = tile.getTurnAngleDeg(step.edge, edge);
-      const isReversal = isUTurn(step, edge, angleDeg);
+      const isReversal =
+        isUTurn(step, edge, angleDeg) ||
+        (isAtOrigin && isAgainstHeading(tile.getStartBearingDeg(edge), this.query.headingDeg));
       const turnS = isJunction || isReversal ? getTurnDurationS(angleDeg, isReversal) : 0;
       let penaltyS = NODE_PENALTIES_S[nodeKind] + (isReversal ? U_TURN_PENALTY_S : 0);
       if (this.entersRemoteMinorRoad(step, edge, node)) penaltyS += REMOTE_MINOR_ROAD_PENALTY_S;

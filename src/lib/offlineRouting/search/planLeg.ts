@@ -4,7 +4,7 @@ import { getDistanceM } from '@/lib/geo/geometry';
 import { NodeKind } from '../graph/format';
 import { snapOutsideIslands } from '../graph/islands';
 import type { RoadNetwork } from '../graph/roadNetwork';
-import { type EdgePosition, isAlongHeading, snapStop } from '../graph/snapping';
+import { type EdgePosition, isAlongHeading, NODE_RADIUS_M, snapStop } from '../graph/snapping';
 import { OfflineRouteError } from '../offlineRouteError';
 import type { Costing } from './costing';
 import { explainFailure } from './explainFailure';
@@ -13,7 +13,6 @@ import { planPath } from './planPath';
 
 type LegQuery = Pick<PathQuery, 'origin' | 'destination' | 'headingDeg' | 'findJoin'>;
 
-const NODE_RADIUS_M = 2;
 const CLOSURE_MOUTH_LENGTH_M = 5;
 /** A reroute to a farther stop first looks only for the route ahead, which saves snapping the stop. */
 const MIN_JOIN_ONLY_DISTANCE_M = 12_000;
@@ -46,7 +45,7 @@ export async function planLeg(
   const { path, reachedOpenRoad } = await planPath(network, costing, query);
   if (path) return path;
   const error = await explainFailure(network, costing, query, reachedOpenRoad, legIndex);
-  if (error.reason === 'no_safe_exit' || error.limitingRestrictions.length > 0) throw error;
+  if (error.limitingRestrictions.length > 0) throw error;
 
   // Not even a car has a path, so a stop may lie on an island.
   const connectedOrigins = await snapOutsideIslands(network, origin, 'origin', headingDeg);
