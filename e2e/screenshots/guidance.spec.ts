@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import places from '../../dev/demo-locations.json';
+import { buildRoutePlan } from '../../src/lib/guidance/routePlan';
 import { getBearingAt, getPositionAt } from '../../src/lib/guidance/track';
 import { findStep, openPreview, pressStart, startDrive, startTrip } from '../guidance/drive';
 import {
@@ -163,10 +164,17 @@ test('tunnel', async ({ page }) => {
   await updateSimulator(page, { hasSignal: false });
   await driveToDistance(page, plan.tunnels[0].startM + 150);
   await captureDrive(page, 'tunnel');
+});
 
-  await updateSimulator(page, { hasSignal: true });
-  const chainedStep = plan.steps.findLast(({ isChainedToNext }) => isChainedToNext)!;
-  await driveToDistance(page, chainedStep.startM - 150);
+test('two close maneuvers', async ({ page }) => {
+  const account = await createAccount();
+  const stops = [places.juniperFlats, places.nearbyPark];
+  const body = { heightM: 3.8, lengthM: 11, weightKg: 9000, stops };
+  const plan = buildRoutePlan(await account.api.post('/routes', { body }));
+  const { startM, endM } = findStep(plan, 'roundaboutEnter');
+  const destination = { ...getPositionAt(plan.track, endM + 80), label: 'Basin Avenue Market' };
+  await startDrive(page, account, places.juniperFlats, destination);
+  await driveToDistance(page, startM - 200);
   await captureDrive(page, 'then');
 });
 

@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     boxShadow: floatingShadow,
   },
-  neutral: { borderColor: colors.border, backgroundColor: colors.surfaceRaised },
+  neutral: { borderColor: colors.borderStrong, backgroundColor: colors.surface },
   warning: { borderColor: palettes.dark.warningText, backgroundColor: colors.warningTint },
   danger: { borderColor: colors.errorFill, backgroundColor: colors.errorFill },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

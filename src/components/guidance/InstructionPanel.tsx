@@ -119,8 +119,8 @@ const useStyles = createStyles(() => ({
     overflow: 'hidden',
     borderRadius: radii.xl,
     borderWidth: 1,
-    borderColor: dark.border,
-    backgroundColor: dark.surfaceRaised,
+    borderColor: dark.borderStrong,
+    backgroundColor: dark.background,
     boxShadow: floatingShadow,
   },
   status: {

@@ -57,7 +57,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
-    backgroundColor: colors.surfacePressed,
+    backgroundColor: colors.surfaceMuted,
   },
   lane: { flex: 1, maxWidth: 68, alignItems: 'center', gap: spacing.xs },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.borderStrong },

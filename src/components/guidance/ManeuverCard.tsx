@@ -160,7 +160,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 10,
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
   },
   thenTitle: { flex: 1 },
 }));

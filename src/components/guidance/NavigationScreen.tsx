@@ -31,7 +31,7 @@ function StatusPills() {
   return (
     <View style={styles.pills}>
       <OfflineBanner variant="floating" />
-      {isInTunnel && <Badge label={t('status.tunnel')} icon="mci:tunnel-outline" />}
+      {isInTunnel && <Badge label={t('status.tunnel')} icon="mci:tunnel-outline" tone="warning" />}
     </View>
   );
 }
@@ -177,7 +177,7 @@ export function NavigationScreen() {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scheme }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   // Android draws the native map over its siblings unless they have both a z-index and an elevation.
   overlay: { ...StyleSheet.absoluteFill, zIndex: 1, elevation: 1, pointerEvents: 'box-none' },
@@ -201,7 +201,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: MARGIN,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surfaceRaised,
+    // At night the raised surface is too close to the map's colour.
+    backgroundColor: scheme === 'dark' ? colors.background : colors.surface,
     boxShadow: floatingShadow,
   },
   floatingBar: { paddingHorizontal: MARGIN, borderRadius: radii.sheet },
