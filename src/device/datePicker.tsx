@@ -27,7 +27,7 @@ export function DatePicker({
 
   return (
     <DateTimePicker
-      aria-label={label}
+      accessibilityLabel={label}
       mode="date"
       display={Platform.select({ ios: 'inline', default: 'default' })}
       value={parseISO(value)}

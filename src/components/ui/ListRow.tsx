@@ -87,8 +87,10 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
   const styles = useStyles();
   const { colors } = useTheme();
   const control = (
+    // A native Switch does not translate `aria-label`.
     <Switch
-      aria-label={rowProps.title}
+      accessible
+      accessibilityLabel={rowProps.title}
       value={value}
       onValueChange={onValueChange}
       disabled={disabled}
