@@ -96,3 +96,14 @@ test('a first launch without signal explains the empty list', async () => {
 
   expect(await screen.findByText('The directory isn’t saved yet')).toBeOnTheScreen();
 });
+
+test('the location prompt makes way when the user pans the map', async () => {
+  const context = await createMapApp();
+  context.services.location.permission = 'denied';
+  await showMap(context);
+  await screen.findByTestId('location-permission-card');
+
+  fireEvent(screen.getByTestId('map'), 'userGesture');
+
+  expect(screen.queryByTestId('location-permission-card')).toBeNull();
+});

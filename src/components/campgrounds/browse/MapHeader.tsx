@@ -53,6 +53,10 @@ export function MapHeader() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const near = useBrowseState(({ position, region }) => position ?? region?.center);
+  // The card makes way once the user browses, and returns beside a disabled Navigate button.
+  const showsPermissionCard = useBrowseState(
+    ({ isAwaitingFix, selection }) => isAwaitingFix || selection !== null,
+  );
   useSearchFocus();
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
@@ -68,7 +72,7 @@ export function MapHeader() {
         />
       </View>
       <OfflineBanner variant="floating" />
-      <LocationPermissionCard />
+      {showsPermissionCard && <LocationPermissionCard />}
     </View>
   );
 }

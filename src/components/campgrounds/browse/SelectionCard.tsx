@@ -10,7 +10,8 @@ import type { LatLng } from '@/lib/geo/geometry';
 import { floatingShadow, sizes, spacing } from '@/lib/theme';
 
 import { CampgroundSummary } from '../CampgroundCard';
-import { openCampground, openRoutePreview } from '../navigation';
+import { NavigateButton } from '../NavigateButton';
+import { openCampground } from '../navigation';
 import { useBrowseState, useSetBrowseState } from '../useBrowseState';
 
 interface SelectionCardProps {
@@ -63,13 +64,7 @@ export function SelectionCard({ campground, destination, onHeightChange }: Selec
             />
           </View>
           <View style={styles.actions}>
-            <Button
-              label={t('actions.navigate')}
-              icon="navigate"
-              disabled={!hasPermission}
-              onPress={() => openRoutePreview(campground)}
-              style={styles.action}
-            />
+            <NavigateButton campground={campground} style={styles.action} />
             <Button
               label={t('actions.details')}
               variant="secondary"

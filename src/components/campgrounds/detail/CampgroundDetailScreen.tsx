@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLiveEvents } from '@/components/app/useLiveEvents';
 import { LocationPermissionCard } from '@/components/location/LocationPermissionCard';
-import { useLocationPermission } from '@/components/location/useLocation';
 import { ReviewsTab } from '@/components/reviews/ReviewsTab';
 import { TipsTab } from '@/components/reviews/TipsTab';
 import { useApp } from '@/components/app/runtimeContext';
@@ -16,7 +15,8 @@ import { radii, sizes, spacing } from '@/lib/theme';
 
 import { LoadFailure } from '../LoadFailure';
 import { MissingCampgroundScreen } from '../MissingCampgroundScreen';
-import { openAddToTrip, openCampgroundForm, openRoutePreview } from '../navigation';
+import { NavigateButton } from '../NavigateButton';
+import { openAddToTrip, openCampgroundForm } from '../navigation';
 import { useCampground } from '../useCampground';
 import { DetailHero, HERO_OVERLAP } from './DetailHero';
 import { DetailTopBar } from './DetailTopBar';
@@ -41,16 +41,9 @@ function useLiveRefresh(campgroundId: string) {
 function DetailActions({ campground }: { campground: Campground }) {
   const { t } = useTranslation('campgrounds');
   const styles = useStyles();
-  const { hasPermission } = useLocationPermission();
   return (
     <View style={styles.actions}>
-      <Button
-        label={t('actions.navigate')}
-        icon="navigate"
-        disabled={!hasPermission}
-        onPress={() => openRoutePreview(campground)}
-        style={styles.action}
-      />
+      <NavigateButton campground={campground} style={styles.action} />
       <Button
         label={t('actions.addToTrip')}
         icon="add"
