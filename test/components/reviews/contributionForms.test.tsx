@@ -84,7 +84,7 @@ test('a refused review keeps its text, and an edit sends it again', async () => 
 
   await pressLabel('Edit');
   fireEvent.changeText(await screen.findByDisplayValue(TEXT), `${TEXT} Edited.`);
-  earlierReview.createdAt = '2020-01-01T00:00:00Z';
+  Object.assign(earlierReview, { createdAt: '2020-01-01T00:00:00Z' });
   await pressLabel('Send again');
 
   await waitFor(() => expect(context.server.reviews[0].text).toBe(`${TEXT} Edited.`));
