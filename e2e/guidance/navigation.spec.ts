@@ -5,7 +5,7 @@ import { getBearingAt, getPositionAt } from '../../src/lib/guidance/track';
 import { createAccount } from '../support/accounts';
 import { goOffline, goOnline } from '../support/connection';
 import { expect, test } from '../support/fixtures';
-import { startDrive, waitForRoute } from './drive';
+import { pressStart, startDrive, waitForRoute } from './drive';
 import {
   driveRoute,
   driveToDistance,
@@ -27,6 +27,20 @@ test('a wrong turn is rerouted, and the drive is guided by voice to arrival', as
   const prompts = await getSpokenPrompts(page);
   expect(prompts).toContain('Rerouting.');
   expect(prompts.at(-1)).toBe(`You have arrived at ${places.parkPastLowBridge.label}.`);
+});
+
+test('a driver changes the destination during a drive', async ({ page }) => {
+  await startDrive(page, await createAccount(), places.juniperFlats, places.parkPastTunnel);
+  await page.getByRole('button', { name: /^Stops and options/ }).click();
+  await page.getByRole('button', { name: 'Go somewhere else' }).click();
+  await page.getByPlaceholder('Town, ZIP code or park').fill(places.nearbyPark.label);
+  await page.getByRole('button', { name: places.nearbyPark.label }).first().click();
+
+  await pressStart(page);
+  await expect(page.getByTestId('maneuver-card')).toBeVisible();
+  await driveRoute(page);
+
+  await expectSpokenPrompt(page, new RegExp(`^You have arrived at ${places.nearbyPark.label}`));
 });
 
 test('guidance resumes after the app is killed, without a connection', async ({ page }) => {
