@@ -86,6 +86,9 @@ test('an alert reported in one browser shows in another within 2 s', async ({
   const latencyMs = (await shownAt) - (await pressedAt);
   console.log(`Alert latency: ${latencyMs} ms, Redis: ${Boolean(process.env.REDIS_URL)}`);
   await expect(page.getByText('+5 min')).toBeVisible();
+  await driveToDistance(page, 4700);
+  await page.getByRole('button', { name: 'Not there' }).click();
+  await expect(page.getByText('+5 min')).toBeHidden();
   // Timings on a shared machine are noisy, so CI checks only that the alert arrives.
   if (!process.env.CI) expect(latencyMs).toBeLessThan(2000);
 });
@@ -135,8 +138,8 @@ test('a low clearance reported offline is avoided once a moderator accepts it', 
 
   const moderator = await createAccount('moderator');
   const [{ id }] = (await account.api.get('/restriction-reports')).results;
-  const override = await moderator.api.post('/moderation/restriction-reports/{id}/accept', {
-    path: { id },
+  const override = await moderator.api.post('/moderation/restriction-reports/{report_id}/accept', {
+    path: { report_id: id },
     body: {},
   });
   try {

@@ -87,7 +87,6 @@ export function BannerSlot() {
     case 'screenOn':
       return (
         <DriveBanner
-          leading={<IconTile icon="phone-portrait-outline" size={ICON_SIZE} />}
           title={t('screenOn.title')}
           detail={t('screenOn.detail')}
           actions={[

@@ -7,7 +7,7 @@ import { floatingShadow, palettes, radii, spacing } from '@/lib/theme';
 import { DrivingText } from './DrivingText';
 
 interface DriveBannerProps {
-  leading: ReactNode;
+  leading?: ReactNode;
   title: string;
   detail: string;
   tone?: 'neutral' | 'warning' | 'danger';
@@ -65,7 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
   warning: { borderColor: palettes.dark.warningText, backgroundColor: colors.warningTint },
   danger: { borderColor: colors.errorFill, backgroundColor: colors.errorFill },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, paddingLeft: spacing.xxs },
   detail: { lineHeight: 21 },
   sharedAction: { flex: 1 },
 }));

@@ -27,5 +27,8 @@ export async function saveVoiceRate(app: App, voiceRate: number): Promise<void> 
 
 /** Reloads the user after a rate was sent: a reload while it waited brought back the old one. */
 export function trackVoiceRateWrites(app: App): void {
-  app.queue.onSent(({ kind }) => kind === WRITE_KIND && app.reloadUser().catch(() => undefined));
+  app.queue.onSent(({ kind }) => {
+    // The stored user stays valid until the next reload.
+    if (kind === WRITE_KIND) app.reloadUser().catch(() => undefined);
+  });
 }
