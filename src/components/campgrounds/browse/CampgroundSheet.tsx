@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/components/app/runtimeContext';
@@ -81,7 +81,8 @@ export function CampgroundSheet({ snapPoints }: { snapPoints: number[] }) {
   const { t } = useTranslation('campgrounds');
   const { index, status, syncError } = useDirectory();
   const rv = useActiveRv();
-  const region = useDeferredValue(useBrowseState((state) => state.region));
+  // Not deferred: FlashList mutates its layout while rendering, so a concurrent render corrupts it.
+  const region = useBrowseState((state) => state.region);
   const filters = useBrowseState((state) => state.filters);
   const sortOrder = useBrowseState((state) => state.sortOrder);
   const position = useBrowseState((state) => state.position);
