@@ -5,7 +5,7 @@ const ANIMATION_SETTLE_MS = 600;
 
 /** Imitates the system text size. A phone caps titles and tab labels, which this does not. */
 function scaleText(scale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')]
+  const elements = Array.from(document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea'))
     .filter((element) => !element.dataset.isScaled && element.ariaHidden !== 'true')
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);

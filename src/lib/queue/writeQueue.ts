@@ -8,7 +8,7 @@ import type { NewWrite, QueuedWrite, WriteFailure } from './types';
 
 const KEY_PREFIX = 'queue/';
 
-export type SentListener = (write: QueuedWrite, response: unknown) => Promise<unknown> | void;
+export type SentListener = (write: QueuedWrite, response: unknown) => unknown;
 
 export interface WriteQueue {
   /** Pending and failed writes, oldest first. */
