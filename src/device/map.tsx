@@ -10,16 +10,30 @@ import {
   type ViewState,
 } from '@maplibre/maplibre-react-native';
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { convertToLngLat, convertToPosition, parseCluster } from '@/lib/map/features';
 import { getSlotLayerId } from '@/lib/map/style';
-import type { CameraMove, MapService, MapSourceProps, MapViewProps } from '@/lib/services/map';
+import type {
+  CameraMove,
+  MapService,
+  MapSourceProps,
+  MapViewProps,
+  OverlayLayer,
+} from '@/lib/services/map';
 
 import { unpackMapAssets } from './mapAssets';
 
 function convertToViewState({ center, zoom, bearing, pitch, padding }: CameraMove) {
   return { center: convertToLngLat(center), zoom, bearing, pitch, padding };
+}
+
+/** On Android, `Layer` reads `icon-padding` as an array, and throws when it is a number. */
+function convertToNativeLayer(layer: OverlayLayer): OverlayLayer {
+  if (Platform.OS !== 'android' || layer.type !== 'symbol') return layer;
+  const padding = layer.layout?.['icon-padding'];
+  if (typeof padding !== 'number') return layer;
+  return { ...layer, layout: { ...layer.layout, 'icon-padding': [padding] } };
 }
 
 function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapViewProps) {
@@ -52,6 +66,8 @@ function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapVie
       attribution={false}
       logo={false}
       compass={false}
+      // Android keeps a parent ScrollView from intercepting a pan only if this default is explicit.
+      dragPan
       onDidFinishLoadingStyle={handleStyleLoad}
       onPress={({ nativeEvent }) => handlers.onPress?.(convertToPosition(nativeEvent.lngLat))}
       onLongPress={({ nativeEvent }) =>
@@ -97,7 +113,7 @@ function MapSource({ id, data, layers, slot, cluster, onPress, onClusterPress }:
       clusterMaxZoom={cluster?.maxZoom}
       onPress={onPress || cluster ? handlePress : undefined}
     >
-      {layers.map((layer) => (
+      {layers.map(convertToNativeLayer).map((layer) => (
         <Layer key={layer.id} {...layer} source={id} beforeId={getSlotLayerId(slot)} />
       ))}
     </GeoJSONSource>

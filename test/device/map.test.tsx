@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { createMapService } from '@/device/map';
 import { resolveCameraMove } from '@/lib/map/camera';
@@ -27,7 +28,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
 const POSITION = { lat: 35, lng: -111 };
 const MOVE = resolveCameraMove({ center: POSITION, zoom: 12 }, { width: 390, height: 844 });
 
-function renderMap() {
+function renderMap(layers = DESTINATION_LAYERS) {
   const { MapView, MapSource } = createMapService();
   const ref = createRef<MapViewHandle>();
   const [onUserGesture, onRegionChange, onPress, onClusterPress] = [1, 2, 3, 4].map(() =>
@@ -44,7 +45,7 @@ function renderMap() {
       <MapSource
         id="pins"
         data={createPointFeature(POSITION)}
-        layers={DESTINATION_LAYERS}
+        layers={layers}
         slot="markers"
         {...{ onPress, onClusterPress }}
       />
@@ -118,5 +119,13 @@ test("a layer is inserted below its slot's anchor", () => {
   expect(screen.getByTestId('Layer').props).toMatchObject({
     source: 'pins',
     beforeId: 'slot-markers',
+  });
+});
+
+test('a numeric icon padding is sent as an array on Android only', () => {
+  renderMap([{ id: 'pin', type: 'symbol', layout: { 'icon-padding': 0 } }]);
+
+  expect(screen.getByTestId('Layer').props.layout).toEqual({
+    'icon-padding': Platform.OS === 'android' ? [0] : 0,
   });
 });
