@@ -15,11 +15,12 @@ export async function unpackMapAssets(): Promise<string> {
   if (!versionFile.exists) {
     const { localUri } = await asset.downloadAsync();
     const archive = await new File(localUri ?? asset.uri).bytes();
-    directory.create({ intermediates: true, overwrite: true });
+    // The `overwrite` option of `Directory.create` deletes no files on either platform.
+    if (directory.exists) directory.delete();
     for (const [path, bytes] of Object.entries(unzipSync(archive))) {
       const file = new File(directory, path);
       file.create({ intermediates: true });
-      file.write(bytes);
+      if (bytes.length > 0) file.write(bytes);
     }
     versionFile.create();
   }

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { strToU8, zipSync } from 'fflate';
 
 import { unpackMapAssets } from '@/device/mapAssets';
@@ -7,6 +7,12 @@ const mockAsset = { hash: '', downloadAsync: jest.fn() };
 
 jest.mock('../../assets/map/generated/map-assets.zip', () => 1, { virtual: true });
 jest.mock('expo-asset', () => ({ Asset: { fromModule: () => mockAsset } }));
+
+// Unlike the native implementations, the library's mock empties a directory on `overwrite`.
+const createDirectory = Directory.prototype.create;
+jest.spyOn(Directory.prototype, 'create').mockImplementation(function (this: Directory) {
+  createDirectory.call(this, { intermediates: true, idempotent: true });
+});
 
 function bundleArchive(hash: string) {
   const archive = new File(Paths.cache, `${hash}.zip`);
