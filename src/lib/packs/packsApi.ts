@@ -38,6 +38,10 @@ export async function requestBuiltPack(
   return { ...pack, manifest };
 }
 
+/**
+ * A pack's file never changes, so there is no `If-Range`. An object store behind the redirect has
+ * its own ETag, and may answer a mismatch with the whole file.
+ */
 export async function fetchPackRange(
   api: ApiClient,
   packId: string,
@@ -47,7 +51,7 @@ export async function fetchPackRange(
   const response = await api.send<ArrayBuffer>({
     url: `/packs/${packId}/file`,
     responseType: 'arraybuffer',
-    headers: { Range: `bytes=${offset}-${offset + length - 1}`, 'If-Range': `"${packId}"` },
+    headers: { Range: `bytes=${offset}-${offset + length - 1}` },
     timeout: PACK_REQUEST_TIMEOUT_MS,
     signal,
   });
