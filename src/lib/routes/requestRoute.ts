@@ -34,7 +34,7 @@ function convertApiError(error: ApiError): RouteError {
     const { code, limitingRestrictions, stopIndex } = error.body as Schemas['RouteError'];
     return new RouteError(code, limitingRestrictions, stopIndex);
   }
-  if (error.code === 'no_road_data') return new RouteError('no_road_data');
+  if (error.code === 'no_region') return new RouteError('no_road_data');
   return new RouteError(error.status === 400 ? 'invalid_request' : 'unavailable');
 }
 
