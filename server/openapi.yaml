@@ -4719,6 +4719,8 @@ components:
         roadDataDate:
           type: string
           format: date
+          nullable: true
+          description: Null if unknown.
         stops:
           type: array
           items:

@@ -1,7 +1,7 @@
 """Checks, dates and merges OpenStreetMap files."""
 
 from collections.abc import Sequence
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from pathlib import Path
 
 import osmium
@@ -43,8 +43,13 @@ def find_data_date(path: Path) -> date | None:
     return datetime.fromisoformat(timestamp).date() if timestamp else None
 
 
-def get_modification_date(path: Path) -> date:
-    return datetime.fromtimestamp(path.stat().st_mtime, UTC).date()
+def find_newest_edit_date(path: Path) -> date | None:
+    """Return the date of the last edit to a road, or None if the file has no timestamps."""
+    roads = osmium.FileProcessor(path, osmium.osm.WAY).with_filter(
+        osmium.filter.KeyFilter("highway")
+    )
+    newest = max(way.timestamp for way in roads if isinstance(way, osmium.osm.Way))
+    return newest.date() if newest.timestamp() > 0 else None
 
 
 def merge_extracts(paths: Sequence[Path], output_path: Path) -> Path:

@@ -14,7 +14,7 @@ from tqdm import tqdm
 
 from core.region_directory import get_current_region_link, get_regions_root
 from regions.errors import RegionImportError
-from regions.extracts import find_data_date, get_modification_date, merge_extracts, validate_extract
+from regions.extracts import find_data_date, find_newest_edit_date, merge_extracts, validate_extract
 from regions.report import ImportReport, write_report
 from regions.road_import import ENGINE_EXTRACT_FILENAME, import_roads
 from regions.valhalla_tiles import TILE_DIRECTORY_NAME, build_valhalla_tiles
@@ -52,11 +52,13 @@ def import_region(
 
 def create_report(paths: Sequence[Path], data_date: date | None) -> ImportReport:
     dates = {path: data_date or find_data_date(path) for path in paths}
-    oldest_date = min(stated or get_modification_date(path) for path, stated in dates.items())
+    best_dates = [stated or find_newest_edit_date(path) for path, stated in dates.items()]
+    known_dates = [value for value in best_dates if value]
+    is_known = len(known_dates) == len(dates)
     return ImportReport(
         source_names=[path.name for path in paths],
-        data_date=oldest_date.isoformat(),
-        is_data_date_estimated=not all(dates.values()),
+        data_date=min(known_dates).isoformat() if is_known else None,
+        is_data_date_estimated=is_known and not all(dates.values()),
     )
 
 

@@ -11,8 +11,9 @@ REPORT_FILENAME = "report.json"
 @dataclass
 class ImportReport:
     source_names: list[str]
-    # An ISO date.
-    data_date: str
+    # An ISO date, or None if the files do not tell.
+    data_date: str | None
+    # True if it is the date of the last edit, and not of the snapshot.
     is_data_date_estimated: bool
     road_count: int = 0
     incomplete_way_count: int = 0

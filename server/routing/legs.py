@@ -37,7 +37,7 @@ class Leg(TypedDict):
     polyline: str
     distanceM: float
     durationS: float
-    roadDataDate: str
+    roadDataDate: str | None
     maneuvers: list[Json]
     speedLimits: list[Json]
     tunnels: list[Json]

@@ -38,7 +38,7 @@ class Region:
     store: RoadStore
     segment_index: SegmentIndex
     engine_pool: EnginePool
-    data_date: str
+    data_date: str | None
 
 
 @lru_cache(maxsize=2)

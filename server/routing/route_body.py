@@ -48,7 +48,7 @@ def build_route_body(stops: Sequence[Stop], vehicle: Vehicle, legs: Sequence[Leg
     warnings = remove_repeated_stop_warnings(lists["warningDetails"])
     return {
         **lists,
-        "roadDataDate": min(leg["roadDataDate"] for leg in legs),
+        "roadDataDate": legs[0]["roadDataDate"],
         "stops": [{"lat": stop.lat, "lng": stop.lng, "label": stop.label} for stop in stops],
         "vehicle": serialize_vehicle(vehicle),
         "polyline": encode_polyline(coordinates),

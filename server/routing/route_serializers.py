@@ -130,7 +130,7 @@ class RouteSerializer(JsonSerializer):
     tripId = serializers.UUIDField(allow_null=True)
     rvId = serializers.UUIDField(allow_null=True)
     computedAt = serializers.DateTimeField()
-    roadDataDate = serializers.DateField()
+    roadDataDate = serializers.DateField(allow_null=True, help_text="Null if unknown.")
     stops = RouteStopSerializer(many=True)
     vehicle = RouteVehicleSerializer()
     polyline = serializers.CharField(help_text="Precision 6.")

@@ -125,3 +125,17 @@ def test_data_date_comes_from_header(extract_path):
 
     assert date.fromisoformat(report.data_date) == date(2024, 6, 5)
     assert not report.is_data_date_estimated
+
+
+def test_data_date_without_header_is_date_of_last_edit(tmp_path):
+    path = tmp_path / "edited.osm"
+    write_drawn_map(path, DRAWING, {"AB": {}})
+    path.write_text(path.read_text().replace("<way ", '<way timestamp="2025-03-04T10:00:00Z" '))
+
+    report = import_region([path], BuildSteps())
+
+    assert (report.data_date, report.is_data_date_estimated) == ("2025-03-04", True)
+
+
+def test_data_date_is_unknown_without_any_timestamp(extract_path):
+    assert import_region([extract_path], BuildSteps()).data_date is None

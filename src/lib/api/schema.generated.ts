@@ -1874,8 +1874,11 @@ export interface components {
             rvId: string | null;
             /** Format: date-time */
             computedAt: string;
-            /** Format: date */
-            roadDataDate: string;
+            /**
+             * Format: date
+             * @description Null if unknown.
+             */
+            roadDataDate: string | null;
             stops: components["schemas"]["RouteStop"][];
             vehicle: components["schemas"]["RouteVehicle"];
             /** @description Precision 6. */

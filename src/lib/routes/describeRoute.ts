@@ -136,5 +136,6 @@ export function describeRouteError({
 }
 
 export function describeRoadDataDate({ roadDataDate }: Pick<Route, 'roadDataDate'>): string {
+  if (roadDataDate === null) return t('undatedRoadData');
   return t('roadData', { date: format(parseISO(roadDataDate), 'MMM d, yyyy') });
 }

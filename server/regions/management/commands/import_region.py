@@ -42,10 +42,10 @@ class Command(BaseCommand):
 
 def format_report(report: ImportReport) -> str:
     counts = [f"{kind} {count:,}" for kind, count in sorted(report.restriction_counts.items())]
-    date_note = " (file modification date; set --data-date)" * report.is_data_date_estimated
+    date_note = " (last edit)" * report.is_data_date_estimated
     lines = [
         f"Imported {', '.join(report.source_names)}",
-        f"Data date: {report.data_date}{date_note}",
+        f"Data date: {report.data_date or 'unknown; set --data-date'}{date_note}",
         f"Roads: {report.road_count:,}",
         f"Ways with missing nodes: {report.incomplete_way_count:,}",
         f"Restrictions: {', '.join(counts) or 'none'}",
