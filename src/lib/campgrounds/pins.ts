@@ -41,7 +41,8 @@ export function createPinFeatures(
   };
 }
 
-function createMarkerLayers(idPrefix: string, scale: number): OverlayLayer[] {
+function createMarkerLayers(idPrefix: string, scale: number, hiddenId = ''): OverlayLayer[] {
+  const isShown: ExpressionSpecification = ['!=', ['get', 'id'], hiddenId];
   const { onAccent } = palettes.light;
   const iconLayout = {
     'icon-anchor': 'bottom',
@@ -53,13 +54,13 @@ function createMarkerLayers(idPrefix: string, scale: number): OverlayLayer[] {
     {
       id: `${idPrefix}-unrated`,
       type: 'symbol',
-      filter: ['!', ['any', IS_CLUSTER, IS_RATED]],
+      filter: ['all', ['!', IS_CLUSTER], ['!', IS_RATED], isShown],
       layout: { ...iconLayout, 'icon-image': 'pin-unrated' },
     },
     {
       id: `${idPrefix}-rated`,
       type: 'symbol',
-      filter: IS_RATED,
+      filter: ['all', IS_RATED, isShown],
       layout: {
         ...iconLayout,
         'icon-image': 'pin',
@@ -82,8 +83,11 @@ function createMarkerLayers(idPrefix: string, scale: number): OverlayLayer[] {
 
 export const SELECTED_PIN_LAYERS = createMarkerLayers('selected-campground', SELECTED_PIN_SCALE);
 
-/** Layers for a source of `createPinFeatures`, clustered with `PIN_CLUSTER_OPTIONS`. */
-export function createPinLayers(colorScheme: ColorScheme): OverlayLayer[] {
+/**
+ * Layers for a source of `createPinFeatures`, clustered with `PIN_CLUSTER_OPTIONS`. They leave the
+ * pin of `selectedId` to `SELECTED_PIN_LAYERS`.
+ */
+export function createPinLayers(colorScheme: ColorScheme, selectedId?: string): OverlayLayer[] {
   const colors = palettes[colorScheme];
   return [
     {
@@ -129,6 +133,6 @@ export function createPinLayers(colorScheme: ColorScheme): OverlayLayer[] {
       },
       paint: { 'text-color': colors.onAccent },
     },
-    ...createMarkerLayers('campground', 1),
+    ...createMarkerLayers('campground', 1, selectedId),
   ];
 }

@@ -17,13 +17,13 @@ import { useBrowseState, useSetBrowseState } from '../useBrowseState';
 import { useCampgroundIndex } from '../useCampgroundIndex';
 
 /** The map gets every matching park once and clusters them itself, so panning sends it nothing. */
-const MatchingPins = memo(function MatchingPins() {
+const MatchingPins = memo(function MatchingPins({ selectedId }: { selectedId?: string }) {
   const { scheme } = useTheme();
   const index = useCampgroundIndex();
   const rv = useActiveRv();
   const filters = useBrowseState((state) => state.filters);
   const setBrowseState = useSetBrowseState();
-  const layers = useMemo(() => createPinLayers(scheme), [scheme]);
+  const layers = useMemo(() => createPinLayers(scheme, selectedId), [scheme, selectedId]);
   const features = useMemo(
     () => createPinFeatures(index.campgrounds.filter(createFilterPredicate(filters, rv))),
     [index, filters, rv],
@@ -60,7 +60,7 @@ function SelectedPin({ campground }: { campground: Campground }) {
 export function CampgroundPins({ selectedCampground }: { selectedCampground?: Campground }) {
   return (
     <>
-      <MatchingPins />
+      <MatchingPins selectedId={selectedCampground?.id} />
       {selectedCampground && <SelectedPin campground={selectedCampground} />}
     </>
   );
