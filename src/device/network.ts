@@ -1,14 +1,30 @@
 import { File, Paths } from 'expo-file-system';
-import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { NetworkService } from '@/lib/services/network';
+
+/** Android repeats an unchanged state whenever the signal strength or the bandwidth changes. */
+function addNetworkChangeListener(listener: () => void) {
+  let previousState: NetworkState | undefined;
+  return addNetworkStateListener((state) => {
+    const hasChanged = !shallow(state, previousState);
+    previousState = state;
+    if (hasChanged) listener();
+  });
+}
 
 export const network: NetworkService = {
   isCellular: async () => (await getNetworkStateAsync()).type === NetworkStateType.CELLULAR,
   onChange(listener) {
     const subscriptions = [
-      addNetworkStateListener(() => listener()),
+      addNetworkChangeListener(listener),
       AppState.addEventListener('change', (state) => state === 'active' && listener()),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
