@@ -13,8 +13,8 @@ import { createStyles } from './theme';
 import { useUiStores } from './UiContext';
 
 /**
- * Displays the open dialog. iOS presents a modal only from the topmost one, so every modal sheet
- * mounts a host and the innermost host renders.
+ * Displays the open dialog. Every modal sheet mounts a host and the innermost host renders, so that
+ * the dialog is above the sheet.
  */
 export function DialogHost() {
   const { t } = useTranslation('ui');

@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { spacing } from '@/lib/theme';
 
@@ -12,9 +20,28 @@ interface ModalLayerProps {
   children: ReactNode;
 }
 
-/** A native modal with a scrim. The scrim and Android's back button call `onClose`. */
+/**
+ * A layer above every iOS view controller. As a `Modal`, a dialog would leave its sheet on screen
+ * when both close together, because UIKit then dismisses only the topmost controller.
+ */
+function WindowOverlay({ children }: { children: ReactNode }) {
+  useEffect(() => Keyboard.dismiss(), []);
+  return <FullWindowOverlay>{children}</FullWindowOverlay>;
+}
+
+/** Modal content with a scrim. The scrim and Android's back button call `onClose`. */
 export function ModalLayer({ label, placement, onClose, children }: ModalLayerProps) {
   const styles = useStyles();
+  const content = (
+    <>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[placement]]}>
+        {children}
+      </KeyboardAvoidingView>
+    </>
+  );
+  if (Platform.OS === 'ios' && placement === 'center')
+    return <WindowOverlay>{content}</WindowOverlay>;
   return (
     <Modal
       transparent
@@ -25,10 +52,7 @@ export function ModalLayer({ label, placement, onClose, children }: ModalLayerPr
       aria-label={label}
       onRequestClose={onClose}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[placement]]}>
-        {children}
-      </KeyboardAvoidingView>
+      {content}
     </Modal>
   );
 }
