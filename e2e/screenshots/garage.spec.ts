@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import { fillField, pressButton } from '../account/controls';
 import { stubResponse } from '../maintenance/responses';
 import { addLog, addTask, getPastDate } from '../maintenance/tasks';
@@ -8,6 +10,7 @@ import { expect, test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshots';
 
 const RV = { heightM: 4.064, lengthM: 12.192, weightKg: 10886.217, odometerKm: 67_592 };
+const SERVER_ERROR = { status: 500, json: { code: 'server_error', detail: '' } };
 
 test('RV setup', async ({ page }) => {
   await openSignedIn(page, await createAccount('free', { rv: null }));
@@ -135,10 +138,7 @@ test('a garage that cannot load', async ({ page }) => {
   await expect(page.getByText('Big Sky')).toBeVisible();
   await captureScreenshot(page, 'garage/loading');
 
-  await stubResponse(page, '/maintenance-tasks', {
-    status: 500,
-    json: { code: 'server_error', detail: '' },
-  });
+  await stubResponse(page, '/maintenance-tasks', SERVER_ERROR);
   await page.reload();
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreenshot(page, 'garage/error');
@@ -148,6 +148,34 @@ test('a garage that cannot load', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreenshot(page, 'garage/offline');
+});
+
+test('maintenance screens that cannot load', async ({ page }) => {
+  const tasksUrl = `${API_URL}/maintenance-tasks`;
+  const account = await createAccount('free', { rv: RV });
+  const task = await addTask(account);
+  const paths = {
+    task: `/maintenance/${task.id}`,
+    history: `/maintenance/history?rvId=${task.rvId}`,
+  };
+  async function captureScreens(state: string, indicator: Locator) {
+    for (const [name, path] of Object.entries(paths)) {
+      await page.goto(path);
+      await expect(indicator).toBeVisible();
+      await captureScreenshot(page, `garage/${name}-${state}`);
+    }
+  }
+
+  await page.route(tasksUrl, () => undefined);
+  await openSignedIn(page, account, '/garage');
+  await captureScreens('loading', page.getByLabel('Loading'));
+
+  await stubResponse(page, '/maintenance-tasks', SERVER_ERROR);
+  await captureScreens('error', page.getByText('That didn’t load'));
+
+  await page.unroute(tasksUrl);
+  await goOffline(page);
+  await captureScreens('not-saved', page.getByText('You’re offline'));
 });
 
 test('a refused write and a deleted task', async ({ page }) => {

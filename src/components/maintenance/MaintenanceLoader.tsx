@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryStatus, Screen, StatusView } from '@/components/ui';
+import { QueryStatus, Screen } from '@/components/ui';
+import { MissingItemStatus } from '@/components/vehicles/MissingItemStatus';
 import type { TaskProgress } from '@/lib/maintenance/dueStatus';
 
 import { useGarage, type RvMaintenance } from './useGarage';
@@ -16,7 +17,7 @@ function UnavailableScreen({ title, garage, notFound }: UnavailableScreenProps) 
   return (
     <Screen title={title}>
       {garage.maintenance ? (
-        <StatusView icon="construct-outline" {...notFound} />
+        <MissingItemStatus icon="construct-outline" {...notFound} />
       ) : (
         <QueryStatus query={garage} />
       )}

@@ -8,7 +8,6 @@ import {
   describeRequestError,
   QueryStatus,
   Screen,
-  StatusView,
   SubmitButton,
   useDialog,
   useToast,
@@ -17,6 +16,7 @@ import type { RvDetails } from '@/lib/vehicles/rvForm';
 import type { RvProfile } from '@/lib/vehicles/rvProfile';
 import { deleteRv, getRvChanges, updateRv } from '@/lib/vehicles/rvRepository';
 
+import { MissingItemStatus } from './MissingItemStatus';
 import { RvFormFields } from './RvFormFields';
 import { useRvForm } from './useRvForm';
 import { useRvProfiles } from './useRvProfiles';
@@ -91,7 +91,7 @@ export function RvEditScreen({ rvId }: { rvId: string }) {
   return (
     <Screen title={t('form.editTitle')}>
       {query.data ? (
-        <StatusView
+        <MissingItemStatus
           icon="mci:rv-truck"
           title={t('notFound.title')}
           message={t('notFound.message')}
