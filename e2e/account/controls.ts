@@ -13,8 +13,8 @@ export function fillField(page: Page, name: string, text: string): Promise<void>
 
 /** Signs in through the sign-in screen, which must be open. */
 export async function signIn(page: Page, email: string): Promise<void> {
-  await fillField(page, 'E-mail', email);
+  await fillField(page, 'Email', email);
   await pressButton(page, 'Send code');
-  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await expect(page.getByText('Check your email')).toBeVisible();
   await fillField(page, 'Six-digit code', await getSignInCode(email));
 }

@@ -30,7 +30,7 @@ test('sign-in', async ({ page }) => {
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await page.goto(PLANNER_URL);
   await capture(page, 'sign-in');
-  await page.getByLabel('E-mail').fill((await createAccount()).user.email);
+  await page.getByLabel('Email').fill((await createAccount()).user.email);
   await clickButton(page, 'Send code');
   await page.getByLabel('Six-digit code').fill('000000');
   await page.getByText('Code invalid').waitFor();

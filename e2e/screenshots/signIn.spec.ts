@@ -9,11 +9,11 @@ test('sign-in', async ({ page }) => {
   await expect(page.getByText('Roads that fit your rig.')).toBeVisible();
   await captureScreenshot(page, 'sign-in/email');
 
-  await fillField(page, 'E-mail', 'sam@');
+  await fillField(page, 'Email', 'sam@');
   await pressButton(page, 'Send code');
   await captureScreenshot(page, 'sign-in/invalid-email');
 
-  await fillField(page, 'E-mail', createEmail());
+  await fillField(page, 'Email', createEmail());
   await pressButton(page, 'Send code');
   await fillField(page, 'Six-digit code', '204');
   await captureScreenshot(page, 'sign-in/code');
@@ -22,7 +22,7 @@ test('sign-in', async ({ page }) => {
   await expect(page.getByText('Code invalid')).toBeVisible();
   await captureScreenshot(page, 'sign-in/code-invalid');
 
-  await pressButton(page, 'Change e-mail');
+  await pressButton(page, 'Change email');
   await page.route(
     '**/auth/code',
     (route) =>
@@ -43,6 +43,6 @@ test('sign-in', async ({ page }) => {
 
   await goOffline(page);
   await pressButton(page, 'Send code');
-  await expect(page.getByText('Can’t reach the server')).toBeVisible();
+  await expect(page.getByText('Can’t reach Rigway')).toBeVisible();
   await captureScreenshot(page, 'sign-in/unreachable');
 });

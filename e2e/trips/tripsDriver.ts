@@ -63,7 +63,7 @@ export async function openPlanner(page: Page, account: Account, trip?: Trip): Pr
 
 /** The app's sign-in form has the same labels as the planner's. */
 export async function signInByCode(page: Page, email: string): Promise<void> {
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Email', { exact: true }).fill(email);
   await clickButton(page, 'Send code');
   const codeField = page.getByLabel('Six-digit code');
   await codeField.waitFor();

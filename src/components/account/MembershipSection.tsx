@@ -10,15 +10,16 @@ function ProRow() {
   const { t } = useTranslation('account', { keyPrefix: 'membership' });
   const { proExpiresAt } = useUser();
   const isPro = useIsPro();
-  const status =
-    proExpiresAt === null || (!isPro && isFuture(proExpiresAt))
-      ? t('upgradeHint')
-      : t(isPro ? 'proActive' : 'proExpired', { date: formatDate(proExpiresAt) });
+  const hasTerm = proExpiresAt !== null && (isPro || !isFuture(proExpiresAt));
+  const status = hasTerm
+    ? t(isPro ? 'proActive' : 'proExpired', { date: formatDate(proExpiresAt) })
+    : t('upgradeHint');
+  const offer = hasTerm ? t('renew') : t('upgrade');
   return (
     <ListRow
       icon={isPro ? 'star' : 'star-outline'}
       tone="accent"
-      title={t(isPro ? 'pro' : 'upgrade')}
+      title={isPro ? t('pro') : offer}
       subtitle={status}
       onPress={() => router.push('/upgrade')}
     />

@@ -76,7 +76,7 @@ function CaseCard({ item }: { item: ModerationCase }) {
       <CardActions>
         {isOpen && (
           <CardButton
-            label={t('cases.hide')}
+            label={t(item.status === 'hidden' ? 'cases.keepHidden' : 'cases.hide')}
             variant="destructive"
             {...bindDecision(mutation, 'hide')}
           />

@@ -14,7 +14,7 @@ async function renderSignIn() {
 }
 
 async function requestCode(email = 'sam@example.com') {
-  await fillField('E-mail', email);
+  await fillField('Email', email);
   await pressButton('Send code');
 }
 
@@ -33,7 +33,7 @@ test('a malformed address is refused beside its field', async () => {
   await requestCode('sam@');
 
   expect(
-    await screen.findByText('Enter an e-mail address, like you@example.com.'),
+    await screen.findByText('Enter an email address, like you@example.com.'),
   ).toBeOnTheScreen();
 });
 
@@ -51,7 +51,7 @@ test('resending waits for the countdown', async () => {
 
   await requestCode();
 
-  expect(await screen.findByRole('button', { name: /^Resend in \d+ s$/ })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: /^Resend in \d+ sec$/ })).toBeDisabled();
 });
 
 test('a throttled request says how long to wait', async () => {
@@ -69,7 +69,7 @@ test('an unreachable server offers a retry that keeps the address', async () => 
   const { fakeApi } = await renderSignIn();
   fakeApi.isReachable = false;
   await requestCode();
-  await screen.findByText('Can’t reach the server');
+  await screen.findByText('Can’t reach Rigway');
   fakeApi.isReachable = true;
 
   await pressButton('Try again');

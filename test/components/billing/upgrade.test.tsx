@@ -23,7 +23,7 @@ test('a purchase that the server accepts shows the membership', async () => {
 });
 
 test.each([
-  ['cancelled', 'Purchase cancelled'],
+  ['cancelled', 'Purchase canceled'],
   ['pending', 'Waiting for approval'],
   ['failed', 'That didn’t go through'],
 ])('a %s purchase says so', async (outcome, expectedTitle) => {

@@ -35,7 +35,7 @@ test('a pass takes a radius and ignores the fields of other kinds', () => {
 
 test.each([
   [{ amount: '', inches: '' }, /^Enter the posted limit/],
-  [{ amount: '115', inches: '' }, /^Enter a figure from/],
+  [{ amount: '115', inches: '' }, /^Enter a number from/],
 ])('a missing or implausible clearance is refused: %#', (dimension, expectedMessage) => {
   expect(parseValues({ dimension }).error?.issues).toMatchObject([
     { path: ['dimension'], message: expect.stringMatching(expectedMessage) },
