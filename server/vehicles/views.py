@@ -1,3 +1,6 @@
+from typing import Any
+
+from django.db import transaction
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import GenericAPIView, ListCreateAPIView, RetrieveUpdateDestroyAPIView
@@ -37,6 +40,12 @@ class RvListView(OwnedRvView, ListCreateAPIView[RvProfile]):
 
 
 class RvDetailView(OwnedRvView, RetrieveUpdateDestroyAPIView[RvProfile]):
+    @transaction.atomic
+    def update(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        # Validation reads the stored RV. A stale copy would erase a concurrent edit's tow figures.
+        self.get_queryset().select_for_update().filter(id=kwargs["id"]).first()
+        return super().update(request, *args, **kwargs)
+
     def perform_update(self, serializer: BaseSerializer[RvProfile]) -> None:
         assert serializer.instance is not None
         services.update_rv(serializer.instance, serializer.validated_data)

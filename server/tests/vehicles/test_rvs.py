@@ -1,8 +1,11 @@
+import time
 import uuid
+from threading import Event
 
 import pytest
+from django.db import transaction
 
-from tests.factories import create_rv, create_user
+from tests.factories import create_rv, create_user, run_concurrently
 
 RV = {"name": "Big Sky", "type": "classA", "heightM": 3.8, "lengthM": 11, "weightKg": 9000}
 TOW_FIGURES = {"towLengthM": 6.4, "towWeightKg": 3600}
@@ -58,6 +61,26 @@ def test_tow_figures_are_cleared_when_towing_ends(client):
     rv_id = post_rv(client, towing=True, **TOW_FIGURES).json()["id"]
 
     assert client.patch(f"/rvs/{rv_id}", {"towing": False}).json()["towLengthM"] is None
+
+
+@pytest.mark.django_db(transaction=True)
+def test_edit_keeps_the_tow_figures_of_a_concurrent_edit(user, client):
+    path = f"/rvs/{create_rv(user).id}"
+    is_first_edit_written = Event()
+
+    def send_edit(index):
+        if index == 0:
+            with transaction.atomic():
+                client.patch(path, {"towing": True, **TOW_FIGURES})
+                is_first_edit_written.set()
+                time.sleep(0.3)
+        else:
+            is_first_edit_written.wait(10)
+            client.patch(path, {"odometerKm": 1000})
+
+    run_concurrently(send_edit, 2)
+
+    assert client.get(path).json()["towWeightKg"] == TOW_FIGURES["towWeightKg"]
 
 
 def test_activation_changes_the_active_rv(client):
