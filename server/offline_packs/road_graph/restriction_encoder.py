@@ -1,11 +1,12 @@
 """Encodes a tile's restrictions. They are added to each pack, because overrides change them."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator, Sequence
 
 import numpy as np
 
 from offline_packs.road_graph.graph_format import encode_column, encode_json_column
 from offline_packs.road_graph.road_index import IndexedTile, is_stored_as_flag
+from offline_packs.road_graph.shared_segments import copy_to_shared_segments
 from regions.approaches import build_approach_polylines
 from regions.restrictions import POSTED_KINDS, Restriction
 from regions.road_store import RoadStore
@@ -15,11 +16,12 @@ OFFSET_TOLERANCE_M = 0.01
 
 
 def encode_restrictions(
-    tile: IndexedTile, restrictions: Iterable[Restriction], store: RoadStore
+    tile: IndexedTile, restrictions: Sequence[Restriction], store: RoadStore
 ) -> bytes:
     rows: list[list[object]] = []
     spans: list[tuple[int, int, int, int]] = []
-    for restriction in restrictions:
+    copies = [copy for item in restrictions for copy in copy_to_shared_segments(store, item)]
+    for restriction in [*restrictions, *copies]:
         if is_stored_as_flag(restriction):
             continue
         if edge_spans := list(find_edge_spans(tile, restriction)):
