@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from core.background import dispatch_task
@@ -16,6 +17,7 @@ from offline_packs.tasks import build_pack
 from routing.models import Route
 from trips.models import Trip
 from trips.route_planning import get_complete_route
+from trips.services import lock_trip
 
 # An older pack is rebuilt, so that a new download has recent reviews and tips.
 MAX_REUSED_PACK_AGE = timedelta(days=1)
@@ -48,7 +50,9 @@ def request_pack(trip: Trip) -> OfflinePack:
     estimate = estimate_pack(route)
     with transaction.atomic():
         # The lock makes concurrent requests from two devices share one build.
-        Trip.objects.select_for_update().get(id=trip.id)
+        lock_trip(trip.id)
+        # An edit may have replaced the route since. After a 404, the app asks again.
+        get_object_or_404(Route.objects.only("id"), id=route.id)
         if pack := _find_usable_pack(trip, route):
             return pack
         pack = OfflinePack.objects.create(

@@ -1,5 +1,6 @@
 from pathlib import Path
 from tempfile import TemporaryDirectory, TemporaryFile
+from uuid import uuid4
 
 from celery import shared_task
 from django.core.files import File
@@ -33,7 +34,7 @@ def build_pack(pack_id: str) -> None:
         manifest=pack.manifest,
     )
     if updated_count == 0:
-        # The trip or its route was deleted during the build.
+        # During the build, the pack was deleted or another delivery completed it.
         pack.file.delete(save=False)
         return
     OfflinePack.objects.filter(trip_id=pack.trip_id, created_at__lt=pack.created_at).delete()
@@ -46,4 +47,5 @@ def _store_pack_file(pack: OfflinePack) -> None:
         pack.size_bytes = pack_file.tell()
         if pack.size_bytes > MAX_PACK_SIZE_BYTES:
             raise ValueError(f"size_bytes {pack.size_bytes} exceeds {MAX_PACK_SIZE_BYTES}")
-        pack.file.save(f"{pack.id}.pack", File(pack_file), save=False)
+        # S3 overwrites, and a redelivered task may build the same pack at the same time.
+        pack.file.save(f"{pack.id}.{uuid4().hex}.pack", File(pack_file), save=False)

@@ -6,6 +6,7 @@ from pathlib import Path
 
 import pytest
 from asgiref.sync import async_to_sync
+from django.core.files.storage import FileSystemStorage
 from django.core.management import call_command
 from django.test import override_settings
 from django.utils import timezone
@@ -16,8 +17,10 @@ from storages.backends.s3 import S3Storage
 from core.region_directory import get_region_directory
 from dev.demo_region import write_demo_region
 from maps.services import load_tile_archive
+from offline_packs import services, tasks
 from offline_packs.models import OfflinePack
 from offline_packs.tasks import build_pack
+from routing.models import RestrictionOverride, Route
 from tests.campgrounds.factories import (
     create_campground,
     create_verified_client,
@@ -86,7 +89,7 @@ def read_json_section(client, pack, name):
 
 
 def list_pack_files(settings):
-    return [path.stem for path in (settings.MEDIA_ROOT / "packs").iterdir()]
+    return [path.name.partition(".")[0] for path in (settings.MEDIA_ROOT / "packs").iterdir()]
 
 
 def test_estimate_is_within_15_percent_of_the_pack(client, trip, pack):
@@ -159,6 +162,49 @@ def test_pack_of_a_changed_trip_is_superseded(client, trip, pack, settings):
     assert list_pack_files(settings) == [new_pack["id"]]
 
 
+def test_pack_is_superseded_after_the_rv_changes(client, user, trip, pack):
+    client.patch(f"/rvs/{user.active_rv_id}", {"heightM": 4.1})
+
+    route = read_json_section(client, request_pack(client, trip), "route")
+
+    assert route["vehicle"]["heightM"] == 4.1
+
+
+def test_pack_is_superseded_after_an_override(client, trip, pack):
+    RestrictionOverride.objects.create(kind="height", limit_m=3, lat=38.7, lng=-116)
+
+    assert request_pack(client, trip)["id"] != pack["id"]
+
+
+def test_route_replaced_during_the_request_is_not_found(client, trip, monkeypatch):
+    estimate_pack = services.estimate_pack
+
+    def estimate_then_delete_route(route):
+        Route.objects.all().delete()
+        return estimate_pack(route)
+
+    monkeypatch.setattr(services, "estimate_pack", estimate_then_delete_route)
+
+    assert client.post("/packs", {"tripId": trip["id"]}).status_code == 404
+
+
+def test_concurrent_redelivery_keeps_the_file_in_overwriting_storage(client, pack, monkeypatch):
+    monkeypatch.setattr(OfflinePack.file.field, "storage", FileSystemStorage(allow_overwrite=True))
+    OfflinePack.objects.update(state="queued")
+    store_pack_file = tasks._store_pack_file
+
+    def store_after_other_delivery(queued_pack):
+        monkeypatch.setattr(tasks, "_store_pack_file", store_pack_file)
+        build_pack(pack["id"])
+        store_pack_file(queued_pack)
+
+    monkeypatch.setattr(tasks, "_store_pack_file", store_after_other_delivery)
+
+    build_pack(pack["id"])
+
+    assert get_file(client, pack, Range="bytes=0-6").status_code == 206
+
+
 def test_deleting_the_account_deletes_the_file(user, pack, settings):
     user.delete()
 
@@ -222,7 +268,7 @@ def test_file_on_s3_redirects_to_a_signed_url(client, pack, monkeypatch):
     response = get_file(client, pack, Range="bytes=0-6")
 
     assert response.status_code == 302
-    assert f"/packs/{pack['id']}.pack?" in response["Location"]
+    assert f"/{OfflinePack.objects.get().file.name}?" in response["Location"]
     assert "X-Amz-Signature=" in response["Location"]
 
 
