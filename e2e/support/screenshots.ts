@@ -21,6 +21,8 @@ function scaleText(scale: number): void {
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // react-native-web removes the role of a modal that another modal covers, but not aria-modal.
   const axe = new AxeBuilder({ page }).exclude('[aria-modal]:not([role])');
+  // axe cannot run in the article reader's iframe, which allows no scripts.
+  axe.exclude('iframe');
   const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
