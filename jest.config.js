@@ -33,6 +33,8 @@ const createPlatformProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen suite loads the whole app, so workers are replaced before they grow large.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       ...sharedOptions,
