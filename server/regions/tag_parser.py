@@ -71,7 +71,10 @@ def parse_node_rules(node_tags: Tags, way_tags: Tags) -> list[Rule]:
     rules = [
         replace(rule, direction=Direction.BOTH) for rule in parse_tag_rules(node_tags, way_tags)
     ]
-    has_height = any(rule.kind is RestrictionKind.HEIGHT for rule in rules)
+    has_height = any(
+        rule.kind is RestrictionKind.HEIGHT and rule.applies_to is VehicleClass.ALL
+        for rule in rules
+    )
     if is_height_restrictor(node_tags) and not has_height:
         rules.append(Rule(RestrictionKind.HEIGHT))
     return list(dict.fromkeys(rules))
@@ -114,7 +117,9 @@ def parse_clauses(tags: Tags) -> Iterator[Clause]:
 
 def has_destination_exemption(clause: Clause, clauses: Iterable[Clause]) -> bool:
     lifting_values = PERMITTED_VALUES if clause.key in ACCESS_KEYS else UNLIMITED_WORDS
-    return "physical" not in clause.qualifiers and any(
+    # A clearance is physical even where `maxheight:physical` is not tagged.
+    is_physical = clause.key == "maxheight" or "physical" in clause.qualifiers
+    return not is_physical and any(
         other.key == clause.key
         and other.qualifiers <= clause.qualifiers
         and other.value in lifting_values

@@ -56,6 +56,7 @@ def format_rules(rules):
             ["weight 6000 destination"],
         ),
         ("maxweight=6 t & maxweight:hgv:conditional=none @ destination", ["weight 6000"]),
+        ("maxheight=3 & maxheight:conditional=none @ destination", ["height 3000"]),
         ("maxwidth:physical=2 & maxwidth:conditional=none @ destination", ["width 2000"]),
         ("maxweight:hgv=5 t", ["truckWeight 5000"]),
         ("maxweightrating:hgv=5 t & bridge=yes", ["weight 5000"]),
@@ -102,6 +103,7 @@ def test_way_tags_give_rules(tags, expected):
         ("barrier=height_restrictor & maxheight=8'", ["height 2438"]),
         ("barrier=height_restrictor", ["height"]),
         ("barrier=height_restrictor & maxheight=default", ["height"]),
+        ("barrier=height_restrictor & maxheight:trailer=3", ["height", "height 3000 trailer"]),
         ("maxwidth:forward=2", ["width 2000"]),
     ],
 )
