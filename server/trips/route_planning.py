@@ -1,17 +1,19 @@
 """Joins a trip's legs into routes. A leg without a safe route splits the trip into sections."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from itertools import groupby, pairwise
 from typing import Any
 
 from django.db import transaction
+from django.utils import timezone
 from shapely import LineString
 
 from core.errors import ApiError
 from regions.geometry import decode_polyline
 from routing.legs import Stop
 from routing.models import Route
-from routing.services import create_route
+from routing.services import ROUTE_RETENTION, create_route
 from routing.vehicle import Vehicle
 from trips.cache_keys import compute_cache_key, compute_stops_key
 from trips.leg_cache import get_trip_rv, resolve_legs
@@ -64,6 +66,11 @@ def _get_or_create_sections(
 ) -> list[Route]:
     current_trip = lock_trip(trip.id)
     stops_key = compute_stops_key(trip)
+    if stops_key != compute_stops_key(current_trip):
+        # The trip was edited during the search. Its newer plan, and that plan's packs, must stay.
+        expires_at = timezone.now() + ROUTE_RETENTION
+        return _create_sections(trip, rv, vehicle, stops, outcomes, expires_at)
+
     leg_keys = [outcome.cache_key for outcome in outcomes]
     cache_key = compute_cache_key(stops_key, rv.id, stops, leg_keys)
 
@@ -74,14 +81,7 @@ def _get_or_create_sections(
             return sorted(stored_routes, key=lambda r: plan.section_route_ids.index(str(r.id)))
         stored_routes.delete()
 
-    sections = []
-    for is_routable, run in groupby(range(len(outcomes)), lambda i: not outcomes[i].failure):
-        if is_routable:
-            indices = list(run)
-            section_stops = stops[indices[0] : indices[-1] + 2]
-            legs: list[Any] = [outcomes[index].leg for index in indices]
-            sections.append(create_route(trip.user, section_stops, vehicle, legs, rv.id, trip.id))
-
+    sections = _create_sections(trip, rv, vehicle, stops, outcomes)
     is_complete = not any(outcome.failure for outcome in outcomes)
     RoutePlan.objects.update_or_create(
         trip=trip,
@@ -93,6 +93,26 @@ def _get_or_create_sections(
         },
     )
     publish_trip_changed(current_trip)
+    return sections
+
+
+def _create_sections(
+    trip: Trip,
+    rv: RvProfile,
+    vehicle: Vehicle,
+    stops: list[Stop],
+    outcomes: list[CachedLeg],
+    expires_at: datetime | None = None,
+) -> list[Route]:
+    sections = []
+    for is_routable, run in groupby(range(len(outcomes)), lambda i: not outcomes[i].failure):
+        if is_routable:
+            indexes = list(run)
+            section_stops = stops[indexes[0] : indexes[-1] + 2]
+            legs: list[Any] = [outcomes[index].leg for index in indexes]
+            sections.append(
+                create_route(trip.user, section_stops, vehicle, legs, rv.id, trip.id, expires_at)
+            )
     return sections
 
 

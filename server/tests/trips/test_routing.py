@@ -70,6 +70,16 @@ def test_an_unchanged_trip_keeps_its_route(client, trip):
     assert (second["computedLegCount"], second["sections"]) == (0, first["sections"])
 
 
+def test_a_search_that_an_edit_overtakes_keeps_the_newer_route(client, trip):
+    stale_trip = Trip.objects.get(id=trip["id"])
+    update_trip(client, trip, stops=trip["stops"][:2])
+    (route,) = route_trip(client, trip)["sections"]
+
+    get_complete_route(stale_trip)
+
+    assert client.get(f"/trips/{trip['id']}").json()["routeId"] == route["id"]
+
+
 def test_the_trip_summarises_its_route(client, trip):
     (route,) = route_trip(client, trip)["sections"]
 
