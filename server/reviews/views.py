@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -19,6 +18,7 @@ from accounts.authentication import get_request_user
 from accounts.permissions import IsVerified
 from campgrounds.selectors import get_listed_campground, select_listed_campgrounds
 from core.validation import validate_input
+from maps.negotiation import FixedContentNegotiation
 from reviews import selectors, serializers, services
 from reviews.details import serialize_campground_details
 from reviews.models import Review, Tip
@@ -101,11 +101,8 @@ class PhotoFileView(APIView):
 
     authentication_classes = []
     permission_classes = [AllowAny]
+    content_negotiation_class = FixedContentNegotiation
     file_field = "image"
-
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # Image loaders send "Accept: image/*", which the JSON renderer would refuse with 406.
-        return super().perform_content_negotiation(request, force=True)
 
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
     def get(self, request: Request, pk: UUID) -> HttpResponse:

@@ -13,6 +13,7 @@ from django.utils.text import slugify
 from campgrounds.choices import SourceName
 from campgrounds.facts import CampgroundFacts
 from campgrounds.importing.names import CAMPGROUND_NAME, RV_NAME
+from regions.geometry import METERS_PER_DEGREE
 
 SAME_NAME_RADIUS_M = 2000
 SIMILAR_NAME_RADIUS_M = 500
@@ -20,7 +21,6 @@ SIMILAR_NAME_RADIUS_M = 500
 NEIGHBOR_RADIUS_M = 200
 MIN_SPELLING_SIMILARITY = 0.9
 CELL_SIZE_DEG = 0.06  # Wider than SAME_NAME_RADIUS_M up to 72 degrees of latitude.
-METERS_PER_DEGREE = 111_195
 
 GENERIC_WORD = re.compile(
     r"the|and|at|of|[ck]ampgrounds?|camp(ing|sites?)?|cg|sites?|area|rv|park|resort|recreation"
