@@ -57,6 +57,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     paddingRight: spacing.xs,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
     boxShadow: floatingShadow,
   },
