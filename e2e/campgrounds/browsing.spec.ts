@@ -32,7 +32,7 @@ test('pins, filters and an opened park work after a restart without signal', asy
 
   await locateButton(page, 'Back').click();
   await waitForPins(page);
-  await applyFilters(page, ['National Park']);
+  await applyFilters(page, ['National park']);
   await expect.poll(() => getPinNames(page)).toEqual(['Fossil Bluffs Campground']);
 });
 

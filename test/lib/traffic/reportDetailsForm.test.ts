@@ -30,6 +30,6 @@ test('refuses tons typed as pounds, and names the range', () => {
   const { error } = schema.safeParse({ ...EMPTY_FIELDS, kind: 'weight', weight: '5' });
 
   expect(error?.issues).toMatchObject([
-    { path: ['weight'], message: 'Enter a figure between 2,000 lb and 200,000 lb.' },
+    { path: ['weight'], message: 'Enter a number from 2,000 lb to 200,000 lb.' },
   ]);
 });
