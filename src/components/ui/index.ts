@@ -37,6 +37,7 @@ export { useToast } from './ToastHost';
 export { UiProvider } from './UiProvider';
 export { UnitSystemControl } from './UnitSystemControl';
 export { useDialog } from './useDialog';
+export { useAndroidBackButton } from './useAndroidBackButton';
 export { useGoBack } from './useGoBack';
 export { useSettings, useUnitSystem } from './useSettings';
 export { useUiFonts } from './useUiFonts';

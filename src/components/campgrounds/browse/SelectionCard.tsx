@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useLocationPermission } from '@/components/location/useLocation';
 import { DestinationCard } from '@/components/map/DestinationCard';
 import { useSearchSelection } from '@/components/search/useSearchSelection';
-import { Button, Card, createStyles, IconButton } from '@/components/ui';
+import { Button, Card, createStyles, IconButton, useAndroidBackButton } from '@/components/ui';
 import type { Campground } from '@/lib/campgrounds/types';
 import type { LatLng } from '@/lib/geo/geometry';
 import { floatingShadow, sizes, spacing } from '@/lib/theme';
@@ -33,6 +33,7 @@ export function SelectionCard({ campground, destination, onHeightChange }: Selec
     setBrowseState({ selection: null });
     clearSearch();
   }
+  useAndroidBackButton(closeCard);
 
   return (
     <View

@@ -87,6 +87,7 @@ export function CampgroundDetailScreen({ campgroundId }: { campgroundId: string 
       <DetailTopBar campground={campground} isCollapsed={isCollapsed} />
       <ScrollView
         ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
