@@ -104,7 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.surfaceRaised,
     boxShadow: floatingShadow,
   },

@@ -29,5 +29,11 @@ export function PositionPicker({ position, onChange, hint, initialCamera }: Posi
 
 const useStyles = createStyles(({ colors }) => ({
   map: { flex: 1 },
-  hint: { margin: spacing.md, backgroundColor: colors.surfaceRaised, boxShadow: floatingShadow },
+  hint: {
+    margin: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.floatingBorder,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: floatingShadow,
+  },
 }));

@@ -58,7 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.surfaceRaised,
     boxShadow: floatingShadow,
   },

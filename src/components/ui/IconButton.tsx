@@ -111,7 +111,7 @@ const useStyles = createStyles(({ colors }) => ({
   floating: {
     backgroundColor: colors.surfaceRaised,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     boxShadow: floatingShadow,
   },
   regular: { width: sizes.button, height: sizes.button },

@@ -120,7 +120,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 14,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.surfaceRaised,
     boxShadow: floatingShadow,
   },

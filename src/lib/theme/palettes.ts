@@ -11,6 +11,8 @@ const lightPalette = {
   textMuted: '#626B65',
   border: '#DEE2DF',
   borderStrong: '#C8CEC9',
+  /** Outlines a control over the map, where a shadow does not show in the dark theme. */
+  floatingBorder: '#DEE2DF',
   accent: '#AD5A33',
   accentPressed: '#984F2F',
   onAccent: '#FFFFFF',
@@ -43,6 +45,7 @@ const darkPalette: Palette = {
   textMuted: '#A4ADA6',
   border: '#343A35',
   borderStrong: '#4B534D',
+  floatingBorder: '#5C665E',
   accent: '#AD5A33',
   accentPressed: '#984F2F',
   onAccent: '#FFFFFF',
