@@ -125,7 +125,7 @@ def test_import_withdraws_only_its_own_publishers_missing_events(write_feed):
     assert [alert.publisher for alert in TrafficAlert.objects.filter_active()] == ["Other"]
 
 
-@pytest.mark.parametrize("content", [b"<html>", b"[]", gzip.compress(b"{}" * 999)[:20]])
+@pytest.mark.parametrize("content", [b"<html>", b"[]", gzip.compress(b"{}" * 999, mtime=0)[:20]])
 def test_unreadable_file_is_named_and_nothing_is_imported(write_feed, tmp_path, content):
     broken_path = tmp_path / "broken.json"
     broken_path.write_bytes(content)
