@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type {
   BackgroundNotification,
@@ -13,13 +13,21 @@ import type {
 
 const GUIDANCE_TASK_NAME = 'rigway-guidance-location';
 const UPDATE_INTERVAL_MS = 1000;
+/**
+ * expo-task-manager lets Android suspend timers again after 10 minutes. Each pending run uses
+ * 15 seconds of the app's job quota, so runs are replaced as rarely as that allows.
+ */
+const MAX_PENDING_RUN_MS = 9 * 60_000;
 const GUIDANCE_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: UPDATE_INTERVAL_MS,
   distanceInterval: 0,
 };
 
+// Starting takes several native calls, and a stop between them would leave the GPS running.
+const mutex = new Mutex();
 let guidanceListener: ((event: LocationEvent) => void) | null = null;
+let pendingRun: { startedAtMs: number; resolve(): void } | null = null;
 
 /** iOS reports an unknown accuracy, course or speed as a negative number. */
 function readMeasurement(value: number | null): number | null {
@@ -41,13 +49,45 @@ function deliverLocation(location: Location.LocationObject): void {
   guidanceListener?.({ type: 'fix', timeMs: Date.now(), fix: convertLocation(location) });
 }
 
+function finishPendingRun(): void {
+  pendingRun?.resolve();
+  pendingRun = null;
+}
+
+/**
+ * In the background, Android runs JavaScript timers only while a task run is pending. Ticks and
+ * offline rerouting need timers, so one run stays pending until a later run replaces it.
+ */
+async function keepTimersRunning(): Promise<void> {
+  if (pendingRun === null) {
+    await new Promise<void>((resolve) => (pendingRun = { startedAtMs: Date.now(), resolve }));
+  } else if (Date.now() - pendingRun.startedAtMs > MAX_PENDING_RUN_MS) {
+    finishPendingRun();
+  }
+}
+
+async function stopBackgroundUpdates(): Promise<void> {
+  finishPendingRun();
+  if (await TaskManager.isTaskRegisteredAsync(GUIDANCE_TASK_NAME)) {
+    await Location.stopLocationUpdatesAsync(GUIDANCE_TASK_NAME);
+  }
+}
+
+/** The system restores the task after a kill or a reboot, also when no screen will resume a drive. */
+function stopOrphanedUpdates(): Promise<void> {
+  return mutex.runExclusive(async () => {
+    if (guidanceListener === null) await stopBackgroundUpdates();
+  });
+}
+
 // The task runs outside React, and must be defined while the bundle is evaluated.
 TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
   GUIDANCE_TASK_NAME,
-  ({ data, error }) => {
+  async ({ data, error }) => {
+    if (guidanceListener === null) return stopOrphanedUpdates();
     // An error means that there is no fix, which guidance reports as a lost signal.
     if (!error) data.locations.forEach(deliverLocation);
-    return Promise.resolve();
+    if (Platform.OS === 'android') await keepTimersRunning();
   },
 );
 
@@ -78,8 +118,6 @@ function startBackgroundUpdates(notification: BackgroundNotification): Promise<v
 }
 
 export function createDeviceLocation(): LocationService {
-  // Starting takes several native calls, and a stop between them would leave the GPS running.
-  const mutex = new Mutex();
   let tickTimer: ReturnType<typeof setInterval> | undefined;
   let foregroundSubscription: Location.LocationSubscription | undefined;
 
@@ -88,9 +126,7 @@ export function createDeviceLocation(): LocationService {
     clearInterval(tickTimer);
     foregroundSubscription?.remove();
     foregroundSubscription = undefined;
-    if (await TaskManager.isTaskRegisteredAsync(GUIDANCE_TASK_NAME)) {
-      await Location.stopLocationUpdatesAsync(GUIDANCE_TASK_NAME);
-    }
+    await stopBackgroundUpdates();
   }
 
   async function startUpdates(

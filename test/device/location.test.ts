@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { createDeviceLocation } from '@/device/location';
 
@@ -65,7 +66,7 @@ test('the background task delivers fixes, with negative measurements as unknown'
   await createService().startGuidanceUpdates(listener, NOTIFICATION);
   const coords = { latitude: 35, longitude: -111, accuracy: 4, heading: -1, speed: -1 };
 
-  await runTask({ data: { locations: [{ coords, timestamp: 7 }] }, error: null } as never);
+  void runTask({ data: { locations: [{ coords, timestamp: 7 }] }, error: null } as never);
 
   expect(listener.mock.calls.at(-1)[0].fix).toEqual({
     lat: 35,
@@ -93,4 +94,61 @@ test('a stop that follows a start at once leaves no watch running', async () => 
 
   const subscription = await jest.mocked(Location.watchPositionAsync).mock.results[0].value;
   expect(subscription.remove).toHaveBeenCalled();
+});
+
+/** Returns a mock that is called when the run finishes. */
+async function startTaskRun() {
+  const onFinish = jest.fn();
+  void runTask({ data: { locations: [] }, error: null } as never).then(onFinish);
+  await new Promise(setImmediate);
+  return onFinish;
+}
+
+test('a task run without a drive stops the updates', async () => {
+  createService();
+  jest.mocked(TaskManager.isTaskRegisteredAsync).mockResolvedValueOnce(true);
+
+  await startTaskRun();
+
+  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith(TASK_NAME);
+});
+
+describe('background timers on Android', () => {
+  async function startDrive() {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    addCleanup(() => platform.restore());
+    const service = createService();
+    await service.startGuidanceUpdates(jest.fn(), NOTIFICATION);
+    return { service, onFirstRunFinish: await startTaskRun() };
+  }
+
+  test('only the first task run stays pending', async () => {
+    const { onFirstRunFinish } = await startDrive();
+
+    const onSecondRunFinish = await startTaskRun();
+
+    expect(onFirstRunFinish).not.toHaveBeenCalled();
+    expect(onSecondRunFinish).toHaveBeenCalled();
+  });
+
+  test('the pending run is replaced before its 10-minute timeout', async () => {
+    const { onFirstRunFinish } = await startDrive();
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 9.5 * 60_000);
+    addCleanup(() => clock.mockRestore());
+
+    await startTaskRun();
+    const onThirdRunFinish = await startTaskRun();
+
+    expect(onFirstRunFinish).toHaveBeenCalled();
+    expect(onThirdRunFinish).not.toHaveBeenCalled();
+  });
+
+  test('stopping the updates finishes the pending run', async () => {
+    const { service, onFirstRunFinish } = await startDrive();
+
+    await service.stopGuidanceUpdates();
+    await new Promise(setImmediate);
+
+    expect(onFirstRunFinish).toHaveBeenCalled();
+  });
 });
