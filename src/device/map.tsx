@@ -9,7 +9,7 @@ import {
   type MapRef,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { convertToLngLat, convertToPosition, parseCluster } from '@/lib/map/features';
@@ -88,6 +88,8 @@ function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapVie
 
 function MapSource({ id, data, layers, slot, cluster, onPress, onClusterPress }: MapSourceProps) {
   const sourceRef = useRef<GeoJSONSourceRef>(null);
+  // `GeoJSONSource` would serialize an object on every render, such as each selection of a pin.
+  const dataJson = useMemo(() => JSON.stringify(data), [data]);
 
   const handlePress: GeoJSONSourceProps['onPress'] = (event) => {
     // A source's press bubbles to the map's onPress otherwise.
@@ -107,7 +109,7 @@ function MapSource({ id, data, layers, slot, cluster, onPress, onClusterPress }:
     <GeoJSONSource
       ref={sourceRef}
       id={id}
-      data={data}
+      data={dataJson}
       cluster={cluster !== undefined}
       clusterRadius={cluster?.radius}
       clusterMaxZoom={cluster?.maxZoom}
