@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from django.conf import settings
 from django.db import transaction
+from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import Throttled
@@ -25,6 +26,13 @@ def enforce_rate_limit(limit: RateLimit, identity: object) -> None:
     """Count one request by `identity`, and raise a 429 when it exceeds `limit`."""
     now = timezone.now()
     key = salted_hmac(limit.scope, str(identity), algorithm="sha256").hexdigest()
+    max_count = limit.request_count * settings.RATE_LIMIT_MULTIPLIER
+    # The usual case is one statement. PostgreSQL rechecks its condition under the row lock.
+    open_counters = RateLimitCounter.objects.filter(
+        key=key, expires_at__gt=now, request_count__lt=max_count
+    )
+    if open_counters.update(request_count=F("request_count") + 1):
+        return
     with transaction.atomic():
         counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
             key=key, defaults={"expires_at": now + limit.window}
@@ -32,7 +40,7 @@ def enforce_rate_limit(limit: RateLimit, identity: object) -> None:
         if counter.expires_at <= now:
             counter.request_count = 0
             counter.expires_at = now + limit.window
-        if counter.request_count >= limit.request_count * settings.RATE_LIMIT_MULTIPLIER:
+        if counter.request_count >= max_count:
             raise Throttled(wait=(counter.expires_at - now).total_seconds())
         counter.request_count += 1
         counter.save()

@@ -81,8 +81,9 @@ class SegmentMatch(NamedTuple):
 
 class SegmentIndex:
     def __init__(self, region_directory: Path) -> None:
-        self.segments = np.load(region_directory / SEGMENTS_FILENAME, mmap_mode="r")
-        self.keys = np.load(region_directory / KEYS_FILENAME, mmap_mode="r")
+        # Plain views of the mapped files: `np.memmap` runs Python code for each derived array.
+        self.segments = np.asarray(np.load(region_directory / SEGMENTS_FILENAME, mmap_mode="r"))
+        self.keys = np.asarray(np.load(region_directory / KEYS_FILENAME, mmap_mode="r"))
 
     def match_segments(self, line: ArrayLike) -> list[SegmentMatch]:
         """Match each segment of `line` that joins two neighbouring nodes of a road, in order."""
@@ -93,13 +94,15 @@ class SegmentIndex:
         # One candidate for each pair of a line segment and a stored segment with a close key.
         line_indexes = np.repeat(np.arange(len(keys)), counts)
         ranks = np.arange(len(line_indexes)) - np.repeat(np.cumsum(counts) - counts, counts)
-        candidates = self.segments[firsts[line_indexes] + ranks]
+        candidates = self.segments.take(firsts[line_indexes] + ranks)
 
-        starts, ends = points[line_indexes], points[line_indexes + 1]
+        # `take` and `compress` copy rows several times faster than indexing does.
+        starts, ends = points.take(line_indexes, axis=0), points.take(line_indexes + 1, axis=0)
         is_forward = is_close(candidates["start"], starts) & is_close(candidates["end"], ends)
         is_backward = is_close(candidates["end"], starts) & is_close(candidates["start"], ends)
         is_match = is_forward | is_backward
-        return merge_matches(line_indexes[is_match], candidates[is_match], is_forward[is_match])
+        segments = candidates.compress(is_match)
+        return merge_matches(line_indexes[is_match], segments, is_forward[is_match])
 
 
 def merge_matches(
@@ -133,4 +136,6 @@ def merge_matches(
 
 
 def is_close(first: NDArray[np.int32], second: NDArray[np.int64]) -> NDArray[np.bool_]:
-    return np.asarray((np.abs(first - second) <= TOLERANCE_UNITS).all(axis=1))
+    lng_distances = np.abs(first[:, 0] - second[:, 0])
+    lat_distances = np.abs(first[:, 1] - second[:, 1])
+    return np.asarray(np.maximum(lng_distances, lat_distances) <= TOLERANCE_UNITS)

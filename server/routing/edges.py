@@ -1,23 +1,22 @@
 """Splits a line into the road edges that it follows."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 
 from regions.geometry import (
-    Coordinate,
     compute_bbox,
     compute_offsets,
-    locate_point,
     project_geometry,
     project_to_meters,
 )
 from regions.road_store import RoadStore
 from regions.roads import Tags, get_speed_limit_kph
 from regions.segment_index import SegmentIndex, SegmentMatch
+from routing.road_network import Region
 
 # Covers the rounding of a polyline, which is 0.1 m.
 MATCH_TOLERANCE_M = 0.5
@@ -61,22 +60,19 @@ class Edge:
         return self.tags.get("junction") in {"roundabout", "circular"}
 
 
-def trace_edges(store: RoadStore, index: SegmentIndex, line: Sequence[Coordinate]) -> list[Edge]:
+def trace_edges(region: Region, line: NDArray[np.float64]) -> list[Edge]:
     """Return edges that cover `line` without a gap, or none if it has no length."""
-    match_groups = match_line(store, index, line)
-    tags_by_road_id = store.get_tags(
-        {match.road_id for matches in match_groups for match in matches}
-    )
     edges: list[Edge] = []
     previous: SegmentMatch | None = None
-    for matches in match_groups:
+    for matches in match_line(region.store, region.segment_index, line):
+        overlapping_ids: tuple[int, ...] = ()
         if len(matches) > 1:
-            matches.sort(key=lambda match: rank_match(match, tags_by_road_id[match.road_id]))
+            matches.sort(key=lambda match: rank_match(match, region.get_road_tags(match.road_id)))
+            overlapping_ids = tuple({other.road_id for other in matches} - {matches[0].road_id})
         match = matches[0]
         if previous is None or starts_new_edge(previous, match):
             start_index = edges[-1].end_index if edges else 0
-            tags = tags_by_road_id[match.road_id]
-            overlapping_ids = tuple({other.road_id for other in matches} - {match.road_id})
+            tags = region.get_road_tags(match.road_id)
             edges.append(
                 Edge(match.road_id, match.is_forward, start_index, 0, tags, overlapping_ids)
             )
@@ -103,7 +99,7 @@ def rank_match(match: SegmentMatch, tags: Tags) -> tuple[bool, bool]:
 
 
 def match_line(
-    store: RoadStore, index: SegmentIndex, line: Sequence[Coordinate]
+    store: RoadStore, index: SegmentIndex, line: NDArray[np.float64]
 ) -> list[list[SegmentMatch]]:
     """Return the alternative matches of each part, in order. Unmatched slivers are left out."""
     matches_by_index: defaultdict[int, list[SegmentMatch]] = defaultdict(list)
@@ -118,10 +114,10 @@ def match_line(
 
 
 def match_partial_segment(
-    store: RoadStore, line: Sequence[Coordinate], line_index: int
+    store: RoadStore, line: NDArray[np.float64], line_index: int
 ) -> list[SegmentMatch]:
     """Match a segment that starts or ends between two nodes, as the ends of a route do."""
-    start, end = line[line_index], line[line_index + 1]
+    start, end = line[line_index : line_index + 2].tolist()
     inner_points = [
         (start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction)
         for fraction in (0.1, 0.9)
@@ -131,7 +127,7 @@ def match_partial_segment(
     for road in store.find_roads(compute_bbox([inner_points[0]], MATCH_TOLERANCE_M)):
         road_line = project_geometry(road.coordinates, start)
         if shapely.dwithin(road_line, projected_points, PARTIAL_SEGMENT_TOLERANCE_M).all():
-            start_m, end_m = (locate_point(road.coordinates, point) for point in inner_points)
+            start_m, end_m = shapely.line_locate_point(road_line, projected_points).tolist()
             matches.append(
                 SegmentMatch(line_index, line_index + 1, road.id, start_m < end_m, False, False)
             )

@@ -1,6 +1,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import chain
 
 import numpy as np
 from numpy.typing import NDArray
@@ -20,6 +21,8 @@ class TracedPath:
 
     engine_leg: Json
     coordinates: list[Coordinate]
+    # `coordinates` as an array, converted once.
+    points: NDArray[np.float64]
     edges: list[Edge]
     crossings: list[Crossing]
     exclusions: tuple[Exclusion, ...]
@@ -40,7 +43,7 @@ class TracedPath:
 
     @cached_property
     def offsets_m(self) -> NDArray[np.float64]:
-        return compute_offsets(self.coordinates)
+        return compute_offsets(self.points)
 
     def measure_span(self, start_index: int, end_index: int) -> float:
         return float(self.offsets_m[end_index] - self.offsets_m[start_index])
@@ -65,6 +68,7 @@ def trace_path(
     relaxation_index: int = 0,
 ) -> TracedPath:
     coordinates = decode_polyline(engine_leg["shape"])
-    edges = trace_edges(network.store, network.region.segment_index, coordinates)
+    points = np.fromiter(chain.from_iterable(coordinates), np.float64).reshape(-1, 2)
+    edges = trace_edges(network.region, points)
     crossings = find_crossings(network, coordinates, edges)
-    return TracedPath(engine_leg, coordinates, edges, crossings, exclusions, relaxation_index)
+    return TracedPath(engine_leg, coordinates, points, edges, crossings, exclusions, relaxation_index)

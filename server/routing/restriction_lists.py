@@ -5,6 +5,7 @@ from itertools import compress, pairwise
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 
 from regions.geometry import Bbox, Coordinate, compute_bbox, compute_midpoint, project_geometry
 from regions.restrictions import (
@@ -91,8 +92,8 @@ def list_nearby_restrictions(network: RoadNetwork, path: TracedPath) -> list[Jso
     indexes = [*np.searchsorted(path.offsets_m, piece_starts).tolist(), len(path.coordinates)]
     nearby: dict[Restriction, list[str]] = {}
     for start_index, end_index in pairwise(indexes):
-        if piece := path.coordinates[start_index : end_index + 1]:
-            nearby |= find_restrictions_near_line(network, piece)
+        if start_index < len(path.points):
+            nearby |= find_restrictions_near_line(network, path.points[start_index : end_index + 1])
     return merge_nearby_restrictions(
         serialize_restriction(restriction, restriction.position) | {"approachPolylines": approaches}
         for restriction, approaches in nearby.items()
@@ -100,14 +101,17 @@ def list_nearby_restrictions(network: RoadNetwork, path: TracedPath) -> list[Jso
 
 
 def find_restrictions_near_line(
-    network: RoadNetwork, line: list[Coordinate]
+    network: RoadNetwork, line: NDArray[np.float64]
 ) -> dict[Restriction, list[str]]:
-    candidates = network.find_posted_restrictions(compute_bbox(line, NEARBY_DISTANCE_M))
+    origin = tuple(line[0].tolist())
+    lngs, lats = line.T
+    extremes = [origin, (lngs.min(), lats.min()), (lngs.max(), lats.max())]
+    candidates = network.find_posted_restrictions(compute_bbox(extremes, NEARBY_DISTANCE_M))
     if not candidates:
         return {}
-    geometry = project_geometry(line, line[0])
+    geometry = project_geometry(line, origin)
     shapely.prepare(geometry)
-    geometries = [project_geometry(item.coordinates, line[0]) for item in candidates]
+    geometries = [project_geometry(item.coordinates, origin) for item in candidates]
     is_near = shapely.dwithin(geometry, geometries, NEARBY_DISTANCE_M)
     return dict(compress(candidates.items(), is_near))
 

@@ -1,7 +1,7 @@
 """A region's imported restrictions together with the overrides, cached per process."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Callable, Collection, Sequence
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from pathlib import Path
@@ -21,6 +21,7 @@ from regions.restrictions import (
     create_restriction,
 )
 from regions.road_store import RoadStore
+from regions.roads import Tags
 from regions.segment_index import SegmentIndex
 from routing.engine import EnginePool
 from routing.models import OverrideKind, RestrictionOverride
@@ -29,6 +30,7 @@ from routing.route_request import Exclusion
 from routing.vehicle import round_half_up
 
 SHIPPED_OVERRIDES_PATH = Path(__file__).with_name("shipped_overrides.json")
+MAX_CACHED_ROAD_COUNT = 20_000
 
 
 @dataclass(frozen=True)
@@ -39,16 +41,19 @@ class Region:
     segment_index: SegmentIndex
     engine_pool: EnginePool
     data_date: str | None
+    get_road_tags: Callable[[int], Tags]
 
 
 @lru_cache(maxsize=2)
 def open_region(region_directory: Path) -> Region:
     data_date = read_report(region_directory).data_date
+    store = RoadStore(region_directory)
     return Region(
-        RoadStore(region_directory),
+        store,
         SegmentIndex(region_directory),
         EnginePool(region_directory),
         data_date,
+        lru_cache(MAX_CACHED_ROAD_COUNT)(lambda road_id: store.get_tags([road_id])[road_id]),
     )
 
 

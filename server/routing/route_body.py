@@ -51,7 +51,7 @@ def build_route_body(stops: Sequence[Stop], vehicle: Vehicle, legs: Sequence[Leg
         "roadDataDate": legs[0]["roadDataDate"],
         "stops": [{"lat": stop.lat, "lng": stop.lng, "label": stop.label} for stop in stops],
         "vehicle": serialize_vehicle(vehicle),
-        "polyline": encode_polyline(coordinates),
+        "polyline": legs[0]["polyline"] if len(legs) == 1 else encode_polyline(coordinates),
         "distanceM": sum(leg["distanceM"] for leg in legs),
         "durationS": round(sum(leg["durationS"] for leg in legs), 1),
         "legs": leg_summaries,

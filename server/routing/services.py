@@ -71,7 +71,10 @@ def request_route(
     enforce_rate_limit(ROUTE_RATE_LIMIT, user.id)
     legs = compute_legs(stops, vehicle, options)
     now = timezone.now()
-    user.routes.filter(expires_at__lt=now).delete()
+    expired_routes = user.routes.filter(expires_at__lt=now)
+    # `delete` takes three round trips for its transaction, even without a row.
+    if expired_routes.exists():
+        expired_routes.delete()
     return create_route(user, stops, vehicle, legs, rv_id, trip_id, now + ROUTE_RETENTION)
 
 

@@ -32,6 +32,9 @@ def find_u_turn_edges(path: TracedPath, heading_deg: float | None) -> list[Edge]
 
 def find_return_indexes(path: TracedPath) -> Iterator[int]:
     """Yield each index at which the path starts back along the edge that it just came from."""
+    forward_road_ids = {edge.road_id for edge in path.edges if edge.is_forward}
+    if forward_road_ids.isdisjoint(edge.road_id for edge in path.edges if not edge.is_forward):
+        return
     edge_index_by_end: dict[Coordinate, int] = {}
     for edge_index, edge in enumerate(path.edges):
         node = path.coordinates[edge.start_index]

@@ -110,6 +110,6 @@ def find_polyline_violations(
     """Return the restrictions on one leg's `polyline` that close their road to `vehicle`."""
     network = load_road_network(region_directory)
     coordinates = decode_polyline(polyline)
-    edges = trace_edges(network.store, network.region.segment_index, coordinates)
+    edges = trace_edges(network.region, np.asarray(coordinates))
     crossings = merge_crossings(find_crossings(network, coordinates, edges))
     return [item.restriction for item in crossings if vehicle.violates(item.restriction)]
