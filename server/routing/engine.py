@@ -106,6 +106,7 @@ def build_exclusion_location(exclusion: Exclusion) -> Json:
     return {
         **build_location(exclusion.coordinate, exclusion.heading_deg),
         "heading_tolerance": 89,
+        "radius": exclusion.radius_m,
         # The defaults would also close a nearby junction, or a better connected road.
         "node_snap_tolerance": 0,
         "minimum_reachability": 0,

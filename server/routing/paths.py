@@ -58,7 +58,10 @@ class TracedPath:
         A stop on the same edge stays reachable from the other side.
         """
         line = self.coordinates[edge.start_index : edge.end_index + 1]
-        return Exclusion(*find_longest_segment(line))
+        # The engine may have driven any of the ways that overlap here.
+        return Exclusion(
+            *find_longest_segment(line), radius_m=1 if edge.overlapping_road_ids else 0
+        )
 
 
 def trace_path(

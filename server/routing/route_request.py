@@ -38,6 +38,8 @@ class Exclusion:
 
     coordinate: Coordinate
     heading_deg: float | None = None
+    # Above zero, it closes every edge within this distance instead of the nearest one.
+    radius_m: int = 0
 
 
 @dataclass(frozen=True)

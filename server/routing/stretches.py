@@ -28,7 +28,11 @@ def create_crossing_exclusions(
             network.stretch_cache[restriction] = find_stretch_exclusions(network, restriction)
         stretch = network.stretch_cache[restriction]
         excluded_road_ids = stretch.keys() - kept_road_ids
-        driven_edges = tuple(edge for edge in driven_edges if edge.road_id not in excluded_road_ids)
+        driven_edges = tuple(
+            edge
+            for edge in driven_edges
+            if edge.overlapping_road_ids or edge.road_id not in excluded_road_ids
+        )
         exclusions = [item for road_id in sorted(excluded_road_ids) for item in stretch[road_id]]
     return [*map(path.create_exclusion, driven_edges), *exclusions]
 

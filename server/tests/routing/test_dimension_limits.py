@@ -113,3 +113,18 @@ class TestDestinationExemption:
         ways = {"AB": {}, "BC": self.TAGS, "BHIC": {}, "CDE": {}, "EG": self.TAGS, "GJ": {}}
 
         assert draw_map(drawing, ways).get_path("AJ") == "ABHICDEGJ"
+
+
+@pytest.mark.parametrize("way", ["CNB", "NC"])
+@pytest.mark.parametrize("is_limit_first", [False, True])
+def test_limit_closes_way_drawn_over_same_nodes(draw_map, way, is_limit_first):
+    drawing = """
+        A-B-N-C-D
+          E---F
+    """
+    open_ways = {"AB": {}, "BNC": {}, "CD": {}, "BEFC": {}}
+    low_way = {way: {"maxheight": "3"}}
+
+    region = draw_map(drawing, low_way | open_ways if is_limit_first else open_ways | low_way)
+
+    assert region.get_path("AD") == BYPASS
