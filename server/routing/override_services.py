@@ -21,6 +21,7 @@ from routing.override_serializers import LIMIT_FIELDS, get_limit_attribute, vali
 from routing.road_matching import (
     MAX_POINT_DISTANCE_M,
     find_roads_near,
+    get_road_name,
     has_name,
     is_along_heading,
     snap_to_road,
@@ -47,10 +48,6 @@ def find_nearest_roads(override: RestrictionOverride) -> list[Road]:
     if not roads:
         raise ValidationError({"lat": f"No road is within {MAX_POINT_DISTANCE_M} m."})
     return roads
-
-
-def get_road_name(road: Road) -> str:
-    return road.name or road.ref or ""
 
 
 def create_report(user: User, values: Mapping[str, Any]) -> RestrictionReport:

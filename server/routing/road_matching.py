@@ -24,12 +24,18 @@ from regions.roads import Road, split_refs
 MAX_POINT_DISTANCE_M = 50
 MAX_HEADING_DIFFERENCE_DEG = 45
 SAMPLE_INTERVAL_M = 10
+# A road this much farther than the nearest one may be the underpass below it.
+AMBIGUOUS_DISTANCE_M = 10
 
 
 @dataclass(frozen=True)
 class RoadMatch:
     road: Road
     span_m: tuple[float, float]
+
+
+def get_road_name(road: Road) -> str:
+    return road.name or road.ref or ""
 
 
 def normalize_name(name: str) -> str:
@@ -54,6 +60,17 @@ def find_roads_near(
     distances = {road.id: compute_distance([position], road.coordinates) for road in roads}
     near_roads = [road for road in roads if distances[road.id] <= distance_m]
     return sorted(near_roads, key=lambda road: distances[road.id])
+
+
+def find_candidate_names(store: RoadStore, position: Coordinate) -> set[str]:
+    """Return the names of the roads that `position` may mean. An unnamed road gives ""."""
+    roads = find_roads_near(store, position)
+    distances_m = [compute_distance([position], road.coordinates) for road in roads]
+    return {
+        get_road_name(road)
+        for road, distance_m in zip(roads, distances_m, strict=True)
+        if distance_m <= distances_m[0] + AMBIGUOUS_DISTANCE_M
+    }
 
 
 def is_along_heading(road: Road, position: Coordinate, heading_deg: float) -> bool:

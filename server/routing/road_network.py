@@ -14,6 +14,7 @@ from regions.approaches import build_approach_polylines
 from regions.geometry import Bbox, Coordinate, compute_bbox
 from regions.report import read_report
 from regions.restrictions import (
+    DIMENSION_KINDS,
     POSTED_KINDS,
     Restriction,
     RestrictionKind,
@@ -25,7 +26,7 @@ from regions.roads import Tags
 from regions.segment_index import SegmentIndex
 from routing.engine import EnginePool
 from routing.models import OverrideKind, RestrictionOverride
-from routing.road_matching import RoadMatch, match_roads
+from routing.road_matching import RoadMatch, find_candidate_names, match_roads
 from routing.route_request import Exclusion
 from routing.vehicle import round_half_up
 
@@ -69,6 +70,23 @@ def match_override(region_directory: Path, override: RestrictionOverride) -> lis
     return match_position(region_directory, position, override.road_name, override.radius_m)
 
 
+def find_overridden_roads(region_directory: Path, override: RestrictionOverride) -> list[RoadMatch]:
+    """If an import has renamed its road, a limit applies to the roads now at its position."""
+    matches = match_override(region_directory, override)
+    if matches or override.kind not in DIMENSION_KINDS:
+        return matches
+    position = (override.lng, override.lat)
+    names = find_candidate_names(open_region(region_directory).store, position)
+    return [
+        match
+        for name in sorted(names)
+        # With a radius, a blank name would match every unnamed road in the circle.
+        for match in match_position(
+            region_directory, position, name, override.radius_m if name else 0
+        )
+    ]
+
+
 # A new override rebuilds the network, and the other overrides need no second match.
 @lru_cache(maxsize=20_000)
 def match_position(
@@ -89,7 +107,7 @@ class RoadNetwork:
         self.removed_pass_road_ids: set[int] = set()
         added: list[Restriction] = []
         for override in overrides:
-            for match in match_override(region_directory, override):
+            for match in find_overridden_roads(region_directory, override):
                 if override.kind == OverrideKind.NOT_HAZARDOUS_PASS:
                     self.removed_pass_road_ids.add(match.road.id)
                 else:

@@ -76,6 +76,12 @@ def test_override_survives_import_with_other_way_ids(draw_map, add_override):
     assert region.get_path("AD") == BYPASS
 
 
+def test_limit_survives_import_that_renames_its_road(draw_bypass, add_override):
+    add_override(LOW_CLEARANCE)
+
+    assert draw_bypass({"name": "Renamed Road"}).get_path("AD") == BYPASS
+
+
 def test_override_whose_road_is_gone_is_marked(draw_bypass, add_override, moderator_client):
     add_override(LOW_CLEARANCE)
 
