@@ -20,6 +20,7 @@ from routing.route_enums import ManeuverType
 
 MAX_CLOSED_ROAD_COUNT = 300
 MAX_EXIT_COUNT = 12
+MAX_SEARCH_COUNT_PER_EXIT = 4
 BEARING_DISTANCE_M = 3
 MAX_STRAIGHT_ANGLE_DEG = 30
 
@@ -35,17 +36,38 @@ def find_exit_paths(search: PathSearch, car_path: TracedPath) -> list[TracedPath
     """Return the paths from the origin to an open road that pass no barrier, shortest first."""
     # Without the heading: the shortest exit may be behind the driver.
     origin = {**build_location(car_path.coordinates[0]), "minimum_reachability": 0}
-    costing = {**CAR_COSTING, "shortest": True}
-    exit_paths = []
-    for node in find_exit_nodes(search, car_path):
-        destination = {**build_location(node), "minimum_reachability": 0}
-        leg = search.engine.find_leg(origin, destination, costing, search.options.exclusions)
-        path = trace_path(search.network, leg) if leg else None
-        if path and not path.select_crossings(
-            lambda item: search.is_closed(item) and is_physical_barrier(item)
-        ):
-            exit_paths.append(path)
+    paths = (find_exit_path(search, origin, node) for node in find_exit_nodes(search, car_path))
+    exit_paths = [path for path in paths if path and not reenters_closed_road(search, path)]
     return sorted(exit_paths, key=lambda path: path.distance_m)
+
+
+def find_exit_path(search: PathSearch, origin: Json, node: Coordinate) -> TracedPath | None:
+    """Return the shortest path to `node` that passes no barrier."""
+    destination = {**build_location(node), "minimum_reachability": 0}
+    costing = {**CAR_COSTING, "shortest": True}
+    exclusions = list(search.options.exclusions)
+    for _ in range(MAX_SEARCH_COUNT_PER_EXIT):
+        leg = search.engine.find_leg(origin, destination, costing, exclusions)
+        if leg is None:
+            return None
+        path = trace_path(search.network, leg)
+        barriers = path.select_crossings(
+            lambda item: search.is_closed(item) and is_physical_barrier(item)
+        )
+        if not barriers:
+            return path
+        exclusions += [path.create_exclusion(edge) for item in barriers for edge in item.edges]
+    return None
+
+
+def reenters_closed_road(search: PathSearch, path: TracedPath) -> bool:
+    """True if `path` reaches an open road and then crosses a closed one."""
+    end_index = 0
+    for crossing in path.select_crossings(search.is_closed):
+        if crossing.start_index > end_index:
+            return True
+        end_index = max(end_index, crossing.end_index)
+    return False
 
 
 def find_exit_nodes(search: PathSearch, car_path: TracedPath) -> list[Coordinate]:

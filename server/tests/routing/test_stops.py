@@ -149,6 +149,29 @@ class TestStartOnClosedRoad:
 
         assert draw_map(drawing, ways).get_path("1A") == "1DGFBA"
 
+    def test_exit_goes_around_low_bridge_on_closed_roads(self, draw_map):
+        drawing = """
+            A-1-B---C-D
+                E---F
+        """
+        ban = {"motorhome": "no"}
+        ways = {"AB": ban, "BC": LOW_BRIDGE, "BEFC": ban, "CD": {}}
+
+        assert draw_map(drawing, ways).get_path("1D") == "1BEFCD"
+
+    def test_exit_enters_no_second_closed_road(self, draw_map):
+        drawing = """
+              B-1-C
+              |   |
+              E-F-G
+              |
+              D
+        """
+        ban = {"motorhome": "no"}
+        ways = {"BC": ban, "CG": {}, "GF": {}, "FE": ban, "BE": LOW_BRIDGE, "ED": {}}
+
+        assert draw_map(drawing, ways).get_error("1D")["code"] == "no_safe_route"
+
     @pytest.mark.parametrize(
         "tags", [LOW_BRIDGE, {"maxwidth": "2"}, {"maxweight": "5 st", "bridge": "yes"}], ids=str
     )
