@@ -111,7 +111,7 @@ def slice_line(coordinates: Sequence[Coordinate], start_m: float, end_m: float) 
     return [start, *inner_vertices, interpolate_point(coordinates, end_m)]
 
 
-def project_geometry(coordinates: ArrayLike, origin: Coordinate) -> shapely.Geometry:
+def project_geometry(coordinates: Sequence[Coordinate], origin: Coordinate) -> shapely.Geometry:
     points = project_to_meters(coordinates, origin)
     return shapely.Point(points[0]) if len(points) == 1 else shapely.LineString(points)
 

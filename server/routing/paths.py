@@ -74,4 +74,6 @@ def trace_path(
     points = np.fromiter(chain.from_iterable(coordinates), np.float64).reshape(-1, 2)
     edges = trace_edges(network.region, points)
     crossings = find_crossings(network, coordinates, edges)
-    return TracedPath(engine_leg, coordinates, points, edges, crossings, exclusions, relaxation_index)
+    return TracedPath(
+        engine_leg, coordinates, points, edges, crossings, exclusions, relaxation_index
+    )

@@ -7,7 +7,14 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-from regions.geometry import Bbox, Coordinate, compute_bbox, compute_midpoint, project_geometry
+from regions.geometry import (
+    Bbox,
+    Coordinate,
+    compute_bbox,
+    compute_midpoint,
+    project_geometry,
+    project_to_meters,
+)
 from regions.restrictions import (
     CLOSING_KINDS,
     SIZE_KINDS,
@@ -92,8 +99,9 @@ def list_nearby_restrictions(network: RoadNetwork, path: TracedPath) -> list[Jso
     indexes = [*np.searchsorted(path.offsets_m, piece_starts).tolist(), len(path.coordinates)]
     nearby: dict[Restriction, list[str]] = {}
     for start_index, end_index in pairwise(indexes):
-        if start_index < len(path.points):
-            nearby |= find_restrictions_near_line(network, path.points[start_index : end_index + 1])
+        piece = path.points[start_index : end_index + 1]
+        if len(piece) > 1:
+            nearby |= find_restrictions_near_line(network, piece)
     return merge_nearby_restrictions(
         serialize_restriction(restriction, restriction.position) | {"approachPolylines": approaches}
         for restriction, approaches in nearby.items()
@@ -109,7 +117,7 @@ def find_restrictions_near_line(
     candidates = network.find_posted_restrictions(compute_bbox(extremes, NEARBY_DISTANCE_M))
     if not candidates:
         return {}
-    geometry = project_geometry(line, origin)
+    geometry = shapely.LineString(project_to_meters(line, origin))
     shapely.prepare(geometry)
     geometries = [project_geometry(item.coordinates, origin) for item in candidates]
     is_near = shapely.dwithin(geometry, geometries, NEARBY_DISTANCE_M)
