@@ -3,22 +3,19 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
-from pathlib import Path
 
 import numpy as np
 import shapely
 
 from regions.geometry import (
     Coordinate,
-    decode_polyline,
     project_geometry,
     project_to_meters,
     slice_line,
 )
 from regions.restrictions import CLOSING_KINDS, POSTED_KINDS, Direction, Restriction
-from routing.edges import MATCH_TOLERANCE_M, Edge, trace_edges
-from routing.road_network import RoadNetwork, load_road_network
-from routing.vehicle import Vehicle
+from routing.edges import MATCH_TOLERANCE_M, Edge
+from routing.road_network import RoadNetwork
 
 # A line that only touches the end of a stretch does not cross it.
 STRETCH_INSET_M = 1.0
@@ -102,14 +99,3 @@ def merge_crossings(crossings: Iterable[Crossing]) -> list[Crossing]:
                 previous, end_index=end_index, edges=previous.edges + crossing.edges
             )
     return merged
-
-
-def find_polyline_violations(
-    region_directory: Path, polyline: str, vehicle: Vehicle
-) -> list[Restriction]:
-    """Return the restrictions on one leg's `polyline` that close their road to `vehicle`."""
-    network = load_road_network(region_directory)
-    coordinates = decode_polyline(polyline)
-    edges = trace_edges(network.region, np.asarray(coordinates))
-    crossings = merge_crossings(find_crossings(network, coordinates, edges))
-    return [item.restriction for item in crossings if vehicle.violates(item.restriction)]
