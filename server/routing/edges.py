@@ -10,7 +10,6 @@ from numpy.typing import NDArray
 from regions.geometry import (
     compute_bbox,
     compute_offsets,
-    project_geometry,
     project_to_meters,
 )
 from regions.road_store import RoadStore
@@ -122,12 +121,12 @@ def match_partial_segment(
         (start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction)
         for fraction in (0.1, 0.9)
     ]
-    projected_points = shapely.points(project_to_meters(inner_points, start))
+    projected_points = list(map(shapely.Point, project_to_meters(inner_points, start)))
     matches = []
     for road in store.find_roads(compute_bbox([inner_points[0]], MATCH_TOLERANCE_M)):
-        road_line = project_geometry(road.coordinates, start)
+        road_line = shapely.LineString(project_to_meters(road.coordinates, start))
         if shapely.dwithin(road_line, projected_points, PARTIAL_SEGMENT_TOLERANCE_M).all():
-            start_m, end_m = shapely.line_locate_point(road_line, projected_points).tolist()
+            start_m, end_m = (road_line.project(point) for point in projected_points)
             matches.append(
                 SegmentMatch(line_index, line_index + 1, road.id, start_m < end_m, False, False)
             )
