@@ -15,9 +15,11 @@ const VEHICLE = { heightM: 4.064, lengthM: 12.8, weightKg: 10_886 };
 test('seeded drives with GPS noise and wrong turns all arrive, with every prompt on time', async () => {
   test.setTimeout(DRIVE_COUNT * 10_000);
   const { api } = await createAccount();
-  const { results: campgrounds } = await api.get('/campgrounds', {
-    query: { bbox: '-180,-90,180,90' },
-  });
+  const { results } = await api.get('/campgrounds', { query: { bbox: '-180,-90,180,90' } });
+  // The seeds must select the same parks in every run: ids are random, and other tests add parks.
+  const campgrounds = results
+    .filter(({ locality }) => process.env.REGION_FILE || locality !== '')
+    .sort((first, second) => first.lat - second.lat || first.lng - second.lng);
 
   function createRouter({ lat, lng }: LatLng): Router {
     return async (origin, headingDeg, excludedPoint) => {

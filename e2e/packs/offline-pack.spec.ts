@@ -6,7 +6,8 @@ import { goOffline } from '../support/connection';
 import { expect, test } from '../support/fixtures';
 import { downloadPack, saveTrip } from './tripPacks';
 
-const { juniperFlats, nearbyPark, silverFord, parkByInterstate, lakesidePark } = locations;
+const { juniperFlats, nearbyPark, silverFord, parkByInterstate, lakesidePark, restArea } =
+  locations;
 
 test('two packs give labelled maps, place search and park details offline', async ({ page }) => {
   test.slow();
@@ -21,7 +22,9 @@ test('two packs give labelled maps, place search and park details offline', asyn
   await page.goto('/');
 
   for (const [center, zoom, label] of [
-    [juniperFlats, 8, /^\d+$/],
+    // Park pins take priority over shields, so the shield is read away from the towns.
+    [restArea, 11, /^\d+$/],
+    [juniperFlats, 8, /^(Juniper Flats|Silver Ford)$/],
     [juniperFlats, 15, /^Main St$/],
     [silverFord, 12, /^Silver Ford$/],
     [silverFord, 15, /^Assay Ave$/],

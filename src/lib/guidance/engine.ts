@@ -15,6 +15,8 @@ import { findSpanIndex, type RoutePlan } from './routePlan';
 import { getPositionAt } from './track';
 
 const REROUTE_DELAY_MS = 5000;
+/** Two outliers on either side of a dropout are 5 s apart too. */
+const MIN_OFF_ROUTE_FIX_COUNT = 3;
 const REROUTE_RETRY_DELAY_MS = 10_000;
 /** A step stays on screen until the vehicle is this far past it. */
 const STEP_EXIT_DISTANCE_M = 10;
@@ -49,9 +51,11 @@ function hasReachedStop(plan: RoutePlan, state: GuidanceState): boolean {
 }
 
 /** Timed by fixes and not by ticks, because Android suspends timers in the background. */
-function isRerouteDue({ fix, offRouteSinceMs, isRerouting, lastReroute, nowMs }: GuidanceState) {
+function isRerouteDue(state: GuidanceState): boolean {
+  const { fix, offRouteSinceMs, offRouteFixCount, isRerouting, lastReroute, nowMs } = state;
   if (fix === null || offRouteSinceMs === null || isRerouting) return false;
   if (fix.timeMs - offRouteSinceMs < REROUTE_DELAY_MS) return false;
+  if (offRouteFixCount < MIN_OFF_ROUTE_FIX_COUNT) return false;
   if (lastReroute === null) return true;
   if (lastReroute.retryAtMs !== null) return nowMs >= lastReroute.retryAtMs;
   // From the same position, such as a fuel stop away from any road, the answer would be the same.
@@ -71,6 +75,7 @@ export function continueToNextStop(plan: RoutePlan, state: GuidanceState): Guida
     matchedM: startM,
     progressM: startM,
     travelledSinceMatchM: distanceFromStopM > OFF_ROUTE_DISTANCE_M ? null : 0,
+    matchBeforeJumpM: null,
     offRouteSinceMs: null,
     lastReroute: null,
   });

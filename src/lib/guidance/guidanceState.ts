@@ -32,6 +32,8 @@ export interface GuidanceState {
   /** Where the last fix matched the route; `progressM` adds the extrapolation since. */
   matchedM: number;
   progressM: number;
+  /** The match before `matchedM` if the last one jumped ahead, as an outlier would; else null. */
+  matchBeforeJumpM: number | null;
   /** How far the last fix was from the route. */
   offsetM: number;
   /** Null until the vehicle has been matched to this route, or since guidance was resumed. */
@@ -39,6 +41,7 @@ export interface GuidanceState {
   /** False while the vehicle may be on any leg, as at the start of a trip's second day. */
   isLegKnown: boolean;
   offRouteSinceMs: number | null;
+  offRouteFixCount: number;
 
   isRerouting: boolean;
   /** The last reroute since the vehicle was on route. `retryAtMs` is set if it may be repeated. */
@@ -97,6 +100,8 @@ export function createGuidanceState(nowMs: number): GuidanceState {
     travelledSinceMatchM: null,
     isLegKnown: false,
     offRouteSinceMs: null,
+    offRouteFixCount: 0,
+    matchBeforeJumpM: null,
     isRerouting: false,
     lastReroute: null,
     departureAnnouncedLegIndex: null,

@@ -32,10 +32,15 @@ function findPredecessor(state: GuidanceState, fix: LocationFix): LocationFix | 
   return candidates.find((previous) => previous && isPlausibleSuccessor(previous, fix)) ?? null;
 }
 
+/** The distance since the last fix according to the reported speeds, which an outlier leaves true. */
+function measureOdometer(state: GuidanceState, fix: LocationFix, motion: Motion): number {
+  const elapsedS = state.fix === null ? 0 : Math.max(0, fix.timeMs - state.fix.timeMs) / 1000;
+  return ((state.speedMps + motion.speedMps) / 2) * elapsedS;
+}
+
 function measureTravel(state: GuidanceState, fix: LocationFix, motion: Motion): number | null {
   if (state.travelledSinceMatchM === null || state.fix === null) return null;
-  const elapsedS = Math.max(0, fix.timeMs - state.fix.timeMs) / 1000;
-  const odometerM = ((state.speedMps + motion.speedMps) / 2) * elapsedS;
+  const odometerM = measureOdometer(state, fix, motion);
   const displacementM = getDistanceM(state.fix, fix) - getAccuracyM(fix) - getAccuracyM(state.fix);
   return state.travelledSinceMatchM + Math.max(odometerM, displacementM);
 }
@@ -91,6 +96,13 @@ export function applyFix(
   });
   const isOffRoute = match.offsetM > OFF_ROUTE_DISTANCE_M;
   if (isOffRoute && accuracyM > match.offsetM) return null;
+  if (isOffRoute && state.matchBeforeJumpM !== null) {
+    return applyFix(
+      plan,
+      { ...state, matchedM: state.matchBeforeJumpM, matchBeforeJumpM: null },
+      fix,
+    );
+  }
 
   const measured: GuidanceState = {
     ...state,
@@ -111,13 +123,18 @@ export function applyFix(
       progressM: lastMatchM,
       travelledSinceMatchM: travelledM,
       offRouteSinceMs: state.offRouteSinceMs ?? fix.timeMs,
+      offRouteFixCount: state.offRouteSinceMs === null ? 1 : state.offRouteFixCount + 1,
     };
   }
   const matchedM = settleMatch(state, match, motion);
+  const expectedM = lastMatchM + measureOdometer(state, fix, motion);
+  const hasJumped = isOnRoute(state) && matchedM - expectedM > OFF_ROUTE_DISTANCE_M;
   return {
     ...measured,
     matchedM,
-    progressM: matchedM,
+    matchBeforeJumpM: hasJumped ? lastMatchM : null,
+    // Prompts follow progress and are spoken once, so a jump waits for the next fix to confirm it.
+    progressM: hasJumped && state.matchBeforeJumpM === null ? expectedM : matchedM,
     travelledSinceMatchM: 0,
     offRouteSinceMs: null,
     lastReroute: null,

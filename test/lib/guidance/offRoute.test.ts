@@ -116,3 +116,37 @@ test('measures the bearing and distance back to the route', () => {
   expect(wayBack.distanceM).toBeCloseTo(400, -1);
   expect(wayBack.bearingDeg).toBeCloseTo(270, -1);
 });
+
+test('does not reroute on two outliers with a dropout between them', () => {
+  const { gps, rerouteTimesMs, loseSignalFor } = leaveRoute();
+
+  loseSignalFor(6);
+  gps.sendFix([70, 600]);
+
+  expect(rerouteTimesMs).toEqual([]);
+});
+
+test('recovers from an outlier that lands on the route ahead', () => {
+  const { gps, rerouteTimesMs, session, loseSignalFor } = createEngineDriver(drawTownRoute());
+  gps.driveTo([0, 300]);
+  loseSignalFor(2);
+
+  gps.sendFix([0, 450]);
+  loseSignalFor(2);
+  gps.point = [0, 300];
+  gps.standFor(10);
+
+  expect(rerouteTimesMs).toEqual([]);
+  expect(session.state.progressM).toBeCloseTo(300, -1);
+});
+
+test('an outlier on the route ahead does not advance the progress', () => {
+  const { gps, session, loseSignalFor } = createEngineDriver(drawTownRoute());
+  gps.driveTo([0, 300]);
+  gps.standFor(1);
+  loseSignalFor(2);
+
+  gps.sendFix([0, 450]);
+
+  expect(session.state.progressM).toBeCloseTo(300, -1);
+});
