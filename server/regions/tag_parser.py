@@ -8,6 +8,7 @@ from regions.limit_values import UNLIMITED_WORDS, SpecialValue, parse_limit_valu
 from regions.restrictions import Direction, RestrictionKind, Rule, VehicleClass
 from regions.road_tags import is_rough, is_unpaved
 from regions.roads import Structure, Tags, get_structure
+from regions.size_conditions import CONDITIONAL_ACCESS_KEYS, convert_size_conditions
 
 LIMIT_KINDS_BY_KEY = {
     "maxheight": RestrictionKind.HEIGHT,
@@ -63,7 +64,9 @@ def parse_way_rules(tags: Tags) -> list[Rule]:
 
 
 def has_node_rules(tags: Tags) -> bool:
-    return is_height_restrictor(tags) or any(key.partition(":")[0] in RULE_KEYS for key in tags)
+    return is_height_restrictor(tags) or any(
+        key.partition(":")[0] in RULE_KEYS or key in CONDITIONAL_ACCESS_KEYS for key in tags
+    )
 
 
 def parse_node_rules(node_tags: Tags, way_tags: Tags) -> list[Rule]:
@@ -71,12 +74,6 @@ def parse_node_rules(node_tags: Tags, way_tags: Tags) -> list[Rule]:
     rules = [
         replace(rule, direction=Direction.BOTH) for rule in parse_tag_rules(node_tags, way_tags)
     ]
-    has_height = any(
-        rule.kind is RestrictionKind.HEIGHT and rule.applies_to is VehicleClass.ALL
-        for rule in rules
-    )
-    if is_height_restrictor(node_tags) and not has_height:
-        rules.append(Rule(RestrictionKind.HEIGHT))
     return list(dict.fromkeys(rules))
 
 
@@ -95,11 +92,17 @@ def parse_tag_rules(tags: Tags, way_tags: Tags) -> list[Rule]:
                 replace(rule, direction=direction, is_destination_only=is_exempt)
                 for direction in clause.directions
             )
+    has_height = any(
+        rule.kind is RestrictionKind.HEIGHT and rule.applies_to is VehicleClass.ALL
+        for rule in rules
+    )
+    if is_height_restrictor(tags) and not has_height:
+        rules.append(Rule(RestrictionKind.HEIGHT))
     return merge_directions(select_lowest_limits(rules))
 
 
 def parse_clauses(tags: Tags) -> Iterator[Clause]:
-    for full_key, text in tags.items():
+    for full_key, text in [*tags.items(), *convert_size_conditions(tags)]:
         key, *qualifier_list = full_key.split(":")
         if key not in RULE_KEYS:
             continue
