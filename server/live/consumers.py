@@ -3,6 +3,7 @@
 import asyncio
 import re
 from typing import Any
+from uuid import UUID
 
 import orjson
 from channels.db import database_sync_to_async
@@ -10,7 +11,8 @@ from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from rest_framework.exceptions import AuthenticationFailed
 
 from accounts.authentication import DeviceTokenAuthentication
-from accounts.models import User
+from accounts.models import DeviceSession
+from accounts.tokens import SESSION_CLAIM
 from live.events import get_user_topic
 
 AUTHENTICATION_TIMEOUT_S = 10
@@ -21,12 +23,17 @@ CLOSE_CODE_UNAUTHENTICATED = 4401
 
 
 @database_sync_to_async
-def find_token_user(access_token: str) -> User | None:
-    authentication = DeviceTokenAuthentication()
+def find_token_session(access_token: str) -> DeviceSession | None:
     try:
-        return authentication.get_user(authentication.get_validated_token(access_token.encode()))
+        token = DeviceTokenAuthentication().get_validated_token(access_token.encode())
     except AuthenticationFailed:
         return None
+    return DeviceSession.objects.filter(id=token[SESSION_CLAIM]).first()
+
+
+@database_sync_to_async
+def is_session_revoked(session_id: UUID) -> bool:
+    return not DeviceSession.objects.filter(id=session_id).exists()
 
 
 def is_valid_topic_list(topics: object) -> bool:
@@ -69,11 +76,12 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
 
     async def authenticate_user(self, access_token: str) -> None:
         self.authentication_timeout.cancel()
-        user = await find_token_user(access_token)
-        if user is None:
+        session = await find_token_session(access_token)
+        if session is None:
             await self.close(CLOSE_CODE_UNAUTHENTICATED)
             return
-        self.user_topic = get_user_topic(user.id)
+        self.session_id = session.id
+        self.user_topic = get_user_topic(session.user_id)
         await self.replace_topics({self.user_topic})
         await self.send_json({"type": "authenticated"})
 
@@ -89,4 +97,8 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         await self.replace_topics(set())
 
     async def forward_event(self, message: dict[str, Any]) -> None:
-        await self.send_json(message["event"])
+        # A socket outlives its access token, so private events check for a sign-out first.
+        if message["topic"] == self.user_topic and await is_session_revoked(self.session_id):
+            await self.close(CLOSE_CODE_UNAUTHENTICATED)
+        else:
+            await self.send_json(message["event"])

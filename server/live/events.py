@@ -27,7 +27,7 @@ def send_event(topic: str, event: Mapping[str, Any]) -> None:
     assert channel_layer is not None
     try:
         async_to_sync(channel_layer.group_send)(
-            topic, {"type": "forward.event", "event": dict(event)}
+            topic, {"type": "forward.event", "topic": topic, "event": dict(event)}
         )
     except (RedisError, OSError):
         # The write has committed, so the request must not fail.

@@ -3,6 +3,7 @@ import json
 import pytest
 from asgiref.sync import sync_to_async
 from asgiref.testing import ApplicationCommunicator
+from channels.db import database_sync_to_async
 
 from accounts.tokens import create_device_session
 from live import consumers
@@ -47,6 +48,14 @@ async def test_user_receives_their_own_events(signed_in_socket, user):
     await sync_to_async(send_event)(get_user_topic(user.id), EVENT)
 
     assert json.loads((await signed_in_socket.receive_output(5))["text"]) == EVENT
+
+
+async def test_signed_out_device_receives_no_user_event(signed_in_socket, user):
+    await database_sync_to_async(user.device_sessions.all().delete)()
+
+    await sync_to_async(send_event)(get_user_topic(user.id), EVENT)
+
+    assert (await signed_in_socket.receive_output(5))["code"] == 4401
 
 
 async def test_subscriber_receives_topic_events(signed_in_socket):
