@@ -4,8 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from django.conf import settings
-from django.db import transaction
-from django.db.models import F
+from django.db import connection
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import Throttled
@@ -13,6 +12,18 @@ from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 from core.models import RateLimitCounter
+
+# One atomic statement. The ORM's upsert cannot read the existing row.
+COUNT_REQUEST_SQL = f"""
+INSERT INTO {RateLimitCounter._meta.db_table} AS counter (key, request_count, expires_at)
+VALUES (%(key)s, 1, %(expires_at)s)
+ON CONFLICT (key) DO UPDATE SET
+    request_count =
+        CASE WHEN counter.expires_at > %(now)s THEN counter.request_count + 1 ELSE 1 END,
+    expires_at =
+        CASE WHEN counter.expires_at > %(now)s THEN counter.expires_at ELSE %(expires_at)s END
+RETURNING request_count, expires_at
+"""
 
 
 @dataclass(frozen=True)
@@ -26,24 +37,13 @@ def enforce_rate_limit(limit: RateLimit, identity: object) -> None:
     """Count one request by `identity`, and raise a 429 when it exceeds `limit`."""
     now = timezone.now()
     key = salted_hmac(limit.scope, str(identity), algorithm="sha256").hexdigest()
-    max_count = limit.request_count * settings.RATE_LIMIT_MULTIPLIER
-    # The usual case is one statement. PostgreSQL rechecks its condition under the row lock.
-    open_counters = RateLimitCounter.objects.filter(
-        key=key, expires_at__gt=now, request_count__lt=max_count
-    )
-    if open_counters.update(request_count=F("request_count") + 1):
-        return
-    with transaction.atomic():
-        counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
-            key=key, defaults={"expires_at": now + limit.window}
+    with connection.cursor() as cursor:
+        cursor.execute(
+            COUNT_REQUEST_SQL, {"key": key, "now": now, "expires_at": now + limit.window}
         )
-        if counter.expires_at <= now:
-            counter.request_count = 0
-            counter.expires_at = now + limit.window
-        if counter.request_count >= max_count:
-            raise Throttled(wait=(counter.expires_at - now).total_seconds())
-        counter.request_count += 1
-        counter.save()
+        request_count, expires_at = cursor.fetchone()
+    if request_count > limit.request_count * settings.RATE_LIMIT_MULTIPLIER:
+        raise Throttled(wait=(expires_at - now).total_seconds())
 
 
 def get_client_address(request: Request) -> str:
