@@ -1,7 +1,8 @@
 """Splits a line into the road edges that it follows."""
 
-from collections import defaultdict
 from dataclasses import dataclass
+from itertools import groupby
+from operator import attrgetter
 
 import numpy as np
 import shapely
@@ -9,7 +10,7 @@ from numpy.typing import NDArray
 
 from regions.geometry import (
     compute_bbox,
-    compute_offsets,
+    compute_segment_vectors,
     project_to_meters,
 )
 from regions.road_store import RoadStore
@@ -101,15 +102,27 @@ def match_line(
     store: RoadStore, index: SegmentIndex, line: NDArray[np.float64]
 ) -> list[list[SegmentMatch]]:
     """Return the alternative matches of each part, in order. Unmatched slivers are left out."""
-    matches_by_index: defaultdict[int, list[SegmentMatch]] = defaultdict(list)
-    is_matched = np.zeros(len(line) - 1, dtype=bool)
-    for match in index.match_segments(line):
-        matches_by_index[match.start_index].append(match)
-        is_matched[match.start_index : match.end_index] = True
-    for line_index in np.flatnonzero(~is_matched).tolist():
-        if compute_offsets(line[line_index : line_index + 2])[-1] > MATCH_TOLERANCE_M:
-            matches_by_index[line_index] = match_partial_segment(store, line, line_index)
-    return [matches_by_index[line_index] for line_index in sorted(matches_by_index)]
+    match_groups = []
+    end_index = 0
+    for start_index, group in groupby(index.match_segments(line), attrgetter("start_index")):
+        if end_index < start_index:
+            match_groups += match_gap(store, line, end_index, start_index)
+        matches = list(group)
+        match_groups.append(matches)
+        end_index = matches[0].end_index
+    return match_groups + match_gap(store, line, end_index, len(line) - 1)
+
+
+def match_gap(
+    store: RoadStore, line: NDArray[np.float64], start_index: int, end_index: int
+) -> list[list[SegmentMatch]]:
+    """Match the segments between two indexes of `line`, which the segment index does not hold."""
+    lengths_m = np.hypot(*compute_segment_vectors(line[start_index : end_index + 1]).T).tolist()
+    return [
+        match_partial_segment(store, line, line_index)
+        for line_index, length_m in enumerate(lengths_m, start_index)
+        if length_m > MATCH_TOLERANCE_M
+    ]
 
 
 def match_partial_segment(

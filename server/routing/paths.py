@@ -73,7 +73,7 @@ def trace_path(
     coordinates = decode_polyline(engine_leg["shape"])
     points = np.fromiter(chain.from_iterable(coordinates), np.float64).reshape(-1, 2)
     edges = trace_edges(network.region, points)
-    crossings = find_crossings(network, coordinates, edges)
+    crossings = find_crossings(network, points, edges)
     return TracedPath(
         engine_leg, coordinates, points, edges, crossings, exclusions, relaxation_index
     )

@@ -3,9 +3,11 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
+from functools import cache
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 
 from regions.geometry import (
     Coordinate,
@@ -32,18 +34,23 @@ class Crossing:
 
 
 def find_crossings(
-    network: RoadNetwork, coordinates: Sequence[Coordinate], edges: Sequence[Edge]
+    network: RoadNetwork, points: NDArray[np.float64], edges: Sequence[Edge]
 ) -> list[Crossing]:
     """Return one crossing for each edge and restriction that applies in its travel direction."""
     road_ids = {road_id for edge in edges for road_id in (edge.road_id, *edge.overlapping_road_ids)}
     restrictions_by_road_id: defaultdict[int, list[Restriction]] = defaultdict(list)
     for restriction in network.get_restrictions(road_ids):
         restrictions_by_road_id[restriction.road_id].append(restriction)
+    # Cached for this call only: a prepared geometry is not thread-safe.
+    get_geometry = cache(project_restriction)
     crossings = []
     for edge in edges:
         for restriction in select_edge_restrictions(edge, restrictions_by_road_id):
-            line = coordinates[edge.start_index : edge.end_index + 1]
-            if overlap := find_overlap(restriction, line):
+            if restriction.span_m is None:
+                crossings.append(Crossing(restriction, edge.start_index, edge.end_index, (edge,)))
+                continue
+            line = points[edge.start_index : edge.end_index + 1]
+            if overlap := find_overlap(restriction, get_geometry(restriction), line):
                 start_index, end_index = (edge.start_index + index for index in overlap)
                 crossings.append(Crossing(restriction, start_index, end_index, (edge,)))
     return sorted(crossings, key=lambda crossing: crossing.start_index)
@@ -63,18 +70,26 @@ def select_edge_restrictions(
                 yield restriction
 
 
-def find_overlap(restriction: Restriction, line: Sequence[Coordinate]) -> tuple[int, int] | None:
-    """Return the indexes that enclose the overlap. `line` is a part of the restriction's road."""
-    if restriction.span_m is None:
-        return 0, len(line) - 1
+def project_restriction(restriction: Restriction) -> shapely.Geometry:
+    """Return the restricted part of a road, in metres from its first coordinate."""
     restricted: Sequence[Coordinate] = restriction.coordinates
-    length_m = restriction.span_m[1] - restriction.span_m[0]
-    if length_m > 3 * STRETCH_INSET_M:
-        restricted = slice_line(restricted, STRETCH_INSET_M, length_m - STRETCH_INSET_M)
-    points = project_to_meters(line, line[0])
-    segments = shapely.linestrings(np.stack([points[:-1], points[1:]], axis=1))
-    geometry = project_geometry(restricted, line[0])
+    start_m, end_m = restriction.span_m or (0, 0)
+    if end_m - start_m > 3 * STRETCH_INSET_M:
+        restricted = slice_line(restricted, STRETCH_INSET_M, end_m - start_m - STRETCH_INSET_M)
+    geometry = project_geometry(restricted, restriction.coordinates[0])
     shapely.prepare(geometry)
+    return geometry
+
+
+def find_overlap(
+    restriction: Restriction, geometry: shapely.Geometry, line: NDArray[np.float64]
+) -> tuple[int, int] | None:
+    """Return the indexes that enclose the overlap. `line` is a part of the restriction's road."""
+    points = project_to_meters(line, restriction.coordinates[0])
+    end_segments = shapely.linestrings([points[:2], points[-2:]])
+    if shapely.dwithin(geometry, end_segments, MATCH_TOLERANCE_M).all():
+        return 0, len(line) - 1
+    segments = shapely.linestrings(np.stack([points[:-1], points[1:]], axis=1))
     indexes = np.flatnonzero(shapely.dwithin(geometry, segments, MATCH_TOLERANCE_M))
     return (int(indexes[0]), int(indexes[-1]) + 1) if len(indexes) else None
 
