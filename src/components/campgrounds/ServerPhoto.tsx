@@ -9,7 +9,7 @@ export function ServerPhoto({ path, ...imageProps }: { path: string } & ImagePro
   const { apiBaseUrl } = useServices();
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={apiBaseUrl + path}
       recyclingKey={path}
       transition={durations.normal}

@@ -25,7 +25,8 @@ export function LocalPhotoGrid({
         <View key={photo.id}>
           <Image
             source={getPhotoUri(photo.path)}
-            alt={t('label', { number: index + 1, total: photos.length })}
+            accessible
+            accessibilityLabel={t('label', { number: index + 1, total: photos.length })}
             style={styles.photo}
           />
           {onRemove && (

@@ -55,7 +55,8 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             <ServerPhoto
               path={item.path}
               contentFit="contain"
-              alt={t('label', { number: itemIndex + 1, total })}
+              accessible
+              accessibilityLabel={t('label', { number: itemIndex + 1, total })}
             />
           </View>
         )}
