@@ -5,6 +5,7 @@
   border-radius: var(--radius-xl);
   background: var(--color-surfaceRaised);
   color: inherit;
+  text-align: start;
   font: var(--font-support);
 
   &[open] {
