@@ -7,11 +7,12 @@ import {
   Card,
   createStyles,
   Icon,
+  type IconName,
   Skeleton,
   SkeletonGroup,
   Text,
+  useIsTextCrowded,
   useUnitSystem,
-  type IconName,
 } from '@/components/ui';
 import { useActiveRv } from '@/components/vehicles/useActiveRv';
 import {
@@ -65,15 +66,18 @@ function useSummaryTexts({ campground, origin }: CampgroundSummaryProps) {
 export function CampgroundSummary({ campground, origin }: CampgroundSummaryProps) {
   const { t } = useTranslation('campgrounds');
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   const landscape = useMemo(() => createLandscape(campground), [campground]);
   const { subtitle, fit, fitLabel, hookups } = useSummaryTexts({ campground, origin });
   const { name, avgRating, reviewCount, thumbnailPath } = campground;
   return (
     <View style={styles.row}>
-      <View style={styles.picture}>
-        <LandscapePicture landscape={landscape} />
-        {thumbnailPath !== null && <ServerPhoto path={thumbnailPath} />}
-      </View>
+      {!isTextCrowded && (
+        <View style={styles.picture}>
+          <LandscapePicture landscape={landscape} />
+          {thumbnailPath !== null && <ServerPhoto path={thumbnailPath} />}
+        </View>
+      )}
       <View style={styles.body}>
         <Text variant="card" numberOfLines={2}>
           {name}

@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, createStyles, IconTile, useUnitSystem } from '@/components/ui';
+import { Button, createStyles, IconTile, Text, useUnitSystem } from '@/components/ui';
 import { estimateStop } from '@/lib/guidance/driveFigures';
 import { radii, spacing } from '@/lib/theme';
 
-import { DrivingText } from './DrivingText';
 import { formatEstimate } from './formatEstimate';
 import { getStopLabel } from './stepLabels';
 import { useGuidance, useSession } from './useGuidance';
@@ -30,12 +29,12 @@ function NextStop({ onEnd }: { onEnd: () => void }) {
     <>
       <View style={styles.nextStop}>
         <View style={styles.text}>
-          <DrivingText variant="card" numberOfLines={2}>
+          <Text variant="card" numberOfLines={2}>
             {t('options.nextStop', { name: label })}
-          </DrivingText>
-          <DrivingText variant="support" color="textSecondary">
+          </Text>
+          <Text variant="support" color="textSecondary">
             {summary}
-          </DrivingText>
+          </Text>
         </View>
         {canSkip && (
           <Button
@@ -75,12 +74,12 @@ export function ArrivalPanel({ onEnd }: { onEnd: () => void }) {
       <View role="status" style={styles.row}>
         <IconTile icon={isFinal ? 'flag' : 'checkmark'} tone="success" size={56} shape="circle" />
         <View style={styles.text}>
-          <DrivingText variant="eyebrow" color="successText">
+          <Text variant="eyebrow" color="successText">
             {t(isFinal ? 'arrival.arrived' : 'arrival.stopReached')}
-          </DrivingText>
-          <DrivingText variant="sheet" role="heading" numberOfLines={2}>
+          </Text>
+          <Text variant="sheet" role="heading" numberOfLines={2}>
             {label}
-          </DrivingText>
+          </Text>
         </View>
       </View>
       {isFinal ? (

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type Action, Button, createStyles, ThemeContext, themes } from '@/components/ui';
+import { type Action, Button, createStyles, Text, ThemeContext, themes } from '@/components/ui';
 import { floatingShadow, palettes, radii, spacing } from '@/lib/theme';
-
-import { DrivingText } from './DrivingText';
 
 interface DriveBannerProps {
   leading?: ReactNode;
@@ -34,10 +32,10 @@ export function DriveBanner({
   ));
   const text = (
     <View style={styles.text}>
-      <DrivingText variant="section">{title}</DrivingText>
-      <DrivingText color={tone === 'danger' ? 'text' : 'textSecondary'} style={styles.detail}>
+      <Text variant="section">{title}</Text>
+      <Text color={tone === 'danger' ? 'text' : 'textSecondary'} style={styles.detail}>
         {detail}
-      </DrivingText>
+      </Text>
     </View>
   );
   return (

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Badge, createStyles, Icon, IconButton, useUnitSystem } from '@/components/ui';
+import { Badge, createStyles, Icon, IconButton, Text, useUnitSystem } from '@/components/ui';
 import { estimateStop } from '@/lib/guidance/driveFigures';
 import { radii, sizes, spacing } from '@/lib/theme';
 
-import { DrivingText } from './DrivingText';
 import { formatEstimate } from './formatEstimate';
 import { getStopLabel } from './stepLabels';
 import { useSession } from './useGuidance';
@@ -29,19 +28,19 @@ function EtaButton({ onPress }: { onPress: () => void }) {
       style={({ pressed }) => [styles.eta, pressed && styles.pressed]}
     >
       <View style={styles.timeRow}>
-        <DrivingText variant="hero" style={styles.time}>
+        <Text variant="hero" style={styles.time}>
           {time}
-        </DrivingText>
+        </Text>
         {delay && <Badge label={delay} tone="error" />}
         <Icon name="chevron-up" size={20} color="textMuted" />
       </View>
-      <DrivingText color="textSecondary" numberOfLines={1} style={styles.summary}>
+      <Text color="textSecondary" numberOfLines={1} style={styles.summary}>
         {summary}
-      </DrivingText>
+      </Text>
       {stopLabel && (
-        <DrivingText variant="support" color="textMuted" numberOfLines={1}>
+        <Text variant="support" color="textMuted" numberOfLines={1}>
           {t('options.nextStop', { name: stopLabel })}
-        </DrivingText>
+        </Text>
       )}
     </Pressable>
   );

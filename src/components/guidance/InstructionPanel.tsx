@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { createStyles, Icon, ThemeContext, themes, useUnitSystem } from '@/components/ui';
+import { createStyles, Icon, Text, ThemeContext, themes, useUnitSystem } from '@/components/ui';
 import { getTurnAngleDeg } from '@/lib/geo/geometry';
 import { measureWayBack } from '@/lib/guidance/driveFigures';
 import { isOnRoute } from '@/lib/guidance/guidanceState';
@@ -10,7 +10,6 @@ import type { GuidanceSession } from '@/lib/guidance/session';
 import { floatingShadow, palettes, radii, spacing } from '@/lib/theme';
 import { formatDistance } from '@/lib/units';
 
-import { DrivingText } from './DrivingText';
 import { ManeuverCard } from './ManeuverCard';
 import { useSession } from './useGuidance';
 
@@ -31,10 +30,10 @@ function StatusCard({ icon, title, detail, isDanger = false }: StatusCardProps) 
     <View role={isDanger ? 'alert' : 'status'} style={[styles.status, isDanger && styles.danger]}>
       <View style={styles.statusIcon}>{icon}</View>
       <View style={styles.statusText}>
-        <DrivingText variant="hero" role="heading" style={styles.statusTitle}>
+        <Text variant="hero" role="heading" style={styles.statusTitle}>
           {title}
-        </DrivingText>
-        {detail && <DrivingText color={isDanger ? 'text' : 'textSecondary'}>{detail}</DrivingText>}
+        </Text>
+        {detail && <Text color={isDanger ? 'text' : 'textSecondary'}>{detail}</Text>}
       </View>
     </View>
   );

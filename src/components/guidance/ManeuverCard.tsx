@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { createStyles, useTheme, useUnitSystem } from '@/components/ui';
+import { createStyles, Text, useTheme, useUnitSystem } from '@/components/ui';
 import {
   getCurrentStep,
   getDistanceToStepM,
@@ -12,7 +12,6 @@ import type { Step } from '@/lib/guidance/routePlan';
 import { fontFamilies, radii, spacing } from '@/lib/theme';
 import { getDistanceParts } from '@/lib/units';
 
-import { DrivingText } from './DrivingText';
 import { LaneGuide } from './LaneGuide';
 import { ManeuverIcon } from './ManeuverIcon';
 import { RouteShield } from './RouteShield';
@@ -35,12 +34,12 @@ function StepDistance() {
       : getDistanceParts(distanceM, unitSystem);
   });
   return (
-    <DrivingText testID="maneuver-distance" style={styles.distance}>
+    <Text testID="maneuver-distance" style={styles.distance}>
       {value}
-      <DrivingText color="textSecondary" style={styles.unit}>
+      <Text color="textSecondary" style={styles.unit}>
         {unit && ` ${unit}`}
-      </DrivingText>
-    </DrivingText>
+      </Text>
+    </Text>
   );
 }
 
@@ -86,7 +85,7 @@ export function ManeuverCard() {
             <StepDistance />
             {exit && (
               <View style={styles.exit}>
-                <DrivingText style={styles.exitText}>{exit}</DrivingText>
+                <Text style={styles.exitText}>{exit}</Text>
               </View>
             )}
           </View>
@@ -94,27 +93,27 @@ export function ManeuverCard() {
             {roadRefs.map((roadRef) => (
               <RouteShield key={roadRef} roadRef={roadRef} />
             ))}
-            <DrivingText role="heading" numberOfLines={2} style={styles.title}>
+            <Text role="heading" numberOfLines={2} style={styles.title}>
               {title}
-            </DrivingText>
+            </Text>
           </View>
           {detail && (
-            <DrivingText color="textSecondary" numberOfLines={1} style={styles.detail}>
+            <Text color="textSecondary" numberOfLines={1} style={styles.detail}>
               {detail}
-            </DrivingText>
+            </Text>
           )}
         </View>
       </Pressable>
       {isNear && lanes.length > 1 && <LaneGuide lanes={lanes} />}
       {isNear && thenStep && (
         <View style={styles.then}>
-          <DrivingText variant="section" color="textSecondary">
+          <Text variant="section" color="textSecondary">
             {t('maneuver.then')}
-          </DrivingText>
+          </Text>
           <StepIcon step={thenStep} size={26} />
-          <DrivingText variant="section" numberOfLines={1} style={styles.thenTitle}>
+          <Text variant="section" numberOfLines={1} style={styles.thenTitle}>
             {getStepLabels(thenStep, stops).title}
-          </DrivingText>
+          </Text>
         </View>
       )}
     </View>

@@ -4,8 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Badge, Button, createStyles, OfflineBanner, useDialog } from '@/components/ui';
-import { floatingShadow, radii, spacing } from '@/lib/theme';
+import {
+  Badge,
+  Button,
+  createStyles,
+  MaxFontScaleContext,
+  OfflineBanner,
+  useDialog,
+} from '@/components/ui';
+import { floatingShadow, MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/lib/theme';
 
 import { ArrivalPanel } from './ArrivalPanel';
 import { BannerSlot } from './BannerSlot';
@@ -23,6 +30,14 @@ const LANDSCAPE_COLUMN_WIDTH = 360;
 const ATTRIBUTION_HEIGHT = 28;
 /** The instruction panel at its tallest, which the route overview stays below. */
 const INSTRUCTION_HEIGHT = 230;
+/** The shorter side of the smallest window, which the panels fill at the default text size. */
+const MIN_WINDOW_SIDE = 320;
+
+/** The panels' text is already large, so it grows only as far as the window has room. */
+function getMaxFontScale(width: number, height: number): number {
+  const windowScale = Math.min(width, height) / MIN_WINDOW_SIDE;
+  return Math.max(1, Math.min(windowScale, MAX_OVERLAY_FONT_SCALE));
+}
 
 function StatusPills() {
   const { t } = useTranslation('guidance');
@@ -122,39 +137,43 @@ function DrivingScreen() {
   return (
     <View testID="navigation-screen" style={styles.screen}>
       <DrivingMap cameraMode={cameraMode} mapWindow={mapWindow} onUserGesture={leaveFollowMode} />
-      {isLandscape ? (
-        <View
-          style={[
-            styles.overlay,
-            styles.landscape,
-            {
-              paddingTop: insets.top + MARGIN,
-              paddingRight: insets.right + MARGIN,
-              paddingBottom: insets.bottom + MARGIN + ATTRIBUTION_HEIGHT,
-              paddingLeft: insets.left + MARGIN,
-            },
-          ]}
-        >
-          <View style={[styles.column, { width: columnWidth }]}>
-            {instructions}
+      <MaxFontScaleContext value={getMaxFontScale(width, height)}>
+        {isLandscape ? (
+          <View
+            style={[
+              styles.overlay,
+              styles.landscape,
+              {
+                paddingTop: insets.top + MARGIN,
+                paddingRight: insets.right + MARGIN,
+                paddingBottom: insets.bottom + MARGIN + ATTRIBUTION_HEIGHT,
+                paddingLeft: insets.left + MARGIN,
+              },
+            ]}
+          >
+            <View style={[styles.column, { width: columnWidth }]}>
+              {instructions}
+              {bar}
+            </View>
+            <View style={[styles.stack, styles.fill]}>
+              <BannerSlot />
+              {mapControls}
+            </View>
+          </View>
+        ) : (
+          <View style={styles.overlay}>
+            <View style={[styles.fill, { padding: MARGIN, paddingTop: insets.top + MARGIN }]}>
+              {instructions}
+              {mapControls}
+            </View>
             {bar}
           </View>
-          <View style={[styles.stack, styles.fill]}>
-            <BannerSlot />
-            {mapControls}
-          </View>
-        </View>
-      ) : (
-        <View style={styles.overlay}>
-          <View style={[styles.fill, { padding: MARGIN, paddingTop: insets.top + MARGIN }]}>
-            {instructions}
-            {mapControls}
-          </View>
-          {bar}
-        </View>
-      )}
+        )}
+      </MaxFontScaleContext>
       {isOptionsSheetOpen && isDriving && (
-        <DriveOptionsSheet onClose={() => setIsOptionsSheetOpen(false)} />
+        <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+          <DriveOptionsSheet onClose={() => setIsOptionsSheetOpen(false)} />
+        </MaxFontScaleContext>
       )}
     </View>
   );

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { Text } from '@/components/ui';
 import { fontFamilies, radii, spacing } from '@/lib/theme';
 
-import { DrivingText } from './DrivingText';
 import { SIGN_COLORS } from './signColors';
 
 const HEIGHT = 34;
@@ -33,9 +33,9 @@ export function RouteShield({ roadRef }: { roadRef: string }) {
   if (number === undefined) {
     return (
       <View style={styles.plate}>
-        <DrivingText style={styles.number} numberOfLines={1}>
+        <Text style={styles.number} numberOfLines={1}>
           {roadRef}
-        </DrivingText>
+        </Text>
       </View>
     );
   }
@@ -47,12 +47,12 @@ export function RouteShield({ roadRef }: { roadRef: string }) {
           <ShieldShape network={network} />
         </Svg>
       </View>
-      <DrivingText
+      <Text
         allowFontScaling={false}
         style={[styles.number, network === 'I' && styles.interstateNumber]}
       >
         {number}
-      </DrivingText>
+      </Text>
     </View>
   );
 }

@@ -6,7 +6,6 @@ import { findLimitAhead, getSpeedLimitKph } from '@/lib/guidance/driveFigures';
 import { floatingShadow, radii, spacing } from '@/lib/theme';
 import { formatDistance, getSpeedParts } from '@/lib/units';
 
-import { DrivingText } from './DrivingText';
 import { RegulatorySign, RestrictionSign } from './RoadSigns';
 import { useSession } from './useGuidance';
 
@@ -85,12 +84,12 @@ export function LimitAhead() {
     <View testID="limit-ahead" style={[styles.panel, styles.limit]}>
       <RestrictionSign restriction={limit.restriction} />
       <View style={styles.limitText}>
-        <DrivingText variant="figure">{limit.distance}</DrivingText>
+        <Text variant="figure">{limit.distance}</Text>
         <View style={styles.fit}>
           <Icon name="checkmark-circle" size={16} color="successText" />
-          <DrivingText variant="label" color="successText">
+          <Text variant="label" color="successText">
             {t('banner.fits')}
-          </DrivingText>
+          </Text>
         </View>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, createStyles, IconTile, Text } from '@/components/ui';
+import { Button, Card, createStyles, IconTile, Text, useIsTextCrowded } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
 import { useLocationPermission } from './useLocation';
@@ -10,6 +10,7 @@ import { useLocationPermission } from './useLocation';
 export function LocationPermissionCard() {
   const { t } = useTranslation('location');
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   const { permission, requestPermission } = useLocationPermission();
   if (permission === null || permission === 'foreground' || permission === 'background') {
     return null;
@@ -18,7 +19,7 @@ export function LocationPermissionCard() {
     <View testID="location-permission-card">
       <Card style={styles.card}>
         <View style={styles.header}>
-          <IconTile icon="navigate-outline" tone="accent" shape="circle" />
+          {!isTextCrowded && <IconTile icon="navigate-outline" tone="accent" shape="circle" />}
           <View style={styles.text}>
             <Text variant="card" role="heading">
               {t(`permission.${permission}.title`)}

@@ -12,6 +12,7 @@ import {
   createStyles,
   ProgressBar,
   Text,
+  useIsTextCrowded,
 } from '@/components/ui';
 import { describeFailure } from '@/lib/packs/packStatus';
 import { spacing } from '@/lib/theme';
@@ -59,6 +60,7 @@ interface PackCardProps {
 export function PackCard({ pack, title, leading, trailing }: PackCardProps) {
   const { t } = useTranslation('packs');
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   const buttons = usePackButtons(pack);
   const { status, description, failure, packs } = pack;
   const partial = packs?.partial;
@@ -66,7 +68,7 @@ export function PackCard({ pack, title, leading, trailing }: PackCardProps) {
   return (
     <Card testID="pack-card">
       <View style={styles.row}>
-        {leading}
+        {!isTextCrowded && leading}
         <View style={styles.body}>
           <Text variant="card">{title}</Text>
           <Text variant="support" color={status === 'ready' ? 'successText' : 'textSecondary'}>

@@ -22,7 +22,7 @@ export function SuggestParkPrompt() {
           <ListRow
             key={write.id}
             title={write.title}
-            trailing={<WriteStatusBadge write={write} />}
+            badge={<WriteStatusBadge write={write} />}
             onPress={write.failure ? () => openQueuedWrite(write) : undefined}
           />
         ))}

@@ -7,6 +7,7 @@ import {
   type IconName,
   IconTile,
   Text,
+  useIsTextCrowded,
   useUnitSystem,
 } from '@/components/ui';
 import type { LatLng } from '@/lib/geo/geometry';
@@ -46,6 +47,7 @@ interface RouteFailureProps {
 export function RouteFailure({ error, heightM, onRetry, onSelect }: RouteFailureProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   const unitSystem = useUnitSystem();
   const { title, message } = describeRouteError(error);
   const restrictionsByTitle = new Map(
@@ -54,7 +56,7 @@ export function RouteFailure({ error, heightM, onRetry, onSelect }: RouteFailure
   return (
     <View style={styles.stack}>
       <View role="alert" style={styles.heading}>
-        <IconTile {...APPEARANCES[error.reason]} size={48} shape="circle" />
+        {!isTextCrowded && <IconTile {...APPEARANCES[error.reason]} size={48} shape="circle" />}
         <View style={styles.body}>
           <Text variant="sheet" role="heading">
             {title}

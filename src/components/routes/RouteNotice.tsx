@@ -1,6 +1,13 @@
 import { Pressable, View } from 'react-native';
 
-import { createStyles, Icon, type IconName, Text, useTheme } from '@/components/ui';
+import {
+  createStyles,
+  Icon,
+  type IconName,
+  Text,
+  useIsTextCrowded,
+  useTheme,
+} from '@/components/ui';
 import { getToneColors, radii, sizes, spacing, type Tone } from '@/lib/theme';
 
 interface RouteNoticeProps {
@@ -16,11 +23,12 @@ interface RouteNoticeProps {
 export function RouteNotice({ tone, icon, title, detail, onPress, testID }: RouteNoticeProps) {
   const styles = useStyles();
   const { foreground, background } = getToneColors(useTheme().colors, tone);
-  const rowStyle = [styles.row, { backgroundColor: background }];
+  const isTextCrowded = useIsTextCrowded();
+  const rowStyle = [styles.row, isTextCrowded && styles.stacked, { backgroundColor: background }];
   const content = (
     <>
       <Icon name={icon} tint={foreground} />
-      <View style={styles.body}>
+      <View style={isTextCrowded ? styles.stackedBody : styles.body}>
         <Text variant="support" style={styles.title}>
           {title}
         </Text>
@@ -30,7 +38,7 @@ export function RouteNotice({ tone, icon, title, detail, onPress, testID }: Rout
           </Text>
         )}
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {onPress && !isTextCrowded && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );
   return onPress ? (
@@ -58,6 +66,8 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.md,
     borderRadius: radii.md,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
+  stackedBody: { gap: spacing.xxs },
   pressed: { backgroundColor: colors.surfacePressed },
   body: { flex: 1, gap: spacing.xxs },
   title: { fontWeight: '700' },

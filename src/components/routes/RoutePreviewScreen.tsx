@@ -23,7 +23,7 @@ import { getBoundingBox, type LatLng } from '@/lib/geo/geometry';
 import type { Destination } from '@/lib/routes/destination';
 import { getRouteBounds } from '@/lib/routes/routeFeatures';
 import type { MapController, MapRegion } from '@/lib/services/map';
-import { spacing } from '@/lib/theme';
+import { MAX_OVERLAY_FONT_SCALE, spacing } from '@/lib/theme';
 
 import { RestrictionSigns } from './RestrictionSigns';
 import { RouteLayers } from './RouteLayers';
@@ -115,7 +115,13 @@ export function RoutePreviewScreen({ destination }: { destination: Destination }
           onIndexChange={setSheetIndex}
         >
           <SheetScrollView contentContainerStyle={styles.sheetContent}>
-            <Text variant="card" role="heading" color="textSecondary" numberOfLines={2}>
+            <Text
+              variant="card"
+              role="heading"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            >
               {t('preview.to', { label: destination.label })}
             </Text>
             <RoutePreviewDetails preview={preview} onSelect={showPosition} />

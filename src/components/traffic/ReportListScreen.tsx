@@ -38,9 +38,7 @@ function ReportRow({ report }: { report: RestrictionReport }) {
       tone="warning"
       title={[t(`report.kinds.${report.kind}`), limit].filter(Boolean).join(' · ')}
       subtitle={`${road} · ${format(report.createdAt, 'MMM d')}`}
-      trailing={
-        <Badge label={t(`reports.states.${report.state}`)} tone={STATE_TONES[report.state]} />
-      }
+      badge={<Badge label={t(`reports.states.${report.state}`)} tone={STATE_TONES[report.state]} />}
       onPress={() => router.push(`/reports/${report.id}`)}
     />
   );

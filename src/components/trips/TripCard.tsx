@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Text, useUnitSystem } from '@/components/ui';
+import { Card, Icon, Text, useIsTextCrowded, useUnitSystem } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 import { describeTripDates, describeTripEnds, describeTripSize } from '@/lib/trips/describeTrip';
 import type { Trip } from '@/lib/trips/types';
@@ -9,10 +9,11 @@ import { TripThumbnail } from './TripThumbnail';
 
 export function TripCard({ trip, onPress }: { trip: Trip; onPress: () => void }) {
   const unitSystem = useUnitSystem();
+  const isTextCrowded = useIsTextCrowded();
   const dates = describeTripDates(trip);
   return (
     <Card isPadded={false} style={styles.card} onPress={onPress}>
-      <TripThumbnail trip={trip} size={96} />
+      {!isTextCrowded && <TripThumbnail trip={trip} size={96} />}
       <View style={styles.body}>
         {dates !== null && (
           <Text variant="eyebrow" color="accentText">

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/lib/theme';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 
+import { MaxFontScaleContext } from './textScale';
 import { createStyles } from './theme';
 
 interface ActionBarProps {
@@ -23,7 +24,9 @@ export function ActionBar({ children, hasBottomInset = true }: ActionBarProps) {
         { paddingBottom: Math.max(hasBottomInset ? insets.bottom : 0, spacing.md) },
       ]}
     >
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>
+      </View>
     </View>
   );
 }

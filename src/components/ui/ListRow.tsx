@@ -5,6 +5,7 @@ import { sizes, spacing, type Tone } from '@/lib/theme';
 
 import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsTextCrowded } from './textScale';
 import { createStyles, useTheme } from './theme';
 
 export interface ListRowProps {
@@ -37,10 +38,13 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} size={36} />}
+      {icon && !isTextCrowded && (
+        <IconTile icon={icon} tone={isDestructive ? 'error' : tone} size={36} />
+      )}
       <View style={styles.body}>
         <View style={styles.titleLine}>
           <Text variant="card" color={isDestructive ? 'errorText' : 'text'} style={styles.title}>

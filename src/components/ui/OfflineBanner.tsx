@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/components/app/runtimeContext';
-import { floatingShadow, radii, spacing } from '@/lib/theme';
+import { floatingShadow, MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,7 +25,7 @@ export function OfflineBanner({ variant = 'bar' }: OfflineBannerProps) {
       style={[styles.banner, variant === 'floating' && styles.floating]}
     >
       <Icon name="cloud-offline-outline" size={16} color="onInverse" />
-      <Text variant="label" color="onInverse">
+      <Text variant="label" color="onInverse" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         {t('offline')}
       </Text>
       {variant === 'bar' && (

@@ -4,7 +4,11 @@ import { radii, sizes, spacing } from '@/lib/theme';
 
 import type { ChoiceProps } from './SegmentedControl';
 import { Text } from './Text';
+import { MaxFontScaleContext } from './textScale';
 import { createStyles } from './theme';
+
+/** Three tabs fit a window of 320 dp at this scale. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 type TabsProps<Value> = ChoiceProps<Value, { value: Value; label: string; count?: number }>;
 
@@ -29,14 +33,16 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
                 onPress={() => onChange(option.value)}
                 style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
               >
-                <Text variant="support" color={color} style={styles.label}>
-                  {option.label}
-                </Text>
-                {option.count !== undefined && (
-                  <Text variant="meta" color={color}>
-                    {option.count}
+                <MaxFontScaleContext value={MAX_LABEL_FONT_SCALE}>
+                  <Text variant="support" color={color} style={styles.label}>
+                    {option.label}
                   </Text>
-                )}
+                  {option.count !== undefined && (
+                    <Text variant="meta" color={color}>
+                      {option.count}
+                    </Text>
+                  )}
+                </MaxFontScaleContext>
                 {isSelected && <View style={styles.indicator} />}
               </Pressable>
             );

@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { getMaxFontScale, typography, type ColorName, type TextVariant } from '@/lib/theme';
 
+import { MaxFontScaleContext } from './textScale';
 import { useTheme } from './theme';
 
 export interface TextProps extends NativeTextProps {
@@ -14,7 +16,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), use(MaxFontScaleContext))}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -32,6 +32,7 @@ export { SubmitButton } from './SubmitButton';
 export { Tabs } from './Tabs';
 export { Text, type TextProps } from './Text';
 export { Input, SearchField, TextField } from './TextField';
+export { MaxFontScaleContext, useIsTextCrowded } from './textScale';
 export { createStyles, ThemeContext, themes, useTheme, type Theme } from './theme';
 export { useToast } from './ToastHost';
 export { UiProvider } from './UiProvider';

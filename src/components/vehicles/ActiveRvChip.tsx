@@ -14,7 +14,7 @@ import {
   Text,
   useUnitSystem,
 } from '@/components/ui';
-import { floatingShadow, radii, sizes, spacing } from '@/lib/theme';
+import { floatingShadow, MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/lib/theme';
 import { formatRvDimensions } from '@/lib/vehicles/routeDimensions';
 import { isTrailer, type RvProfile } from '@/lib/vehicles/rvProfile';
 
@@ -96,7 +96,7 @@ export function ActiveRvChip() {
           size={22}
           color="accentText"
         />
-        <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.label}>
+        <Text variant="label" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} style={styles.label}>
           {dimensions}
         </Text>
         <Icon name="chevron-down" size={14} />

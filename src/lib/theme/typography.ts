@@ -30,6 +30,12 @@ export type TextVariant = keyof typeof typography;
 /** The largest system text scale that layouts support. */
 export const MAX_FONT_SCALE = 2;
 
+/** The limit in a bar that is pinned beside scrolling content. */
+export const MAX_PINNED_FONT_SCALE = 1.5;
+
+/** The limit in a panel over the map, which must leave the map visible. */
+export const MAX_OVERLAY_FONT_SCALE = 1.3;
+
 const MAX_TITLE_FONT_SCALE = 1.5;
 
 /** Titles grow less than running text, as they do in the platforms' own apps. */

@@ -8,11 +8,18 @@ import { useApp } from '@/components/app/runtimeContext';
 import { LocationPermissionCard } from '@/components/location/LocationPermissionCard';
 import { SearchPill } from '@/components/search/SearchPill';
 import { useSearchSelection } from '@/components/search/useSearchSelection';
-import { CountBadge, createStyles, IconButton, MapButton, OfflineBanner } from '@/components/ui';
+import {
+  CountBadge,
+  createStyles,
+  IconButton,
+  MapButton,
+  MaxFontScaleContext,
+  OfflineBanner,
+} from '@/components/ui';
 import { ActiveRvChip } from '@/components/vehicles/ActiveRvChip';
 import { focusMap, showCampgroundOnMap } from '@/lib/campgrounds/browseStore';
 import { countActiveFilters } from '@/lib/campgrounds/filters';
-import { sizes, spacing } from '@/lib/theme';
+import { MAX_OVERLAY_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 
 import { useBrowseState } from '../useBrowseState';
 
@@ -71,8 +78,10 @@ export function MapHeader() {
           onPress={() => router.push('/saved-parks')}
         />
       </View>
-      <OfflineBanner variant="floating" />
-      {showsPermissionCard && <LocationPermissionCard />}
+      <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+        <OfflineBanner variant="floating" />
+        {showsPermissionCard && <LocationPermissionCard />}
+      </MaxFontScaleContext>
     </View>
   );
 }

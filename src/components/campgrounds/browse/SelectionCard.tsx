@@ -4,10 +4,17 @@ import { Pressable, View } from 'react-native';
 import { useLocationPermission } from '@/components/location/useLocation';
 import { DestinationCard } from '@/components/map/DestinationCard';
 import { useSearchSelection } from '@/components/search/useSearchSelection';
-import { Button, Card, createStyles, IconButton, useAndroidBackButton } from '@/components/ui';
+import {
+  Button,
+  Card,
+  createStyles,
+  IconButton,
+  MaxFontScaleContext,
+  useAndroidBackButton,
+} from '@/components/ui';
 import type { Campground } from '@/lib/campgrounds/types';
 import type { LatLng } from '@/lib/geo/geometry';
-import { floatingShadow, sizes, spacing } from '@/lib/theme';
+import { floatingShadow, MAX_OVERLAY_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 
 import { CampgroundSummary } from '../CampgroundCard';
 import { NavigateButton } from '../NavigateButton';
@@ -40,41 +47,43 @@ export function SelectionCard({ campground, destination, onHeightChange }: Selec
       style={styles.container}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
-      {destination && (
-        <DestinationCard
-          destination={destination}
-          canNavigate={hasPermission}
-          onClose={closeCard}
-        />
-      )}
-      {campground && (
-        <Card testID="summary-card" style={styles.card}>
-          <View style={styles.summaryRow}>
-            <Pressable
-              role="button"
-              onPress={() => openCampground(campground)}
-              style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
-            >
-              <CampgroundSummary campground={campground} origin={position} />
-            </Pressable>
-            <IconButton
-              icon="close"
-              label={t('actions.close')}
-              onPress={closeCard}
-              style={styles.closeButton}
-            />
-          </View>
-          <View style={styles.actions}>
-            <NavigateButton campground={campground} style={styles.action} />
-            <Button
-              label={t('actions.details')}
-              variant="secondary"
-              onPress={() => openCampground(campground)}
-              style={styles.action}
-            />
-          </View>
-        </Card>
-      )}
+      <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+        {destination && (
+          <DestinationCard
+            destination={destination}
+            canNavigate={hasPermission}
+            onClose={closeCard}
+          />
+        )}
+        {campground && (
+          <Card testID="summary-card" style={styles.card}>
+            <View style={styles.summaryRow}>
+              <Pressable
+                role="button"
+                onPress={() => openCampground(campground)}
+                style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+              >
+                <CampgroundSummary campground={campground} origin={position} />
+              </Pressable>
+              <IconButton
+                icon="close"
+                label={t('actions.close')}
+                onPress={closeCard}
+                style={styles.closeButton}
+              />
+            </View>
+            <View style={styles.actions}>
+              <NavigateButton campground={campground} style={styles.action} />
+              <Button
+                label={t('actions.details')}
+                variant="secondary"
+                onPress={() => openCampground(campground)}
+                style={styles.action}
+              />
+            </View>
+          </Card>
+        )}
+      </MaxFontScaleContext>
     </View>
   );
 }

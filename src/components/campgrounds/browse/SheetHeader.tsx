@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import {
   Chip,
   createStyles,
+  MaxFontScaleContext,
   ModalSheet,
   SegmentedControl,
   Text,
@@ -13,7 +14,7 @@ import {
 } from '@/components/ui';
 import { listAppliedFilters } from '@/lib/campgrounds/appliedFilters';
 import { SORT_ORDERS } from '@/lib/campgrounds/sorting';
-import { spacing } from '@/lib/theme';
+import { MAX_OVERLAY_FONT_SCALE, spacing } from '@/lib/theme';
 
 import { useBrowseState, useSetBrowseState } from '../useBrowseState';
 
@@ -25,12 +26,14 @@ function SortButton() {
   const label = t(`list.sortOrders.${sortOrder}`);
   return (
     <>
-      <Chip
-        icon="swap-vertical"
-        label={label}
-        accessibilityLabel={t('list.sortButton', { order: label })}
-        onPress={() => setIsChoosing(true)}
-      />
+      <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+        <Chip
+          icon="swap-vertical"
+          label={label}
+          accessibilityLabel={t('list.sortButton', { order: label })}
+          onPress={() => setIsChoosing(true)}
+        />
+      </MaxFontScaleContext>
       <ModalSheet
         isVisible={isChoosing}
         title={t('list.sortBy')}
@@ -85,16 +88,23 @@ export function SheetHeader({ title, subtitle }: { title: string; subtitle: stri
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <Text variant="sheet" role="heading" aria-live="polite" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="sheet"
+            role="heading"
+            aria-live="polite"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          >
             {title}
           </Text>
-          <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.4}>
+          <Text variant="meta" color="textMuted" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
             {subtitle}
           </Text>
         </View>
         <SortButton />
       </View>
-      <AppliedFilterChips />
+      <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+        <AppliedFilterChips />
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -86,7 +86,7 @@ export function SourceSection({
         tone="accent"
         title={t('detail.correct')}
         subtitle={t('detail.correctHint')}
-        trailing={correction && <WriteStatusBadge write={correction} />}
+        badge={correction && <WriteStatusBadge write={correction} />}
         onPress={() =>
           correction?.failure
             ? openQueuedWrite(correction)

@@ -5,10 +5,11 @@ import {
   Card,
   createStyles,
   Icon,
+  type IconName,
   Text,
+  useIsTextCrowded,
   useTheme,
   useUnitSystem,
-  type IconName,
 } from '@/components/ui';
 import { RvSilhouette } from '@/components/vehicles/RvSilhouette';
 import { useActiveRv } from '@/components/vehicles/useActiveRv';
@@ -47,6 +48,7 @@ export function FitCard({ campground, detail }: Omit<DetailTabProps, 'placeholde
   const { t } = useTranslation('campgrounds');
   const styles = useStyles();
   const unitSystem = useUnitSystem();
+  const isTextCrowded = useIsTextCrowded();
   const rv = useActiveRv();
   const fit = getSiteFit(campground, rv);
   const { foreground, background } = getToneColors(useTheme().colors, FIT_APPEARANCES[fit].tone);
@@ -60,7 +62,7 @@ export function FitCard({ campground, detail }: Omit<DetailTabProps, 'placeholde
     <Card isPadded={false}>
       {rv && (
         <View style={[styles.verdict, { backgroundColor: background }]}>
-          <RvSilhouette type={rv.type} width={84} />
+          {!isTextCrowded && <RvSilhouette type={rv.type} width={84} />}
           <View style={styles.verdictText}>
             <Text variant="card" style={{ color: foreground }}>
               {t(`detail.fit.${fit}.title`, lengths)}
