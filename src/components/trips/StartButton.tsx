@@ -22,8 +22,9 @@ import { getDistanceM, type LatLng } from '@/lib/geo/geometry';
 import { requestRoute } from '@/lib/routes/requestRoute';
 import { convertToRouteError } from '@/lib/routes/routeError';
 import type { Route } from '@/lib/routes/types';
+import { selectDriveStops } from '@/lib/trips/driveStops';
 import { SAME_PLACE_RADIUS_M } from '@/lib/trips/tripContent';
-import type { Trip } from '@/lib/trips/types';
+import type { Trip, TripStop } from '@/lib/trips/types';
 import { formatDistance } from '@/lib/units';
 import { getRouteDimensions } from '@/lib/vehicles/routeDimensions';
 import type { RvProfile } from '@/lib/vehicles/rvProfile';
@@ -33,7 +34,7 @@ import type { TripRouteState } from './useTripRoute';
 
 interface NextStopSheetProps {
   trip: Trip;
-  onRouted: (route: Route) => void;
+  onRouted: (route: Route, stops: TripStop[]) => void;
   onClose: () => void;
 }
 
@@ -48,7 +49,7 @@ function NextStopSheet({ trip, onRouted, onClose }: NextStopSheetProps) {
   const routing = useMutation({
     mutationFn: ({ origin, rv, index }: { origin: LatLng; rv: RvProfile; index: number }) =>
       requestRoute(app, {
-        stops: [{ lat: origin.lat, lng: origin.lng }, ...trip.stops.slice(index)],
+        stops: [{ lat: origin.lat, lng: origin.lng }, ...selectDriveStops(trip.stops, index)],
         ...getRouteDimensions(rv),
         rvId: rv.id,
         tripId: trip.id,
@@ -64,7 +65,10 @@ function NextStopSheet({ trip, onRouted, onClose }: NextStopSheetProps) {
   function chooseStop(index: number) {
     if (!fix || !activeRv || routing.isPending) return;
     // Unlike an option of useMutation, this callback is skipped once the sheet has closed.
-    routing.mutate({ origin: fix, rv: activeRv, index }, { onSuccess: onRouted });
+    routing.mutate(
+      { origin: fix, rv: activeRv, index },
+      { onSuccess: (route) => onRouted(route, selectDriveStops(trip.stops, index)) },
+    );
   }
 
   return (
@@ -109,9 +113,9 @@ export function StartButton({ trip, route, isLoading }: TripRouteState & { trip:
   const isAtStart =
     hasPermission && fix !== null && getDistanceM(fix, trip.stops[0]) < SAME_PLACE_RADIUS_M;
 
-  function startDrive(chosenRoute: Route) {
+  function startDrive(chosenRoute: Route, stops: TripStop[]) {
     setIsChoosing(false);
-    void startGuidance({ route: chosenRoute, stops: trip.stops, tripId: trip.id });
+    void startGuidance({ route: chosenRoute, stops, tripId: trip.id });
   }
 
   return (
@@ -127,7 +131,7 @@ export function StartButton({ trip, route, isLoading }: TripRouteState & { trip:
         size="large"
         disabled={route === null || needsPro}
         isLoading={route === null && isLoading}
-        onPress={() => (route && isAtStart ? startDrive(route) : setIsChoosing(true))}
+        onPress={() => (route && isAtStart ? startDrive(route, trip.stops) : setIsChoosing(true))}
       />
       {isChoosing && (
         <NextStopSheet trip={trip} onRouted={startDrive} onClose={() => setIsChoosing(false)} />
