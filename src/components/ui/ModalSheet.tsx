@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { createStyles } from './theme';
+import { ToastOutlet } from './ToastHost';
 import { useConfirmDiscard } from './useUnsavedChangesGuard';
 
 interface ModalSheetProps {
@@ -62,6 +63,7 @@ export function ModalSheet({
         {footer ? <ActionBar>{footer}</ActionBar> : null}
       </View>
       <DialogHost />
+      <ToastOutlet />
     </ModalLayer>
   );
 }

@@ -1,9 +1,17 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useId, useMemo } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { floatingShadow, getToneColors, palettes, radii, sizes, spacing } from '@/lib/theme';
+import {
+  floatingShadow,
+  getToneColors,
+  MAX_PINNED_FONT_SCALE,
+  palettes,
+  radii,
+  sizes,
+  spacing,
+} from '@/lib/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -24,10 +32,8 @@ export function useToast() {
 }
 
 export function ToastHost() {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { toasts } = useUiStores();
-  const toast = useStore(toasts, (state) => state.toast);
+  const { toast, outletIds } = useStore(toasts);
 
   useEffect(() => {
     if (!toast) return;
@@ -39,7 +45,28 @@ export function ToastHost() {
     return () => clearTimeout(timeout);
   }, [toast, toasts]);
 
-  if (!toast) return null;
+  return toast && outletIds.length === 0 ? <ToastView toast={toast} /> : null;
+}
+
+/** Shows the toast inside a modal, which covers the app's `ToastHost`. */
+export function ToastOutlet() {
+  const id = useId();
+  const { toasts } = useUiStores();
+  const { toast, outletIds } = useStore(toasts);
+
+  useEffect(() => {
+    toasts.setState((state) => ({ outletIds: [...state.outletIds, id] }));
+    return () =>
+      toasts.setState((state) => ({ outletIds: state.outletIds.filter((each) => each !== id) }));
+  }, [id, toasts]);
+
+  return toast && outletIds.at(-1) === id ? <ToastView toast={toast} /> : null;
+}
+
+function ToastView({ toast }: { toast: Toast }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { toasts } = useUiStores();
   const { message, tone = 'neutral', action } = toast;
   const runAction = () => {
     toasts.setState({ toast: null });
@@ -56,7 +83,12 @@ export function ToastHost() {
       <View role="status" style={[styles.toast, !action && styles.passive]}>
         <ThemeContext value={themes.dark}>
           <Icon name={TONE_ICONS[tone]} tint={getToneColors(palettes.dark, tone).foreground} />
-          <Text variant="support" color="onInverse" style={styles.message}>
+          <Text
+            variant="support"
+            color="onInverse"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            style={styles.message}
+          >
             {message}
           </Text>
           {action && (

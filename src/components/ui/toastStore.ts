@@ -10,8 +10,14 @@ export interface Toast {
   action?: Action;
 }
 
+interface ToastState {
+  toast: Toast | null;
+  /** The outlets of the open sheets, topmost last. */
+  outletIds: string[];
+}
+
 export function createToastStore() {
-  return createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  return createStore<ToastState>(() => ({ toast: null, outletIds: [] }));
 }
 
 export type ToastStore = ReturnType<typeof createToastStore>;
