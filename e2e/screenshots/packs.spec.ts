@@ -44,7 +44,7 @@ test('offline maps', async ({ page }) => {
     body: { heightM: 3 },
   });
   await page.goto('/downloads');
-  await capturePackCard(page, 'list', /have changed/);
+  await capturePackCard(page, 'list', /roads changed/);
 
   const tooLarge = { code: 'pack_too_large', detail: '', sizeBytes: 2.6e9, maxSizeBytes: 2e9 };
   await page.route(`${API_URL}/packs`, (route) => route.fulfill({ status: 422, json: tooLarge }));

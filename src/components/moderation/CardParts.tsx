@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import {
   Button,
+  type ButtonProps,
   createStyles,
+  type IconName,
   IconTile,
   Text,
-  type ButtonProps,
-  type IconName,
+  useIsTextCrowded,
 } from '@/components/ui';
 import type { Schemas } from '@/lib/api/types';
 import { radii, spacing, type Tone } from '@/lib/theme';
@@ -23,10 +24,11 @@ interface CardHeaderProps {
 
 export function CardHeader({ icon, tone = 'accent', title, subtitle, trailing }: CardHeaderProps) {
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   return (
     <View style={styles.header}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.headerText}>
+      {!isTextCrowded && <IconTile icon={icon} tone={tone} />}
+      <View style={[styles.headerText, isTextCrowded && styles.fullWidth]}>
         <Text variant="card">{title}</Text>
         <Text variant="support" color="textSecondary">
           {subtitle}
@@ -56,7 +58,16 @@ export function CardActions({ children }: { children: ReactNode }) {
 }
 
 export function CardButton(props: ButtonProps) {
-  return <Button variant="secondary" size="small" style={useStyles().button} {...props} />;
+  const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      style={[styles.button, isTextCrowded && styles.fullWidth]}
+      {...props}
+    />
+  );
 }
 
 interface DecisionButtonsProps {
@@ -95,7 +106,7 @@ export function bindDecision<Decision>(
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   headerText: { flex: 1, gap: spacing.xxs },
   inset: {
     gap: spacing.xs,
@@ -105,4 +116,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, flexBasis: 120 },
+  fullWidth: { flexBasis: '100%' },
 }));

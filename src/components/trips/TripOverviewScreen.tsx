@@ -228,7 +228,7 @@ export function TripOverviewScreen() {
 const useStyles = createStyles(() => ({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   controls: {
     position: 'absolute',

@@ -52,7 +52,7 @@ export function StatusView({
         {title ?? (isFailure && t(`status.${kind}.title`))}
       </Text>
       {displayedMessage !== undefined && (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.message}>
           {displayedMessage}
         </Text>
       )}
@@ -76,6 +76,7 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  title: { marginTop: spacing.md },
+  title: { maxWidth: '100%', marginTop: spacing.md },
+  message: { maxWidth: '100%' },
   action: { minWidth: 180, marginTop: spacing.lg },
 }));
