@@ -31,8 +31,11 @@ function EtaButton({ onPress }: { onPress: () => void }) {
         <Text variant="hero" style={styles.time}>
           {time}
         </Text>
-        {delay && <Badge label={delay} tone="error" />}
-        <Icon name="chevron-up" size={20} color="textMuted" />
+        {delay ? (
+          <Badge label={delay} tone="error" />
+        ) : (
+          <Icon name="chevron-up" size={20} color="textMuted" />
+        )}
       </View>
       <Text color="textSecondary" numberOfLines={1} style={styles.summary}>
         {summary}
