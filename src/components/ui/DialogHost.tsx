@@ -1,16 +1,16 @@
-import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { radii, spacing } from '@/lib/theme';
+import { MAX_PINNED_FONT_SCALE, radii, spacing } from '@/lib/theme';
 
 import { Button } from './Button';
-import { registerDialogHost } from './dialogStore';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
+import { MaxFontScaleContext } from './textScale';
 import { createStyles } from './theme';
 import { useUiStores } from './UiContext';
+import { useIsInnermostHost } from './useIsInnermostHost';
 
 /**
  * Displays the open dialog. Every modal sheet mounts a host and the innermost host renders, so that
@@ -20,33 +20,31 @@ export function DialogHost() {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const { dialogs } = useUiStores();
-  const hostId = useId();
-  const request = useStore(dialogs, ({ requests, hostIds }) =>
-    hostIds.at(-1) === hostId ? requests[0] : undefined,
-  );
+  const isInnermost = useIsInnermostHost(dialogs);
+  const request = useStore(dialogs, ({ requests }) => requests.at(0));
 
-  useEffect(() => registerDialogHost(dialogs, hostId), [dialogs, hostId]);
-
-  if (!request) return null;
+  if (!request || !isInnermost) return null;
   const cancel = () => request.resolve(null);
   return (
     <ModalLayer label={request.title} placement="center" onClose={cancel}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <Text variant="sheet" role="heading">
-          {request.title}
-        </Text>
-        {request.message !== undefined && <Text color="textSecondary">{request.message}</Text>}
-        <View style={styles.actions}>
-          {request.actions.map((action, index) => (
-            <Button
-              key={action.value}
-              label={action.label}
-              variant={action.variant ?? 'secondary'}
-              onPress={() => request.resolve(index)}
-            />
-          ))}
-          <Button label={request.cancelLabel ?? t('cancel')} variant="plain" onPress={cancel} />
-        </View>
+        <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+          <Text variant="sheet" role="heading">
+            {request.title}
+          </Text>
+          {request.message !== undefined && <Text color="textSecondary">{request.message}</Text>}
+          <View style={styles.actions}>
+            {request.actions.map((action, index) => (
+              <Button
+                key={action.value}
+                label={action.label}
+                variant={action.variant ?? 'secondary'}
+                onPress={() => request.resolve(index)}
+              />
+            ))}
+            <Button label={request.cancelLabel ?? t('cancel')} variant="plain" onPress={cancel} />
+          </View>
+        </MaxFontScaleContext>
       </ScrollView>
     </ModalLayer>
   );

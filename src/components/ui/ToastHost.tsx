@@ -1,4 +1,4 @@
-import { useEffect, useId, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -20,6 +20,7 @@ import { createStyles, ThemeContext, themes } from './theme';
 import type { Toast } from './toastStore';
 import { TONE_ICONS } from './toneIcons';
 import { useUiStores } from './UiContext';
+import { useIsInnermostHost } from './useIsInnermostHost';
 
 const TOAST_DURATION_MS = 4000;
 const TOAST_WITH_ACTION_DURATION_MS = 8000;
@@ -33,7 +34,7 @@ export function useToast() {
 
 export function ToastHost() {
   const { toasts } = useUiStores();
-  const { toast, outletIds } = useStore(toasts);
+  const toast = useStore(toasts, (state) => state.toast);
 
   useEffect(() => {
     if (!toast) return;
@@ -45,28 +46,18 @@ export function ToastHost() {
     return () => clearTimeout(timeout);
   }, [toast, toasts]);
 
-  return toast && outletIds.length === 0 ? <ToastView toast={toast} /> : null;
+  return <ToastOutlet />;
 }
 
-/** Shows the toast inside a modal, which covers the app's `ToastHost`. */
+/** Displays the toast. A modal sheet mounts its own outlet, because it covers the app's. */
 export function ToastOutlet() {
-  const id = useId();
-  const { toasts } = useUiStores();
-  const { toast, outletIds } = useStore(toasts);
-
-  useEffect(() => {
-    toasts.setState((state) => ({ outletIds: [...state.outletIds, id] }));
-    return () =>
-      toasts.setState((state) => ({ outletIds: state.outletIds.filter((each) => each !== id) }));
-  }, [id, toasts]);
-
-  return toast && outletIds.at(-1) === id ? <ToastView toast={toast} /> : null;
-}
-
-function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { toasts } = useUiStores();
+  const toast = useStore(toasts, (state) => state.toast);
+  const isInnermost = useIsInnermostHost(toasts);
+
+  if (!toast || !isInnermost) return null;
   const { message, tone = 'neutral', action } = toast;
   const runAction = () => {
     toasts.setState({ toast: null });

@@ -45,10 +45,3 @@ export function openDialog<Value extends string>(
     store.setState(({ requests }) => ({ requests: [...requests, request] }));
   });
 }
-
-/** Returns the function that unregisters the host. */
-export function registerDialogHost(store: DialogStore, hostId: string): () => void {
-  store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-  return () =>
-    store.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-}

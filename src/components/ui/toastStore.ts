@@ -12,12 +12,12 @@ export interface Toast {
 
 interface ToastState {
   toast: Toast | null;
-  /** The outlets of the open sheets, topmost last. */
-  outletIds: string[];
+  /** Mounted outlets, innermost last. */
+  hostIds: string[];
 }
 
 export function createToastStore() {
-  return createStore<ToastState>(() => ({ toast: null, outletIds: [] }));
+  return createStore<ToastState>(() => ({ toast: null, hostIds: [] }));
 }
 
 export type ToastStore = ReturnType<typeof createToastStore>;

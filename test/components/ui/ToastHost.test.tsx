@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -14,6 +15,8 @@ const METRICS = {
 
 function SheetWithToast() {
   const toast = useToast();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isOpen) return <Button label="Open" onPress={() => setIsOpen(true)} />;
   return (
     <ModalSheet isVisible title="Report" onClose={jest.fn()}>
       <Button label="Send" onPress={() => toast.show({ message: 'Not sent' })} />
@@ -31,6 +34,7 @@ test('a toast appears once, inside the open sheet', async () => {
     </SafeAreaProvider>,
   );
 
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
 
   const sheet = within(screen.UNSAFE_getByType(Modal));
