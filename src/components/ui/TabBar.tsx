@@ -59,7 +59,7 @@ export function TabBar({ state, navigation, insets, dueTaskCount }: TabBarProps)
               onPress={selectTab}
               style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
             >
-              <View>
+              <View style={styles.icon}>
                 <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
                 <View style={styles.badge}>
                   <CountBadge count={count} />
@@ -99,6 +99,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.xs,
   },
   pressed: { opacity: 0.55 },
+  // The two icon fonts differ in line height, which would misalign the labels.
+  icon: { height: 26, justifyContent: 'center' },
   badge: { position: 'absolute', top: -6, left: 16 },
   label: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
   underline: { width: 18, height: 3, borderRadius: radii.pill },
