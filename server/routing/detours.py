@@ -6,11 +6,13 @@ from dataclasses import dataclass
 from functools import partial
 
 from regions.engine_tags import is_penalized_by_engine
+from regions.geometry import Coordinate
 from regions.restrictions import Restriction, RestrictionKind
-from routing.edges import Edge
+from routing.edges import MATCH_TOLERANCE_M, Edge
 from routing.engine import TRUCK_BAN_PENALTY_S
 from routing.path_search import PathSearch
 from routing.paths import TracedPath
+from routing.road_matching import find_roads_near
 from routing.route_request import Exclusion
 from routing.stretches import create_crossing_exclusions
 from routing.u_turns import find_u_turn_edges
@@ -56,7 +58,13 @@ def split_at_stops(
     path: TracedPath, crossings: list[Crossing]
 ) -> tuple[list[Crossing], list[Crossing]]:
     """Split into the crossings that run unbroken from either stop, and those in between."""
-    head_index, tail_index = 0, len(path.coordinates) - 1
+    return split_at_indexes(crossings, 0, len(path.coordinates) - 1)
+
+
+def split_at_indexes(
+    crossings: list[Crossing], head_index: int, tail_index: int
+) -> tuple[list[Crossing], list[Crossing]]:
+    """Split into the crossings that run unbroken from either index, and those in between."""
     for crossing in crossings:
         if crossing.start_index <= head_index:
             head_index = max(head_index, crossing.end_index)
@@ -76,8 +84,22 @@ def is_unpaved(restriction: Restriction) -> bool:
     return restriction.kind is RestrictionKind.UNPAVED
 
 
+def touches_open_road(search: PathSearch, coordinate: Coordinate) -> bool:
+    return any(
+        not any(map(search.vehicle.violates, search.network.get_restrictions([road.id])))
+        for road in find_roads_near(search.network.store, coordinate, MATCH_TOLERANCE_M)
+    )
+
+
 def find_destination_only_defects(search: PathSearch, path: TracedPath) -> list[Defect]:
-    at_stops, between = split_at_stops(path, path.select_crossings(search.vehicle.violates))
+    crossings = path.select_crossings(search.vehicle.violates)
+    if not crossings:
+        return []
+    # A stop at a junction with an open road is not on the restricted road.
+    head_index = -1 if touches_open_road(search, path.coordinates[0]) else 0
+    last_index = len(path.coordinates) - 1
+    tail_index = last_index + 1 if touches_open_road(search, path.coordinates[-1]) else last_index
+    at_stops, between = split_at_indexes(crossings, head_index, tail_index)
     access_road_ids = {edge.road_id for crossing in at_stops for edge in crossing.edges}
     kept_road_ids = search.stop_road_ids | access_road_ids
     return [create_defect(search, path, crossing, kept_road_ids) for crossing in between]

@@ -104,6 +104,19 @@ class TestDestinationExemption:
         assert region.get_path(stops) == expected_path
         assert region.get_warning_kinds(stops) == ["destinationOnly"]
 
+    @pytest.mark.parametrize(
+        ("stops", "expected_path"), [("BD", "BEFCD"), ("AC", "ABEFC"), ("BC", "BEFC")]
+    )
+    def test_stop_at_junction_with_open_road_has_no_exemption(
+        self, draw_bypass, stops, expected_path
+    ):
+        assert draw_bypass(self.TAGS).get_path(stops) == expected_path
+
+    def test_stop_at_junction_without_other_access_is_left(self, draw_map):
+        region = draw_map("A--B--C--D", {"AB": {}, "BC": self.TAGS, "CD": {}})
+
+        assert region.get_warning_kinds("BD") == ["destinationOnly"]
+
     def test_driveway_off_exempt_road_is_reached_without_other_exempt_road(self, draw_map):
         drawing = """
             A--B--C--D--E--G
