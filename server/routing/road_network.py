@@ -8,7 +8,7 @@ from pathlib import Path
 
 import orjson
 import shapely
-from django.db.models import Count, Max
+from django.db import connection
 
 from regions.approaches import build_approach_polylines
 from regions.geometry import Bbox, Coordinate, compute_bbox
@@ -152,8 +152,13 @@ class RoadNetwork:
 
 def get_override_revision() -> str:
     """Return a value that changes whenever a moderator adds or deletes an override."""
-    totals = RestrictionOverride.objects.aggregate(count=Count("id"), newest=Max("created_at"))
-    return f"{totals['count']}@{totals['newest']}"
+    # Every route runs this. Compiling the ORM's aggregate takes longer than the query.
+    with connection.cursor() as cursor:
+        cursor.execute(
+            f"SELECT count(*), max(created_at) FROM {RestrictionOverride._meta.db_table}"
+        )
+        count, newest = cursor.fetchone()
+    return f"{count}@{newest}"
 
 
 def load_road_network(region_directory: Path) -> RoadNetwork:

@@ -65,17 +65,17 @@ def request_route(
     rv_id: UUID | None,
     trip_id: UUID | None,
 ) -> Route:
-    """Compute and store a route for one drive, and delete the user's expired ones."""
+    """Compute and store a route for one drive."""
     if len(stops) > 2 and not may_route_several_destinations(user, trip_id):
         raise ApiError(403, "pro_required", "A route with several destinations needs Pro.")
     enforce_rate_limit(ROUTE_RATE_LIMIT, user.id)
     legs = compute_legs(stops, vehicle, options)
-    now = timezone.now()
-    expired_routes = user.routes.filter(expires_at__lt=now)
-    # `delete` takes three round trips for its transaction, even without a row.
-    if expired_routes.exists():
-        expired_routes.delete()
-    return create_route(user, stops, vehicle, legs, rv_id, trip_id, now + ROUTE_RETENTION)
+    expires_at = timezone.now() + ROUTE_RETENTION
+    return create_route(user, stops, vehicle, legs, rv_id, trip_id, expires_at)
+
+
+def delete_expired_routes(user: User) -> None:
+    user.routes.filter(expires_at__lt=timezone.now()).delete()
 
 
 def may_route_several_destinations(user: User, trip_id: UUID | None) -> bool:

@@ -45,6 +45,8 @@ def find_crossings(
     get_geometry = cache(project_restriction)
     crossings = []
     for edge in edges:
+        if edge.road_id not in restrictions_by_road_id and not edge.overlapping_road_ids:
+            continue
         for restriction in select_edge_restrictions(edge, restrictions_by_road_id):
             if restriction.span_m is None:
                 crossings.append(Crossing(restriction, edge.start_index, edge.end_index, (edge,)))

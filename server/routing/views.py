@@ -11,6 +11,7 @@ from accounts.authentication import get_request_user
 from core.region_directory import get_region_directory
 from core.validation import validate_input
 from routing import services
+from routing.models import Route
 from routing.request_serializers import (
     RestrictionQuerySerializer,
     RouteRequestSerializer,
@@ -24,6 +25,20 @@ from routing.route_serializers import (
     RouteErrorSerializer,
     RouteSerializer,
 )
+
+
+class CreatedRouteResponse(Response):
+    """Deletes the user's expired routes once the response is sent, so that no driver waits."""
+
+    def __init__(self, route: Route) -> None:
+        super().__init__(services.serialize_route(route), status=201)
+        self.user = route.user
+
+    def close(self) -> None:
+        try:
+            services.delete_expired_routes(self.user)
+        finally:
+            super().close()
 
 
 class RouteListView(APIView):
@@ -42,7 +57,7 @@ class RouteListView(APIView):
             data.get("rvId"),
             data.get("tripId"),
         )
-        return Response(services.serialize_route(route), status=201)
+        return CreatedRouteResponse(route)
 
 
 class RouteDetailView(APIView):
