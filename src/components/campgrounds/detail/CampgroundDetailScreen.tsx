@@ -18,14 +18,14 @@ import { MissingCampgroundScreen } from '../MissingCampgroundScreen';
 import { NavigateButton } from '../NavigateButton';
 import { openAddToTrip, openCampgroundForm } from '../navigation';
 import { useCampground } from '../useCampground';
-import { DetailHero, HERO_OVERLAP } from './DetailHero';
+import { DetailHero, HERO_OVERLAP, useHeroPictureHeight } from './DetailHero';
 import { DetailTopBar } from './DetailTopBar';
 import { OverviewTab } from './OverviewTab';
 
 type DetailTab = 'overview' | 'reviews' | 'tips';
 
-/** The scroll offset at which the title reaches the top bar. */
-const COLLAPSE_OFFSET = 130;
+/** The top bar collapses when this much of the picture remains, as the title reaches it. */
+const COLLAPSE_MARGIN = 70;
 
 function useLiveRefresh(campgroundId: string) {
   const { queryClient } = useApp();
@@ -59,6 +59,7 @@ export function CampgroundDetailScreen({ campgroundId }: { campgroundId: string 
   const { t } = useTranslation('campgrounds');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const pictureHeight = useHeroPictureHeight();
   const state = useCampground(campgroundId);
   const [tab, setTab] = useState<DetailTab>('overview');
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -90,7 +91,7 @@ export function CampgroundDetailScreen({ campgroundId }: { campgroundId: string 
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+          setIsCollapsed(nativeEvent.contentOffset.y > pictureHeight - COLLAPSE_MARGIN)
         }
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
       >

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, Icon, Text } from '@/components/ui';
@@ -20,8 +20,15 @@ import { ServerPhoto } from '../ServerPhoto';
 
 /** How far the action buttons reach into the hero. */
 export const HERO_OVERLAP = 30;
-const PICTURE_HEIGHT = 200;
+const MIN_PICTURE_HEIGHT = 200;
+const PICTURE_WIDTH_RATIO = 0.46;
 const LONG_NAME_LENGTH = 36;
+
+/** The picture grows with a tablet's window, where a fixed height would crop the sky away. */
+export function useHeroPictureHeight(): number {
+  const { width, height } = useWindowDimensions();
+  return Math.max(MIN_PICTURE_HEIGHT, Math.round(Math.min(width, height) * PICTURE_WIDTH_RATIO));
+}
 
 /** The cover photo or a drawn landscape, whose ground continues behind the title. */
 export function DetailHero({
@@ -34,13 +41,14 @@ export function DetailHero({
   const { t } = useTranslation('campgrounds');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const pictureHeight = useHeroPictureHeight();
   const landscape = useMemo(() => createLandscape(campground), [campground]);
   const { groundColor } = landscape;
   const { name, locality, avgRating, reviewCount } = campground;
 
   return (
     <View style={{ backgroundColor: groundColor }}>
-      <View style={{ height: PICTURE_HEIGHT + insets.top }}>
+      <View style={{ height: pictureHeight + insets.top }}>
         <LandscapePicture landscape={landscape} />
         {coverPath !== null && (
           <>
