@@ -12,7 +12,7 @@ import {
   OfflineBanner,
   useDialog,
 } from '@/components/ui';
-import { floatingShadow, MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/lib/theme';
+import { floatingShadow, MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/lib/theme';
 
 import { ArrivalPanel } from './ArrivalPanel';
 import { BannerSlot } from './BannerSlot';
@@ -84,7 +84,7 @@ function DrivingScreen() {
   }
 
   const instructions = (
-    <View style={styles.stack}>
+    <View style={[styles.stack, styles.instructions]}>
       {isDriving && <InstructionPanel />}
       {!isLandscape && <BannerSlot />}
       <StatusPills />
@@ -204,6 +204,7 @@ const useStyles = createStyles(({ colors, scheme }) => ({
   fill: { flex: 1, pointerEvents: 'box-none' },
   column: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
+  instructions: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   pills: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, pointerEvents: 'none' },
   mapControls: {
     flex: 1,

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { BaseMap } from '@/components/map/BaseMap';
 import { DestinationMarker } from '@/components/map/DestinationMarker';
-import { Banner, createStyles } from '@/components/ui';
+import { Banner, createStyles, MaxFontScaleContext } from '@/components/ui';
 import type { LatLng } from '@/lib/geo/geometry';
 import type { CameraTarget } from '@/lib/services/map';
-import { floatingShadow, spacing } from '@/lib/theme';
+import { floatingShadow, MAX_OVERLAY_FONT_SCALE, spacing } from '@/lib/theme';
 
 interface PositionPickerProps {
   position: LatLng | null;
@@ -22,7 +22,9 @@ export function PositionPicker({ position, onChange, hint, initialCamera }: Posi
       <BaseMap initialCamera={initialCamera} onPress={onChange}>
         {position && <DestinationMarker position={position} />}
       </BaseMap>
-      <Banner icon="hand-left-outline" message={hint} style={styles.hint} />
+      <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+        <Banner icon="hand-left-outline" message={hint} style={styles.hint} />
+      </MaxFontScaleContext>
     </View>
   );
 }
