@@ -3,7 +3,6 @@ import './preview.css';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createBilling } from '@/device/billing';
-import { sqlite } from '@/device/sqlite';
 import type { Services } from '@/lib/services';
 
 import { ArticleView } from './articleView';
@@ -16,6 +15,7 @@ import { network } from './network';
 import { photos } from './photos';
 import { share } from './share';
 import { createBrowserSpeech } from './speech';
+import { createBrowserSqlite } from './sqlite';
 
 export function createBrowserServices(): Services {
   return {
@@ -24,7 +24,7 @@ export function createBrowserServices(): Services {
     createUuid: () => crypto.randomUUID(),
     keyValueStore: AsyncStorage,
     secureStore: AsyncStorage,
-    sqlite,
+    sqlite: createBrowserSqlite(),
     network,
     files,
     photos,
