@@ -14,13 +14,16 @@ declare global {
 /** The GPS simulator. Its position and permission survive a reload, as a phone's would. */
 export function createBrowserLocation(): LocationService {
   const { lat, lng } = demoLocations.juniperFlats;
-  const storedPosition = localStorage.getItem(POSITION_KEY);
+  // With a real region, the start script names a position inside it.
+  const startPosition = process.env.EXPO_PUBLIC_START_POSITION;
+  const positionKey = POSITION_KEY + (startPosition ?? '');
+  const storedPosition = localStorage.getItem(positionKey) ?? startPosition;
   const simulator = createLocationSimulator(
     storedPosition ? JSON.parse(storedPosition) : { lat, lng },
     (localStorage.getItem(PERMISSION_KEY) ?? 'foreground') as LocationPermission,
   );
   simulator.store.subscribe(({ vehicle, permission }) => {
-    localStorage.setItem(POSITION_KEY, JSON.stringify(vehicle.position));
+    localStorage.setItem(positionKey, JSON.stringify(vehicle.position));
     localStorage.setItem(PERMISSION_KEY, permission);
   });
   window.rigwaySimulator = simulator;

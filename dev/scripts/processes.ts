@@ -11,15 +11,21 @@ export function exitWithMessage(message: string): never {
 }
 
 /** Runs a management command with the development settings, and exits if it fails. */
-export function runManagementCommand(command: string): void {
+export function runManagementCommand(command: string, output: 'inherit' | 'pipe' = 'inherit') {
   if (!existsSync(PYTHON_PATH)) {
     exitWithMessage("The server's packages are missing: run poetry -C server install.");
   }
-  const { status } = spawnSync(PYTHON_PATH, ['manage.py', command, '--settings', 'dev.settings'], {
-    cwd: SERVER_DIRECTORY,
-    stdio: 'inherit',
-  });
+  const { status, stdout } = spawnSync(
+    PYTHON_PATH,
+    ['manage.py', command, '--settings', 'dev.settings'],
+    {
+      cwd: SERVER_DIRECTORY,
+      stdio: ['inherit', output, 'inherit'],
+      encoding: 'utf8',
+    },
+  );
   if (status !== 0) process.exit(status ?? 1);
+  return stdout;
 }
 
 /** The shell command that starts the API from the server directory. */

@@ -33,6 +33,9 @@ function selectRegionFile(regionFile: string): void {
 
 if (process.env.REGION_FILE) selectRegionFile(process.env.REGION_FILE);
 runManagementCommand('prepare_development');
+if (process.env.REGION_FILE) {
+  process.env.EXPO_PUBLIC_START_POSITION = runManagementCommand('print_start_position', 'pipe');
+}
 
 const publicHost = isLan ? getLanAddress() : 'localhost';
 const bindHost = isLan ? '0.0.0.0' : '127.0.0.1';

@@ -93,7 +93,7 @@ def parse_position(lat: Any, lng: Any) -> tuple[float, float]:
     except (TypeError, ValueError):
         raise SkipRecordError(SkipReason.BAD_COORDINATES, f"lat={lat!r}, lng={lng!r}") from None
     if not (abs(position[0]) <= 90 and abs(position[1]) <= 180) or 0 in position:
-        raise SkipRecordError(SkipReason.BAD_COORDINATES, f"lat={lat!r}, lng={lng!r}")
+        raise SkipRecordError(SkipReason.BAD_COORDINATES, f"lat={lat}, lng={lng}")
     return position
 
 
@@ -101,7 +101,7 @@ def parse_us_position(lat: Any, lng: Any) -> tuple[float, float]:
     """Parse the position of a federal site. A swapped or unsigned pair is refused, not guessed."""
     position = parse_position(lat, lng)
     if not (17 <= position[0] <= 72 and -180 <= position[1] <= -64):
-        raise SkipRecordError(SkipReason.BAD_COORDINATES, f"lat={lat!r}, lng={lng!r}")
+        raise SkipRecordError(SkipReason.BAD_COORDINATES, f"lat={lat}, lng={lng}")
     return position
 
 

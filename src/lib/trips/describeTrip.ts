@@ -38,6 +38,9 @@ export function describeDriving(
   return `${formatDuration(durationS)} · ${formatDistance(distanceM, unitSystem)}`;
 }
 
+/** A step is named after its first road. One this long on an unnumbered road has left that road. */
+const MAX_STREET_LENGTH_M = 30_000;
+
 /** For example, "2 hr 5 min · 128 mi · via I-40". The road is the one driven furthest. */
 export function describeLeg(leg: RoutedLeg, unitSystem: UnitSystem): string {
   const distancesByRoad = new Map<string, number>();
@@ -47,7 +50,10 @@ export function describeLeg(leg: RoutedLeg, unitSystem: UnitSystem): string {
   }
   const [mainRoad] = [...distancesByRoad].sort((first, second) => second[1] - first[1]);
   const driving = describeDriving(leg, unitSystem);
-  return mainRoad ? t('via', { driving, road: mainRoad[0] }) : driving;
+  const hasMisnamedStep = getLegManeuvers(leg).some(
+    ({ roadRefs, distanceM }) => roadRefs.length === 0 && distanceM > MAX_STREET_LENGTH_M,
+  );
+  return mainRoad && !hasMisnamedStep ? t('via', { driving, road: mainRoad[0] }) : driving;
 }
 
 export function formatAmount(measure: DrivingMeasure, amount: number, unitSystem: UnitSystem) {
