@@ -20,6 +20,7 @@ test('seeded drives with GPS noise and wrong turns all arrive, with every prompt
   const campgrounds = results
     .filter(({ locality }) => process.env.REGION_FILE || locality !== '')
     .sort((first, second) => first.lat - second.lat || first.lng - second.lng);
+  expect(campgrounds.length, 'campgrounds in the region').toBeGreaterThan(1);
 
   function createRouter({ lat, lng }: LatLng): Router {
     return async (origin, headingDeg, excludedPoint) => {
