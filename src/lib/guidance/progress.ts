@@ -128,6 +128,8 @@ export function applyFix(
   }
   const matchedM = settleMatch(state, match, motion);
   const expectedM = lastMatchM + measureOdometer(state, fix, motion);
+  // A moving vehicle whose match stands still may be further along, so the window keeps growing.
+  const isMatchStalled = isOnRoute(state) && motion.headingDeg !== null && matchedM === lastMatchM;
   const hasJumped = isOnRoute(state) && matchedM - expectedM > OFF_ROUTE_DISTANCE_M;
   return {
     ...measured,
@@ -135,7 +137,7 @@ export function applyFix(
     matchBeforeJumpM: hasJumped ? lastMatchM : null,
     // Prompts follow progress and are spoken once, so a jump waits for the next fix to confirm it.
     progressM: hasJumped && state.matchBeforeJumpM === null ? expectedM : matchedM,
-    travelledSinceMatchM: 0,
+    travelledSinceMatchM: isMatchStalled ? travelledM : 0,
     offRouteSinceMs: null,
     lastReroute: null,
   };

@@ -49,6 +49,18 @@ function isCoveredByChain(plan: RoutePlan, state: GuidanceState): boolean {
   );
 }
 
+/** One prompt names two maneuvers, so a third close one is announced during the first. */
+function isEnteringChainOfThree({ steps }: RoutePlan, state: GuidanceState): boolean {
+  const { lastPrompt, stepIndex, progressM } = state;
+  return (
+    lastPrompt?.stepIndex === stepIndex &&
+    lastPrompt.stage === 'final' &&
+    progressM >= steps[stepIndex].endM &&
+    steps[stepIndex].isChainedToNext &&
+    steps[stepIndex + 1].isChainedToNext
+  );
+}
+
 function createPrompt(
   plan: RoutePlan,
   state: GuidanceState,
@@ -71,6 +83,9 @@ function createPrompt(
 export function findDuePrompt(plan: RoutePlan, state: GuidanceState): ManeuverAnnouncement | null {
   const { stepIndex, lastPrompt } = state;
   const step = plan.steps[stepIndex];
+  if (isEnteringChainOfThree(plan, state)) {
+    return findDuePrompt(plan, { ...state, stepIndex: stepIndex + 1 });
+  }
   const distanceM = step.startM - state.progressM;
   const stage = findDueStage(distanceM, state.speedMps);
   if (stage === null || state.progressM > step.endM || isCoveredByChain(plan, state)) return null;

@@ -87,3 +87,19 @@ describe('stops', () => {
     expect(session.state.status).toBe('arrived');
   });
 });
+
+test('a match that stalled at a bend catches up on the road beside it', () => {
+  const points: Point[] = [
+    [0, 20],
+    [70, 20],
+    [70, -20],
+    [-600, -20],
+  ];
+  const { gps, rerouteTimesMs } = createEngineDriver(drawRoute([0, 0], [[{ points }]]));
+  gps.driveTo([0, 20], 7);
+
+  gps.driveTo([0, -20], 7);
+  gps.driveTo([-300, -20], 7);
+
+  expect(rerouteTimesMs).toEqual([]);
+});

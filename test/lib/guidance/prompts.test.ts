@@ -164,3 +164,25 @@ test.each([
 ] as const)('%d m in %s units is spoken as %s', (distanceM, unitSystem, expected) => {
   expect(describeSpokenDistance(distanceM, unitSystem)).toBe(expected);
 });
+
+test('the third of three close turns is announced before the second is reached', () => {
+  const route = drawRoute(
+    [0, 0],
+    [
+      [
+        { points: [[0, 300]] },
+        { type: 'right', roadName: 'Oak Road', points: [[12, 300]] },
+        { type: 'left', roadName: 'Elm Street', points: [[12, 322]] },
+        { type: 'right', roadName: 'Ash Avenue', points: [[900, 322]] },
+      ],
+    ],
+  );
+  const { gps, log } = createEngineDriver(route);
+
+  gps.driveTo([0, 300], 6);
+  gps.driveTo([6, 300], 6);
+
+  expect(log.at(-1)?.announcement).toMatchObject({
+    thenStep: { maneuver: { roadName: 'Ash Avenue' } },
+  });
+});
