@@ -1,13 +1,13 @@
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView, RetrieveAPIView
 from rest_framework.permissions import IsAuthenticated
 
 from articles.models import Article
 from articles.serializers import ArticleQuerySerializer, ArticleSerializer, ArticleSummarySerializer
+from core.compression import compress_response
 from core.pagination import ResultsPagination
 from core.validation import validate_input
 
@@ -22,7 +22,7 @@ def get_published_articles() -> QuerySet[Article]:
 
 
 @extend_schema(parameters=[ArticleQuerySerializer])
-@method_decorator(gzip_page, name="dispatch")
+@method_decorator(compress_response, name="dispatch")
 class ArticleListView(ListAPIView[Article]):
     permission_classes = [IsAuthenticated]
     serializer_class = ArticleSummarySerializer
@@ -40,7 +40,7 @@ class ArticleListView(ListAPIView[Article]):
         return articles
 
 
-@method_decorator(gzip_page, name="dispatch")
+@method_decorator(compress_response, name="dispatch")
 class ArticleDetailView(RetrieveAPIView[Article]):
     permission_classes = [IsAuthenticated]
     serializer_class = ArticleSerializer

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
@@ -12,10 +11,11 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from campgrounds import selectors, serializers, summaries
 from campgrounds.models import Campground, SavedCampground
+from core.compression import compress_response
 from core.validation import validate_input
 
 
-@method_decorator(gzip_page, name="dispatch")
+@method_decorator(compress_response, name="dispatch")
 class CampgroundListView(APIView):
     permission_classes = [IsAuthenticated]
 
@@ -31,7 +31,7 @@ class CampgroundListView(APIView):
         return Response({"results": page, "next": cursor})
 
 
-@method_decorator(gzip_page, name="dispatch")
+@method_decorator(compress_response, name="dispatch")
 class CampgroundChangesView(APIView):
     permission_classes = [IsAuthenticated]
 

@@ -4,7 +4,6 @@ from django.db.models import QuerySet
 from django.http import Http404, HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView
@@ -17,6 +16,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from accounts.permissions import IsVerified
 from campgrounds.selectors import get_listed_campground, select_listed_campgrounds
+from core.compression import compress_response
 from core.validation import validate_input
 from maps.negotiation import FixedContentNegotiation
 from reviews import selectors, serializers, services
@@ -27,7 +27,7 @@ from reviews.photos import add_photo
 PHOTO_CACHE_CONTROL = "private, max-age=604800"
 
 
-@method_decorator(gzip_page, name="dispatch")
+@method_decorator(compress_response, name="dispatch")
 class CampgroundDetailView(APIView):
     permission_classes = [IsAuthenticated]
 

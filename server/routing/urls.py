@@ -1,14 +1,14 @@
 from django.urls import path
-from django.views.decorators.gzip import gzip_page
 
+from core.compression import compress_response
 from routing import override_views, views
 
 REPORT_QUEUE = "moderation/restriction-reports"
 
 urlpatterns = [
-    path("routes", gzip_page(views.RouteListView.as_view())),
-    path("routes/<uuid:route_id>", gzip_page(views.RouteDetailView.as_view())),
-    path("restrictions", gzip_page(views.RestrictionListView.as_view())),
+    path("routes", compress_response(views.RouteListView.as_view())),
+    path("routes/<uuid:route_id>", compress_response(views.RouteDetailView.as_view())),
+    path("restrictions", compress_response(views.RestrictionListView.as_view())),
     path("restriction-reports", override_views.ReportListView.as_view()),
     path("restriction-reports/<uuid:report_id>", override_views.ReportDetailView.as_view()),
     path(REPORT_QUEUE, override_views.ReportQueueView.as_view()),

@@ -5,7 +5,6 @@ from django.db.models import QuerySet
 from django.http import HttpResponse
 from django.utils.decorators import method_decorator
 from django.utils.http import content_disposition_header
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import GenericAPIView, ListAPIView, RetrieveDestroyAPIView
@@ -16,6 +15,7 @@ from rest_framework.response import Response
 
 from accounts.authentication import get_request_user
 from accounts.permissions import IsPro
+from core.compression import compress_response
 from core.rate_limits import RateLimit, enforce_rate_limit
 from core.validation import validate_input
 from routing.legs import Stop
@@ -63,7 +63,7 @@ class TripDetailView(OwnedTripView, RetrieveDestroyAPIView[Trip]):
         services.delete_trip(instance)
 
 
-@method_decorator(gzip_page, name="dispatch")
+@method_decorator(compress_response, name="dispatch")
 class TripRouteView(OwnedTripView):
     @extend_schema(request=None, responses=serializers.TripRouteSerializer)
     def post(self, request: Request, **kwargs: object) -> Response:
