@@ -1,5 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import type * as BlobUtil from 'react-native-blob-util';
 
 import type { FileService } from '@/lib/services/files';
 
@@ -10,6 +12,18 @@ function accessFile<Result>(file: File, mode: FileMode, access: (handle: FileHan
   } finally {
     handle.close();
   }
+}
+
+/**
+ * Packs can be downloaded again, so they stay out of the iCloud backup. The flag on a directory
+ * covers its content.
+ */
+async function excludeFromBackup(directory: Directory): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  // The library is linked on iOS only (`expo.autolinking` in package.json), and throws on import elsewhere.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { default: blobUtil }: typeof BlobUtil = require('react-native-blob-util');
+  await blobUtil.ios.excludeFromBackupKey(directory.uri.replace('file://', ''));
 }
 
 export const files: FileService = {
@@ -24,7 +38,10 @@ export const files: FileService = {
   },
   async writeBytes(path, offset, bytes) {
     const file = new File(Paths.document, path);
-    if (!file.exists) file.create({ intermediates: true });
+    if (!file.exists) {
+      file.create({ intermediates: true });
+      await excludeFromBackup(new Directory(Paths.document, path.split('/')[0]));
+    }
     accessFile(file, FileMode.ReadWrite, (handle) => {
       handle.offset = offset;
       handle.writeBytes(bytes);

@@ -1,8 +1,26 @@
+import { Platform } from 'react-native';
+
 import { files } from '@/device/files';
 
 const PATH = 'users/1/packs/a/tiles';
 
-beforeEach(() => files.deleteDirectory('users'));
+const mockExcludeFromBackup = jest.fn();
+
+jest.mock('react-native-blob-util', () => ({
+  default: { ios: { excludeFromBackupKey: mockExcludeFromBackup } },
+}));
+
+beforeEach(() => {
+  mockExcludeFromBackup.mockClear();
+  return files.deleteDirectory('users');
+});
+
+test('a new file is excluded from the backup on iOS, where the library is linked', async () => {
+  await files.writeBytes(PATH, 0, Uint8Array.of(1));
+
+  const expectedCalls = Platform.OS === 'ios' ? [[expect.stringMatching(/^\/.*\/users\/?$/)]] : [];
+  expect(mockExcludeFromBackup.mock.calls).toEqual(expectedCalls);
+});
 
 test('a write at an offset extends the file and keeps its start', async () => {
   await files.writeBytes(PATH, 0, Uint8Array.of(1, 2));

@@ -1,4 +1,4 @@
-/** The app's persistent files. Paths are relative and use `/`. */
+/** The app's persistent files, which iCloud does not back up. Paths are relative and use `/`. */
 export interface FileService {
   /** Returns fewer than `length` bytes past the end of the file, and none if it does not exist. */
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
