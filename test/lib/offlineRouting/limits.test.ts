@@ -1,4 +1,11 @@
-import { DETOUR, DIRECT, drawDetourMap, drawMap, listWarningKinds } from './support/drawnMap';
+import {
+  DETOUR,
+  DIRECT,
+  drawDetourMap,
+  drawMap,
+  listWarningKinds,
+  type Tags,
+} from './support/drawnMap';
 
 describe.each([
   { key: 'maxheight', limit: '3.9', field: 'heightM', below: 3.79, at: 3.8, above: 3.801 },
@@ -64,29 +71,44 @@ test('an override that the map data lacks closes its road', async () => {
   expect(await map.computeNodes('AD')).toBe(DETOUR);
 });
 
-test('a destination-only limit is closed to through traffic', async () => {
-  const map = await drawDetourMap({
-    maxweight: '3',
-    'maxweight:conditional': 'none @ destination',
+describe.each<Tags>([
+  { maxweight: '3', 'maxweight:conditional': 'none @ destination' },
+  { maxlength: '8', 'maxlength:conditional': 'none @ destination' },
+])('the destination-only limit %j', (tags) => {
+  test('is closed to through traffic', async () => {
+    const map = await drawDetourMap(tags);
+
+    expect(await map.computeNodes('AD')).toBe(DETOUR);
   });
 
-  expect(await map.computeNodes('AD')).toBe(DETOUR);
-});
+  test.each(['Ab', 'Bc', 'bD'])('admits the stops %s on it, with a warning', async (stops) => {
+    const map = await drawDetourMap(tags);
 
-test('a destination-only limit admits a vehicle with a stop on it, with a warning', async () => {
-  const map = await drawDetourMap({
-    maxweight: '3',
-    'maxweight:conditional': 'none @ destination',
+    expect(listWarningKinds(await map.computeRoute(stops))).toEqual(['destinationOnly']);
   });
 
-  expect(listWarningKinds(await map.computeRoute('Ab'))).toEqual(['destinationOnly']);
-});
+  test.each([
+    ['BD', {}, 'BEFCD'],
+    ['BD', { headingDeg: 90 }, 'BEFCD'],
+    ['AC', {}, 'ABEFC'],
+    ['BC', {}, 'BEFC'],
+  ])('does not admit %s %j, at a junction with an open road', async (stops, fields, expected) => {
+    const map = await drawDetourMap(tags);
 
-test('a destination-only limit far from both stops is closed without a detour', async () => {
-  const tags = { maxweight: '3', 'maxweight:conditional': 'none @ destination' };
-  const map = await drawMap('A----B-C----D', { AB: {}, BC: tags, CD: {} }, { cellSizeM: 2000 });
+    expect(await map.computeNodes(stops, fields)).toBe(expected);
+  });
 
-  await expect(map.computeRoute('AD')).rejects.toMatchObject({ reason: 'no_safe_route' });
+  test.each(['BD', 'AC'])('admits %s, at a junction without other access', async (stops) => {
+    const map = await drawMap('A--B--C--D', { AB: {}, BC: tags, CD: {} });
+
+    expect(listWarningKinds(await map.computeRoute(stops))).toEqual(['destinationOnly']);
+  });
+
+  test('is closed without a detour when it is far from both stops', async () => {
+    const map = await drawMap('A----B-C----D', { AB: {}, BC: tags, CD: {} }, { cellSizeM: 2000 });
+
+    await expect(map.computeRoute('AD')).rejects.toMatchObject({ reason: 'no_safe_route' });
+  });
 });
 
 test('a truck ban on a local road is avoided where the detour is short', async () => {

@@ -8,6 +8,7 @@ import { type EdgePosition, isAlongHeading, NODE_RADIUS_M, snapStop } from '../g
 import { OfflineRouteError } from '../offlineRouteError';
 import type { Costing } from './costing';
 import { explainFailure } from './explainFailure';
+import { moveToOpenJunction } from './openJunction';
 import type { Path, PathQuery } from './pathQuery';
 import { planPath } from './planPath';
 
@@ -25,8 +26,13 @@ export async function planLeg(
 ): Promise<Path> {
   const { origin, destination, headingDeg, findJoin } = leg;
   const createQuery = (snappedOrigins: EdgePosition[], destinations: EdgePosition[]): PathQuery => {
-    const origins = addNodeBehind(costing, snappedOrigins, headingDeg);
-    return { ...leg, origins, destinations, startsOnClosedRoad: isOnClosedRoad(costing, origins) };
+    const origins = moveToOpenJunction(costing, addNodeBehind(costing, snappedOrigins, headingDeg));
+    return {
+      ...leg,
+      origins,
+      destinations: moveToOpenJunction(costing, destinations),
+      startsOnClosedRoad: isOnClosedRoad(costing, origins),
+    };
   };
 
   const origins = await snapStop(network, origin, headingDeg);
