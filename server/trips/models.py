@@ -41,6 +41,8 @@ class CachedLeg(models.Model):
 
     trip = models.ForeignKey(Trip, on_delete=models.CASCADE, related_name="cached_legs")
     cache_key = models.CharField(max_length=64)
+    # The overrides that could matter to this outcome when it was computed.
+    overrides_key = models.CharField(max_length=64, db_default="")
     leg = models.JSONField(null=True)
     failure = models.JSONField(null=True)
     used_at = models.DateTimeField()

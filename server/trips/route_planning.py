@@ -71,7 +71,7 @@ def _get_or_create_sections(
         expires_at = timezone.now() + ROUTE_RETENTION
         return _create_sections(trip, rv, vehicle, stops, outcomes, expires_at)
 
-    leg_keys = [outcome.cache_key for outcome in outcomes]
+    leg_keys = [(outcome.cache_key, outcome.overrides_key) for outcome in outcomes]
     cache_key = compute_cache_key(stops_key, rv.id, stops, leg_keys)
 
     plan = RoutePlan.objects.filter(trip=trip).first()

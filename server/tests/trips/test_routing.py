@@ -10,6 +10,8 @@ from core.errors import ApiError
 from core.region_directory import get_current_region_link, get_region_directory
 from dev.demo_region import write_demo_region
 from dev.seeds.trips import LOCATIONS
+from offline_packs.corridor import CORRIDOR_RADIUS_M
+from regions.geometry import METERS_PER_DEGREE, decode_polyline
 from regions.importer import BuildSteps, import_region
 from routing.models import RestrictionOverride, Route
 from tests.factories import create_rv
@@ -153,13 +155,70 @@ def test_routing_needs_an_rv(client, user, trip):
     assert client.post(f"/trips/{trip['id']}/route").json()["code"] == "rv_required"
 
 
-def test_a_new_override_recomputes_every_leg(client, trip):
-    position = LOCATIONS["tunnel"]
-    RestrictionOverride.objects.create(
-        kind="height", limit_m=3, lat=position["lat"], lng=position["lng"]
+def create_override(position, north_m=0, **values):
+    lat = position["lat"] + north_m / METERS_PER_DEGREE
+    return RestrictionOverride.objects.create(
+        kind="height", limit_m=3, lat=lat, lng=position["lng"], **values
     )
 
+
+def get_route_id(client, trip):
+    return route_trip(client, trip)["sections"][0]["id"]
+
+
+def get_northernmost_position(client, trip):
+    line = decode_polyline(route_trip(client, trip)["sections"][0]["polyline"])
+    lng, lat = max(line, key=lambda coordinate: coordinate[1])
+    return {"lat": lat, "lng": lng}
+
+
+def test_an_override_on_the_route_is_obeyed(client, trip):
+    (route,) = route_trip(client, trip)["sections"]
+    line = decode_polyline(route["polyline"])
+    lng, lat = line[route["legs"][0]["endIndex"] // 2]
+
+    create_override({"lat": lat, "lng": lng})
+
+    sections = route_trip(client, trip)["sections"]
+    assert not any((lng, lat) in decode_polyline(section["polyline"]) for section in sections)
+
+
+def test_a_recomputed_leg_is_stored(client, trip):
+    create_override(LOCATIONS["tunnel"])
+
+    assert [route_trip(client, trip)["computedLegCount"] for _ in range(2)] == [2, 0]
+
+
+def test_deleting_a_nearby_override_recomputes_the_legs(client, trip):
+    override = create_override(LOCATIONS["tunnel"])
+    route_trip(client, trip)
+    override.delete()
+
     assert route_trip(client, trip)["computedLegCount"] == 2
+
+
+@pytest.mark.parametrize(
+    ("north_m", "radius_m", "is_route_kept"),
+    [(CORRIDOR_RADIUS_M + 8000, 0, False), (60_000, 40_000, False), (60_000, 0, True)],
+)
+def test_only_an_override_that_can_reach_the_pack_replaces_the_route(
+    client, trip, north_m, radius_m, is_route_kept
+):
+    route_id = get_route_id(client, trip)
+
+    create_override(get_northernmost_position(client, trip), north_m, radius_m=radius_m)
+
+    assert (get_route_id(client, trip) == route_id) is is_route_kept
+
+
+def test_a_distant_override_recomputes_only_a_failed_leg(client):
+    stops = build_stops("juniperFlats", "nearbyPark", "parkBehindLowBridge")
+    trip = create_trip(client, stops=stops)
+    route_trip(client, trip)
+
+    create_override(LOCATIONS["tunnel"], north_m=500_000)
+
+    assert route_trip(client, trip)["computedLegCount"] == 1
 
 
 def test_new_road_data_recomputes_every_leg(client, trip, settings, tmp_path):
