@@ -38,7 +38,13 @@ export function useRoutePreview(destination: Destination) {
     };
   const query = useQuery({
     queryKey: ['routePreview', request, attempt?.count],
-    queryFn: request ? ({ signal }) => requestRoute(app, request, { signal }) : skipToken,
+    queryFn: request
+      ? ({ client, queryKey, signal }) =>
+          requestRoute(app, request, {
+            signal,
+            onUnexplainedRoute: (route) => client.setQueryData(queryKey, route),
+          })
+      : skipToken,
     // A route stays as the driver read it; a failure is tried again after a reconnect.
     staleTime: Infinity,
     gcTime: 0,

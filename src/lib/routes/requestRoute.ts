@@ -1,6 +1,7 @@
 import { ApiError, isTransientError, UnreachableError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import type { App } from '@/lib/app';
+import { addAvoidances } from '@/lib/offlineRouting/addAvoidances';
 import { computeOfflineRoute } from '@/lib/offlineRouting/computeOfflineRoute';
 import { OfflineRouteError } from '@/lib/offlineRouting/offlineRouteError';
 import { openRoadGraph, type RoadGraph } from '@/lib/offlineRouting/roadGraph';
@@ -20,6 +21,11 @@ export interface RouteRequestOptions {
   currentRoute?: { route: Route; shapeIndex: number };
   /** Defaults to whether Pro is active. A drive in progress passes true, to outlast an expiry. */
   isOfflineAllowed?: boolean;
+  /**
+   * If set, an offline route lists what it avoids, as the server's does. That takes a second
+   * search, so this callback receives the drivable route first.
+   */
+  onUnexplainedRoute?: (route: Route) => void;
 }
 
 const openRoadGraphs = createPackReader<RoadGraph>((files, { directory }) =>
@@ -41,12 +47,15 @@ function convertApiError(error: ApiError): RouteError {
 async function requestOfflineRoute(
   app: App,
   request: RouteRequest,
-  { signal, currentRoute }: RouteRequestOptions,
+  { signal, currentRoute, onUnexplainedRoute }: RouteRequestOptions,
 ): Promise<Route> {
   const routeId = app.services.createUuid();
   try {
     const graphs = await openRoadGraphs(app);
-    return await computeOfflineRoute(graphs, request, { routeId, signal, currentRoute });
+    const route = await computeOfflineRoute(graphs, request, { routeId, signal, currentRoute });
+    if (!onUnexplainedRoute) return route;
+    onUnexplainedRoute(route);
+    return await addAvoidances(graphs, request, route, signal);
   } catch (error) {
     if (!(error instanceof OfflineRouteError)) throw error;
     throw new RouteError(error.reason, error.limitingRestrictions);

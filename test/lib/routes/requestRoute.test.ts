@@ -1,3 +1,4 @@
+import { addAvoidances } from '@/lib/offlineRouting/addAvoidances';
 import { computeOfflineRoute } from '@/lib/offlineRouting/computeOfflineRoute';
 import { OfflineRouteError } from '@/lib/offlineRouting/offlineRouteError';
 import { getPackDownloads } from '@/lib/packs/packDownloads';
@@ -8,6 +9,7 @@ import { addPackEndpoints } from '../../fakes/api/packs';
 import { buildRestriction, buildRoute } from '../../fakes/api/routes';
 import { createTestApp } from '../../support/testApp';
 
+jest.mock('@/lib/offlineRouting/addAvoidances');
 jest.mock('@/lib/offlineRouting/computeOfflineRoute');
 jest.mock('@/lib/offlineRouting/roadGraph');
 
@@ -45,6 +47,17 @@ test('a pack answers when the routing engine is unavailable', async () => {
   fakeApi.handle('post', '/routes', () => Promise.reject(createApiError(503, 'unavailable')));
 
   expect(await requestRoute(app, REQUEST)).toEqual(OFFLINE_ROUTE);
+});
+
+test('a preview receives the offline route before its explanation', async () => {
+  const { app, setOnline } = await createAppWithPack();
+  const explainedRoute = buildRoute({ id: 'explained' });
+  jest.mocked(addAvoidances).mockResolvedValue(explainedRoute);
+  const onUnexplainedRoute = jest.fn();
+  setOnline(false);
+
+  expect(await requestRoute(app, REQUEST, { onUnexplainedRoute })).toEqual(explainedRoute);
+  expect(onUnexplainedRoute.mock.calls).toEqual([[OFFLINE_ROUTE]]);
 });
 
 test("a pack never overrules the server's refusal", async () => {

@@ -21,7 +21,7 @@ import {
 import type { RoadTile } from '../graph/roadTile';
 import { snapWithinTile } from '../graph/snapping';
 import { appendToGroup, type RestrictionSpan } from '../graph/tileRestrictions';
-import { getRestrictionEffect } from '../restrictions';
+import { getRestrictionEffect, isClosingRestriction } from '../restrictions';
 import type { Restriction, RouteRequest } from '../types';
 
 export const TOP_SPEED_MPS = 105 / 3.6;
@@ -76,6 +76,8 @@ export interface CostingOptions {
   alternatesSurfaces?: boolean;
   /** Only to name the limiting restrictions. Such a path is never a route. */
   crossesClosures?: boolean;
+  /** Only to name what a route avoids. Such a path is never a route either. */
+  ignoresClosures?: boolean;
 }
 
 export class Costing {
@@ -154,6 +156,7 @@ export class Costing {
   private evaluateSpan(span: ActiveSpan, stretch: Stretch, mayExitClosure: boolean): number {
     const { restriction } = span;
     if (!restriction) return Infinity;
+    if (this.options.ignoresClosures && isClosingRestriction(restriction)) return 0;
     if (span.isClosed) {
       const isExit =
         mayExitClosure &&

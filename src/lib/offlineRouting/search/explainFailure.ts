@@ -1,9 +1,8 @@
 import type { RoadNetwork } from '../graph/roadNetwork';
-import { getRuleKey } from '../graph/tileRestrictions';
 import { OfflineRouteError } from '../offlineRouteError';
-import { isClosedByMarginOnly, isRestrictionViolated } from '../restrictions';
-import type { LimitingRestriction, Restriction } from '../types';
+import { findViolatedRestrictions } from '../restrictions';
 import type { Costing, Stretch } from './costing';
+import { listDistinctRestrictions } from './distinctRestrictions';
 import type { PathQuery } from './pathQuery';
 import { PathSearch } from './pathSearch';
 import { listSteps } from './pathStep';
@@ -23,8 +22,10 @@ export async function explainFailure(
   });
   const path = await search.findPath();
   const steps = path ? listSteps(path.lastStep) : [];
-  const listLimits = (stretches: Stretch[]) =>
-    listLimitingRestrictions(costing.findRestrictions(stretches), costing, legIndex);
+  const listLimits = (stretches: Stretch[]) => {
+    const violated = findViolatedRestrictions(costing.findRestrictions(stretches), costing.request);
+    return listDistinctRestrictions(violated, costing.request, legIndex);
+  };
   const openIndex = steps.findIndex((step) => !costing.isClosed(step));
   if (query.startsOnClosedRoad && !reachedOpenRoad) {
     const closedSteps = openIndex < 0 ? steps : steps.slice(0, openIndex);
@@ -41,19 +42,4 @@ export async function explainFailure(
     'no_safe_route',
     onwardLimits.length > 0 ? onwardLimits : listLimits(steps),
   );
-}
-
-function listLimitingRestrictions(
-  restrictions: Restriction[],
-  { request }: Costing,
-  legIndex: number,
-): LimitingRestriction[] {
-  const byRule = new Map<string, LimitingRestriction>();
-  for (const restriction of restrictions) {
-    const key = getRuleKey(restriction);
-    if (!isRestrictionViolated(restriction, request) || byRule.has(key)) continue;
-    const marginOnly = isClosedByMarginOnly(restriction, request);
-    byRule.set(key, { ...restriction, legIndex, marginOnly });
-  }
-  return [...byRule.values()];
 }
