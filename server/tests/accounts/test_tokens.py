@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from accounts.tokens import create_device_session
 
@@ -39,7 +42,27 @@ def test_refresh_token_is_not_an_access_token(anonymous_client, sign_in):
     assert get_me(anonymous_client, sign_in.refresh_token).status_code == 401
 
 
+def test_used_access_token_expires_after_15_minutes(anonymous_client, sign_in, monkeypatch):
+    get_me(anonymous_client, sign_in.access_token)
+    expiry_time = timezone.now() + timedelta(minutes=15)
+    monkeypatch.setattr(timezone, "now", lambda: expiry_time)
+
+    assert get_me(anonymous_client, sign_in.access_token).status_code == 401
+
+
+def test_access_token_with_another_signature_is_refused(anonymous_client, sign_in):
+    get_me(anonymous_client, sign_in.access_token)
+    content, other_signature = (
+        sign_in.access_token.rsplit(".", 1)[0],
+        sign_in.refresh_token.rsplit(".", 1)[1],
+    )
+
+    assert get_me(anonymous_client, f"{content}.{other_signature}").status_code == 401
+
+
 def test_sign_out_revokes_both_tokens(anonymous_client, sign_in):
+    get_me(anonymous_client, sign_in.access_token)
+
     anonymous_client.post("/auth/sign-out", {"refreshToken": sign_in.refresh_token})
 
     assert get_me(anonymous_client, sign_in.access_token).status_code == 401
