@@ -32,6 +32,8 @@ MINIMUM_BARE_FEET = {
     RestrictionKind.WIDTH: 6,
     RestrictionKind.LENGTH: 20,
 }
+# As feet these bare heights restrict nothing. As inches or centimetres they would stop an RV.
+AMBIGUOUS_HEIGHTS = range(72, 500)
 # No road is posted at 200 tons, so a bare weight from this value up is in pounds.
 MINIMUM_BARE_POUNDS = 200
 
@@ -67,7 +69,15 @@ def parse_limit_values(kind: RestrictionKind, text: str) -> list[LimitValue]:
         return [SpecialValue.UNREADABLE]
     # Dropping a fraction lowers the limit, and keeps its slash from separating alternatives.
     parts = re.split(r"[|;/]", COMMON_FRACTION.sub("", normalized))
-    return [parse_limit_value(kind, part.strip(" :")) for part in parts]
+    parts = [part.strip(" :") for part in parts]
+    values = [parse_limit_value(kind, part) for part in parts]
+    if kind is RestrictionKind.HEIGHT and any(map(may_be_inches_or_centimeters, parts)):
+        values.append(SpecialValue.UNKNOWN)
+    return values
+
+
+def may_be_inches_or_centimeters(text: str) -> bool:
+    return bool(re.fullmatch(r"[0-9]{2,3}", text)) and int(text) in AMBIGUOUS_HEIGHTS
 
 
 def parse_limit_value(kind: RestrictionKind, text: str) -> LimitValue:

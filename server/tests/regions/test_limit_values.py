@@ -90,6 +90,11 @@ def test_list_gives_each_value(text, expected):
     assert parse_limit_values(HEIGHT, text) == expected
 
 
+@pytest.mark.parametrize(("text", "expected_mm"), [("84", 25_603), ("350", 106_680)])
+def test_bare_height_that_may_be_inches_or_centimeters_also_warns(text, expected_mm):
+    assert parse_limit_values(HEIGHT, text) == [expected_mm, UNKNOWN]
+
+
 @seeded
 @given(
     feet=st.integers(1, 30),
