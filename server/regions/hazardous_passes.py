@@ -46,11 +46,14 @@ def get_pass_group_keys(road: Road) -> list[str]:
 
 def find_hazardous_passes(roads: list[Road]) -> Iterator[Restriction]:
     """Yield the hazardous parts of `roads`, which share a group key."""
+    rule = Rule(RestrictionKind.HAZARDOUS_PASS)
     for chain in build_chains(roads):
         for start_m, end_m in merge_spans([*find_winding_spans(chain), *find_steep_spans(chain)]):
             for link in chain:
-                if span := clip_span(link, start_m, end_m):
-                    yield create_restriction(Rule(RestrictionKind.HAZARDOUS_PASS), link.road, span)
+                if start_m <= link.start_m and link.end_m <= end_m:
+                    yield create_restriction(rule, link.road)
+                elif span := clip_span(link, start_m, end_m):
+                    yield create_restriction(rule, link.road, span)
 
 
 def clip_span(link: ChainLink, start_m: float, end_m: float) -> Span | None:
