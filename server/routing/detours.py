@@ -19,8 +19,8 @@ from routing.u_turns import find_u_turn_edges
 from routing.verifier import Crossing
 
 MAX_PASS_DURATION_RATIO = 1.5
-# For each optional preference of one leg.
-MAX_ATTEMPT_COUNT = 12
+# A divided road can offer dozens of median crossings, and each attempt rules out one.
+MAX_U_TURN_ATTEMPT_COUNT = 48
 MAX_ADDED_UNPAVED_DISTANCE_M = 100
 TRUCK_KINDS = {RestrictionKind.TRUCK_BAN, RestrictionKind.TRUCK_WEIGHT}
 
@@ -41,6 +41,7 @@ class Preference:
     find_defects: Callable[[PathSearch, TracedPath], list[Defect]]
     max_duration_ratio: float = math.inf
     max_added_duration_s: float = math.inf
+    max_attempt_count: int = 12
     # A legal rule: its detour may take any effort, and any road that is not closed.
     is_mandatory: bool = False
 
@@ -150,7 +151,7 @@ def find_truck_rule_defects(search: PathSearch, path: TracedPath) -> list[Defect
 PREFERENCES = [
     Preference(find_destination_only_defects, is_mandatory=True),
     Preference(find_unpaved_defects),
-    Preference(find_u_turn_defects),
+    Preference(find_u_turn_defects, max_attempt_count=MAX_U_TURN_ATTEMPT_COUNT),
     Preference(find_pass_defects, max_duration_ratio=MAX_PASS_DURATION_RATIO),
     Preference(find_truck_rule_defects, max_added_duration_s=TRUCK_BAN_PENALTY_S),
 ]
@@ -189,7 +190,7 @@ class DetourSearch:
         exclusions = self.path.exclusions
         relaxation_indexes = None if self.preference.is_mandatory else [self.path.relaxation_index]
         rejected = [defect]
-        while self.preference.is_mandatory or self.attempt_count < MAX_ATTEMPT_COUNT:
+        while self.has_attempts_left():
             self.attempt_count += 1
             added = [exclusion for item in rejected for exclusion in item.create_exclusions()]
             detour = self.search.find_legal_path([*exclusions, *added], relaxation_indexes)
@@ -200,6 +201,10 @@ class DetourSearch:
                 return detour
             exclusions = detour.exclusions
         return None
+
+    def has_attempts_left(self) -> bool:
+        preference = self.preference
+        return preference.is_mandatory or self.attempt_count < preference.max_attempt_count
 
     def is_acceptable(self, detour: TracedPath) -> bool:
         added_unpaved_m = measure_unpaved_distance(detour) - measure_unpaved_distance(self.path)

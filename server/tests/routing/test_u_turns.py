@@ -73,3 +73,21 @@ def test_median_u_turn_is_made_only_without_alternative(draw_map, loop_tags, exp
     ways = {"ABC": ONE_WAY, "DEF": ONE_WAY, "BE": {"name": None}, "CKJID": loop_tags}
 
     assert draw_map(drawing, ways, cell_size_m=15).get_warning_kinds("AF") == expected_kinds
+
+
+def test_driver_passes_many_median_crossings_to_avoid_u_turn(use_map):
+    crossing_count = 20
+    eastbound = [f"east{index}" for index in range(crossing_count + 2)]
+    westbound = [f"west{index}" for index in range(crossing_count + 2)]
+    positions = {"south": (39.59, -116.55), "north": (39.61, -116.55)}
+    for index, (east, west) in enumerate(zip(eastbound, westbound, strict=True)):
+        positions[east] = (39.6, -116.6 + index * 0.002)
+        positions[west] = (39.60013, -116.6 + index * 0.002)
+    ways = {
+        tuple(eastbound): ONE_WAY,
+        tuple(reversed(westbound)): ONE_WAY,
+        (eastbound[-1], "south", "north", westbound[-1]): {},
+        **{pair: {"name": None} for pair in zip(eastbound[1:-1], westbound[1:-1], strict=True)},
+    }
+
+    assert use_map(positions, ways).get_warning_kinds(["east0", "west0"]) == []
