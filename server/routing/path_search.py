@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
-from functools import cached_property
+from functools import cached_property, partial
 
 from regions.geometry import Coordinate, compute_distance
 from regions.restrictions import Direction, Restriction
@@ -16,8 +16,10 @@ from routing.route_request import Exclusion, LegOptions, RoadType
 from routing.stretches import create_crossing_exclusions
 from routing.vehicle import Vehicle
 
-MAX_SEARCH_COUNT = 80
+MAX_SEARCH_COUNT = 120
 MAX_STOP_DISTANCE_M = 2000
+# Far from both stops, Valhalla skips minor roads unless this is set.
+EXHAUSTIVE_OPTION = "disable_hierarchy_pruning"
 
 PREFERENCE_OPTIONS = {
     RoadType.TOLLS: "use_tolls",
@@ -76,11 +78,17 @@ class PathSearch:
             raise RoutingUnavailableError(f"No verified route after {MAX_SEARCH_COUNT} searches.")
         exclusions = tuple(dict.fromkeys(exclusions))
         for index in relaxation_indexes:
-            relaxed_costing = costing | self.relaxations[index]
-            leg = self.engine.find_leg(self.origin, self.destination, relaxed_costing, exclusions)
-            if leg:
+            if leg := self.find_engine_leg(costing | self.relaxations[index], exclusions):
                 return trace_path(self.network, leg, exclusions, index)
         return None
+
+    def find_engine_leg(self, costing: Json, exclusions: Sequence[Exclusion]) -> Json | None:
+        find_leg = partial(self.engine.find_leg, self.origin, self.destination)
+        # If one stop is cut off, Valhalla expands from the other up to the same cost. Dirt roads
+        # cost so much that this can cover the region. By distance it fails within kilometres.
+        if EXHAUSTIVE_OPTION in costing and not find_leg(costing | {"shortest": True}, exclusions):
+            return None
+        return find_leg(costing, exclusions)
 
     def pin_stops(self, path: TracedPath) -> None:
         """Fix both ends where `path` has them, so that no later search moves a stop."""
@@ -110,8 +118,7 @@ def iterate_relaxations(avoided_road_types: frozenset[RoadType]) -> Iterator[Jso
     """Yield costing options from the strictest to the one that finds any existing path."""
     preferences: Json = {PREFERENCE_OPTIONS[road_type]: 0 for road_type in avoided_road_types}
     paved = {**preferences, "exclude_unpaved": True}
-    # Far from both stops, Valhalla skips minor roads unless this is set.
-    exhaustive = {"disable_hierarchy_pruning": True}
+    exhaustive = {EXHAUSTIVE_OPTION: True}
     if avoided_road_types:
         strict = paved | {f"exclude_{road_type}": True for road_type in avoided_road_types}
         yield strict
