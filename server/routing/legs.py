@@ -10,10 +10,11 @@ from regions.valhalla_tiles import MAX_LEG_DISTANCE_M
 from routing.detours import apply_preferences
 from routing.edges import Edge
 from routing.engine import Json, build_location
-from routing.errors import RouteError, RouteErrorCode
+from routing.errors import RouteErrorCode
 from routing.maneuvers import build_maneuvers
-from routing.path_search import MAX_STOP_DISTANCE_M, PathSearch, build_stop_location
+from routing.path_search import PathSearch, build_stop_location
 from routing.paths import TracedPath
+from routing.refusals import create_route_error, explain_missing_car_path, find_last_reachable_index
 from routing.restriction_lists import (
     list_avoided_restrictions,
     list_nearby_restrictions,
@@ -82,13 +83,6 @@ def locate_driver(
     return position
 
 
-def explain_missing_car_path(network: RoadNetwork, origin: Stop, destination: Stop) -> RouteError:
-    for stop_index, stop in enumerate([origin, destination]):
-        if not find_roads_near(network.store, stop.coordinate, MAX_STOP_DISTANCE_M):
-            return RouteError(RouteErrorCode.OUTSIDE_COVERAGE, stop_index)
-    return RouteError(RouteErrorCode.NO_SAFE_ROUTE, 1)
-
-
 def find_vehicle_path(search: PathSearch, car_path: TracedPath) -> TracedPath:
     if not car_path.select_crossings(search.is_closed):
         return apply_preferences(search, car_path)
@@ -96,7 +90,8 @@ def find_vehicle_path(search: PathSearch, car_path: TracedPath) -> TracedPath:
         return find_path_from_closed_road(search, car_path)
     path = find_preferred_path(search, car_path)
     if path is None:
-        raise create_route_error(RouteErrorCode.NO_SAFE_ROUTE, search, car_path)
+        reachable_index = find_last_reachable_index(search, car_path)
+        raise create_route_error(RouteErrorCode.NO_SAFE_ROUTE, search, car_path, reachable_index)
     return path
 
 
@@ -120,13 +115,6 @@ def find_path_from_closed_road(search: PathSearch, car_path: TracedPath) -> Trac
         if onward_path := find_preferred_path(onward_search, car_path):
             return join_paths(search, exit_path, onward_path)
     raise create_route_error(RouteErrorCode.NO_SAFE_ROUTE, search, car_path)
-
-
-def create_route_error(
-    code: RouteErrorCode, search: PathSearch, car_path: TracedPath
-) -> RouteError:
-    not_limiting = [item for item in car_path.crossings if not search.is_closed(item.restriction)]
-    return RouteError(code, 1, list_avoided_restrictions(search.vehicle, car_path, not_limiting))
 
 
 def build_leg(

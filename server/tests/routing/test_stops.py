@@ -80,6 +80,21 @@ def test_destination_behind_restriction_is_not_moved_to_reachable_road(draw_map)
     assert region.get_error("A1")["limitingRestrictions"][0]["kind"] == "height"
 
 
+@pytest.mark.parametrize(
+    ("bypass_tags", "expected_names"), [({}, ["DG"]), (LOW_BRIDGE, ["BC", "DG"])]
+)
+def test_refusal_names_only_restrictions_without_detour(draw_map, bypass_tags, expected_names):
+    drawing = """
+        A---B---C---D---G---H
+            E-------F
+    """
+    ways = {"AB": {}, "BC": LOW_BRIDGE, "CD": {}, "DG": LOW_BRIDGE, "GH": {}, "BEFD": bypass_tags}
+
+    error = draw_map(drawing, ways).get_error("AH")
+
+    assert [item["roadName"] for item in error["limitingRestrictions"]] == expected_names
+
+
 def test_junction_at_end_of_restriction_is_reachable(draw_bypass):
     assert draw_bypass(LOW_BRIDGE).get_path("AC") == "ABEFC"
 
