@@ -2,6 +2,7 @@ import '@/lib/i18n';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { useEffect } from 'react';
 
 import { RuntimeContext } from '@/components/app/runtimeContext';
 import { createRuntime } from '@/lib/runtime';
@@ -12,9 +13,12 @@ const routeContext = require.context('./app', true, /\.tsx$/);
 export function registerApp(services: Services): void {
   const runtime = createRuntime(services);
   void runtime.start();
-  registerRootComponent(() => (
-    <RuntimeContext value={runtime}>
-      <ExpoRoot context={routeContext} />
-    </RuntimeContext>
-  ));
+  registerRootComponent(function Root() {
+    useEffect(() => services.speech.trackRootMount?.(), []);
+    return (
+      <RuntimeContext value={runtime}>
+        <ExpoRoot context={routeContext} />
+      </RuntimeContext>
+    );
+  });
 }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import type {
   BackgroundNotification,
@@ -13,6 +13,7 @@ import type {
 
 const GUIDANCE_TASK_NAME = 'rigway-guidance-location';
 const UPDATE_INTERVAL_MS = 1000;
+const ANDROID_13_API_LEVEL = 33;
 /**
  * expo-task-manager lets Android suspend timers again after 10 minutes. Each pending run uses
  * 15 seconds of the app's job quota, so runs are replaced as rarely as that allows.
@@ -102,6 +103,17 @@ async function getPermission(): Promise<LocationPermission> {
   return background.granted ? 'background' : 'foreground';
 }
 
+/**
+ * Android 13 and later hide the foreground service's notification without this permission. The
+ * service runs either way, and the system stops asking after two refusals.
+ */
+async function requestNotificationPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS).catch(
+    (error) => console.warn('Requesting POST_NOTIFICATIONS failed', error),
+  );
+}
+
 function startBackgroundUpdates(notification: BackgroundNotification): Promise<void> {
   return Location.startLocationUpdatesAsync(GUIDANCE_TASK_NAME, {
     ...GUIDANCE_OPTIONS,
@@ -133,6 +145,8 @@ export function createDeviceLocation(): LocationService {
     listener: (event: LocationEvent) => void,
     notification: BackgroundNotification | null,
   ): Promise<void> {
+    // Before the stop, so that a drive in progress keeps its fixes while the dialog is open.
+    if (notification) await requestNotificationPermission();
     await stopUpdates();
     guidanceListener = listener;
     tickTimer = setInterval(

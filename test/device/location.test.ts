@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createDeviceLocation } from '@/device/location';
 
@@ -22,6 +22,7 @@ const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 
 function createService() {
   jest.clearAllMocks();
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
   const service = createDeviceLocation();
   addCleanup(service.stopGuidanceUpdates);
   return service;
@@ -52,6 +53,34 @@ test('background updates run in a foreground service and never pause', async () 
       foregroundService: expect.objectContaining({ notificationTitle: NOTIFICATION.title }),
     }),
   );
+});
+
+describe('the notification permission', () => {
+  function mockAndroid(apiLevel: number) {
+    addCleanup(jest.replaceProperty(Platform, 'OS', 'android').restore);
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    addCleanup(() => version.mockRestore());
+  }
+
+  test.each([
+    [33, NOTIFICATION, [['android.permission.POST_NOTIFICATIONS']]],
+    [32, NOTIFICATION, []],
+    [33, null, []],
+  ])('API level %d with notification %j requests %j', async (apiLevel, notification, expected) => {
+    mockAndroid(apiLevel);
+
+    await createService().startGuidanceUpdates(jest.fn(), notification);
+
+    expect(jest.mocked(PermissionsAndroid.request).mock.calls).toEqual(expected);
+  });
+
+  test('a refusal does not prevent background updates', async () => {
+    mockAndroid(33);
+
+    await createService().startGuidanceUpdates(jest.fn(), NOTIFICATION);
+
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalled();
+  });
 });
 
 test('without a notification, updates stay in the foreground', async () => {

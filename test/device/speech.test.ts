@@ -1,9 +1,12 @@
+import { reloadAppAsync } from 'expo';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { createDeviceSpeech } from '@/device/speech';
 
-const mockPlayer = { play: jest.fn(), pause: jest.fn() };
+const mockPlayer = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-audio', () => ({
   createAudioPlayer: () => mockPlayer,
   setAudioModeAsync: jest.fn(),
@@ -66,4 +69,30 @@ test('an utterance that is stopped before it begins is never spoken', async () =
   await Promise.all([speech.speak('Turn right.', 1), speech.stop()]);
 
   expect(Speech.speak).not.toHaveBeenCalled();
+});
+
+describe('after the root unmounts', () => {
+  function createUnmountedSpeech(platform: typeof Platform.OS) {
+    const replacement = jest.replaceProperty(Platform, 'OS', platform);
+    const speech = createDeviceSpeech();
+    speech.trackRootMount!()();
+    replacement.restore();
+    return speech;
+  }
+
+  test('Android plays a chime instead of speaking', async () => {
+    await createUnmountedSpeech('android').speak('Turn right.', 1);
+
+    expect(mockPlayer.seekTo).toHaveBeenCalledWith(0);
+    expect(Speech.speak).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['android', 1],
+    ['ios', 0],
+  ] as const)('the next mount on %s reloads the app %d times', (platform, expectedCount) => {
+    createUnmountedSpeech(platform).trackRootMount!();
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(expectedCount);
+  });
 });
