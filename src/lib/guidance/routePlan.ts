@@ -1,4 +1,4 @@
-import { decodePolyline } from '@/lib/geo/polyline';
+import { getRouteVertices } from '@/lib/routes/routeVertices';
 
 import { buildTrack, type Track } from './track';
 import type { Maneuver, Route } from './types';
@@ -86,7 +86,7 @@ function buildSteps(stretches: RoutePlan['stretches']): Step[] {
 }
 
 export function buildRoutePlan(route: Route): RoutePlan {
-  const track = buildTrack(decodePolyline(route.polyline));
+  const track = buildTrack(getRouteVertices(route));
   const stretches = buildStretches(route, track);
   const departures = route.maneuvers.filter((maneuver) => maneuver.type === 'depart');
   return {

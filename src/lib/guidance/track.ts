@@ -1,11 +1,13 @@
 import {
-  getBearingDeg,
   getDistanceM,
   getTurnAngleDeg,
   type LatLng,
   METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '@/lib/geo/geometry';
+
+/** A range this short is faster to scan than to bisect. */
+const MAX_SCANNED_SEGMENT_COUNT = 16;
 
 /** A polyline measured along its length. An `alongM` is a distance from its first vertex. */
 export interface Track {
@@ -30,10 +32,17 @@ export function buildTrack(vertices: readonly LatLng[]): Track {
   const segmentBearingsDeg = new Float64Array(vertices.length - 1);
   let lengthM = 0;
   let bearingDeg = 0;
+  // Planar and inline: a long route has 100,000 vertices, and `getDistanceM` doubles the time.
   for (let index = 1; index < vertices.length; index += 1) {
-    const segmentLengthM = getDistanceM(vertices[index - 1], vertices[index]);
-    if (segmentLengthM > 0) bearingDeg = getBearingDeg(vertices[index - 1], vertices[index]);
-    lengthM += segmentLengthM;
+    const start = vertices[index - 1];
+    const end = vertices[index];
+    const northDeg = end.lat - start.lat;
+    const eastDeg =
+      (end.lng - start.lng) * Math.cos((start.lat + northDeg / 2) * RADIANS_PER_DEGREE);
+    if (northDeg !== 0 || eastDeg !== 0) {
+      bearingDeg = (Math.atan2(eastDeg, northDeg) / RADIANS_PER_DEGREE + 360) % 360;
+    }
+    lengthM += Math.sqrt(eastDeg * eastDeg + northDeg * northDeg) * METERS_PER_DEGREE;
     vertexAlongM[index] = lengthM;
     segmentBearingsDeg[index - 1] = bearingDeg;
   }
@@ -63,6 +72,15 @@ export function getPositionAt(track: Track, alongM: number): LatLng {
     lat: start.lat + (end.lat - start.lat) * fraction,
     lng: start.lng + (end.lng - start.lng) * fraction,
   };
+}
+
+/** The part of the track between two distances, clamped to its ends. */
+export function sliceTrack(track: Track, fromM: number, toM: number): LatLng[] {
+  const innerVertices = track.vertices.slice(
+    findSegmentIndex(track, fromM) + 1,
+    findSegmentIndex(track, toM) + 1,
+  );
+  return [getPositionAt(track, fromM), ...innerVertices, getPositionAt(track, toM)];
 }
 
 export function getBearingAt(track: Track, alongM: number): number {
@@ -107,24 +125,59 @@ export function projectOntoSegment(
   };
 }
 
-/** The projection of `position` between `fromM` and `toM` with the lowest cost; the first on a tie. */
+/** A lower bound on the distance from `position` to the segments `firstIndex` to `lastIndex`. */
+function getMinOffsetM(track: Track, position: LatLng, firstIndex: number, lastIndex: number) {
+  const { vertices, vertexAlongM } = track;
+  const lengthM = vertexAlongM[lastIndex + 1] - vertexAlongM[firstIndex];
+  const endDistancesM =
+    getDistanceM(position, vertices[firstIndex]) + getDistanceM(position, vertices[lastIndex + 1]);
+  return (endDistancesM - lengthM) / 2;
+}
+
+/**
+ * The projection of `position` between `fromM` and `toM` with the lowest cost; the first on a tie.
+ * `getCost` must return at least `offsetM`, because a branch and bound search skips the segments
+ * that are further away than the best cost.
+ */
 export function findBestProjection(
   track: Track,
   position: LatLng,
   { fromM, toM }: { fromM: number; toM: number },
   getCost: (projection: TrackProjection) => number,
 ): TrackProjection {
-  const firstIndex = findSegmentIndex(track, fromM);
-  const lastIndex = findSegmentIndex(track, toM);
-  let best = projectOntoSegment(track, firstIndex, position, fromM, toM);
-  let bestCost = getCost(best);
-  for (let index = firstIndex + 1; index <= lastIndex; index += 1) {
-    const projection = projectOntoSegment(track, index, position, fromM, toM);
-    const cost = getCost(projection);
-    if (cost < bestCost) {
-      best = projection;
-      bestCost = cost;
+  let best: TrackProjection | undefined;
+  let bestCost = Infinity;
+
+  function scanRange(firstIndex: number, lastIndex: number): void {
+    for (let index = firstIndex; index <= lastIndex; index += 1) {
+      const projection = projectOntoSegment(track, index, position, fromM, toM);
+      const cost = getCost(projection);
+      if (!best || cost < bestCost || (cost === bestCost && projection.alongM < best.alongM)) {
+        best = projection;
+        bestCost = cost;
+      }
     }
   }
-  return best;
+
+  function searchRange(firstIndex: number, lastIndex: number): void {
+    if (lastIndex - firstIndex < MAX_SCANNED_SEGMENT_COUNT) return scanRange(firstIndex, lastIndex);
+    const middleIndex = (firstIndex + lastIndex) >> 1;
+    const halves = [
+      [firstIndex, middleIndex],
+      [middleIndex + 1, lastIndex],
+    ]
+      .map(([start, end]) => ({
+        start,
+        end,
+        minOffsetM: getMinOffsetM(track, position, start, end),
+      }))
+      .sort((first, second) => first.minOffsetM - second.minOffsetM);
+    for (const { start, end, minOffsetM } of halves) {
+      if (minOffsetM <= bestCost) searchRange(start, end);
+    }
+  }
+
+  const firstIndex = findSegmentIndex(track, fromM);
+  searchRange(firstIndex, Math.max(firstIndex, findSegmentIndex(track, toM)));
+  return best!;
 }
