@@ -2069,6 +2069,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /traffic/{id}/report:
+    delete:
+      operationId: traffic_report_destroy
+      description: Withdraw the caller's report of this alert.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - traffic
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /traffic/{id}/vote:
     put:
       operationId: traffic_vote_update
@@ -5608,6 +5632,11 @@ components:
           format: double
           nullable: true
           description: Null applies to both directions.
+        polyline:
+          type: string
+          readOnly: true
+          description: The line of a work zone, with precision 6. Empty for an alert
+            at one point.
         roadName:
           type: string
           maxLength: 200
@@ -5630,6 +5659,7 @@ components:
       - kind
       - lat
       - lng
+      - polyline
       - roadName
       - source
     TrafficKind:

@@ -1,10 +1,12 @@
-"""Live events. Each goes to the topic of the grid cell that contains the alert."""
+"""Live events. Each goes to the topic of every grid cell that contains a vertex of the alert."""
 
 import math
+from typing import Any
 
 from django.utils import timezone
 
 from live.events import publish_event
+from regions.geometry import decode_polyline
 from traffic.models import TrafficAlert
 from traffic.serializers import TrafficAlertSerializer
 
@@ -16,9 +18,11 @@ def get_cell_topic(lat: float, lng: float) -> str:
 
 
 def publish_alert(alert: TrafficAlert) -> None:
-    topic = get_cell_topic(alert.lat, alert.lng)
+    event: dict[str, Any]
     if alert.starts_at <= timezone.now() < alert.expires_at:
-        serialized_alert = dict(TrafficAlertSerializer(alert).data)
-        publish_event(topic, {"type": "traffic.changed", "alert": serialized_alert})
+        event = {"type": "traffic.changed", "alert": dict(TrafficAlertSerializer(alert).data)}
     else:
-        publish_event(topic, {"type": "traffic.removed", "alertId": str(alert.id)})
+        event = {"type": "traffic.removed", "alertId": str(alert.id)}
+    positions = decode_polyline(alert.polyline) if alert.polyline else [(alert.lng, alert.lat)]
+    for topic in sorted({get_cell_topic(lat, lng) for lng, lat in positions}):
+        publish_event(topic, event)

@@ -5,16 +5,20 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
 
+import shapely
 from django.db import transaction
 from django.utils import timezone
 
+from regions.geometry import METERS_PER_DEGREE, Coordinate, compute_bbox, encode_polyline
 from traffic.events import publish_alert
 from traffic.models import MAX_ROAD_NAME_LENGTH, TrafficAlert, TrafficKind, TrafficSource
 from traffic.services import delete_expired_alerts
 from traffic.wzdx import MalformedEventError, WorkZone, parse_work_zone, read_feed
 
 WORK_ZONE_NAMESPACE = uuid.UUID("6f1d3c0e-52a7-4b8e-9d41-7c2be0a5f913")
-FEED_FIELDS = ["kind", "lat", "lng", "heading_deg", "road_name", "starts_at", "expires_at"]
+GEOMETRY_FIELDS = ["lat", "lng", "heading_deg", "polyline", "west", "south", "east", "north"]
+FEED_FIELDS = ["kind", "road_name", "starts_at", "expires_at", *GEOMETRY_FIELDS]
+SIMPLIFICATION_TOLERANCE_DEG = 3 / METERS_PER_DEGREE
 
 
 @dataclass
@@ -54,19 +58,30 @@ def import_work_zones(paths: Sequence[Path]) -> ImportReport:
 
 
 def _create_alert(publisher: str, work_zone: WorkZone) -> TrafficAlert:
-    return TrafficAlert(
+    lng, lat = work_zone.positions[0]
+    alert = TrafficAlert(
         id=uuid.uuid5(WORK_ZONE_NAMESPACE, repr((publisher, work_zone.event_id))),
         kind=TrafficKind.CLOSURE if work_zone.is_closure else TrafficKind.INCIDENT,
         source=TrafficSource.WORK_ZONE,
         publisher=publisher,
-        lat=work_zone.lat,
-        lng=work_zone.lng,
+        lat=lat,
+        lng=lng,
         heading_deg=work_zone.heading_deg,
         road_name=work_zone.road_name[:MAX_ROAD_NAME_LENGTH],
         delay_s=0,
         starts_at=work_zone.starts_at,
         expires_at=work_zone.ends_at,
     )
+    if len(set(work_zone.positions)) > 1:
+        line = _simplify_line(work_zone.positions)
+        alert.polyline = encode_polyline(line)
+        alert.west, alert.south, alert.east, alert.north = compute_bbox(line)
+    return alert
+
+
+def _simplify_line(positions: list[Coordinate]) -> list[Coordinate]:
+    line = shapely.LineString(positions).simplify(SIMPLIFICATION_TOLERANCE_DEG)
+    return [(lng, lat) for lng, lat in line.coords]
 
 
 def _is_unchanged(stored: TrafficAlert | None, alert: TrafficAlert) -> bool:

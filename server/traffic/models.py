@@ -32,6 +32,17 @@ class TrafficAlert(models.Model):
     lat = models.FloatField()
     lng = models.FloatField()
     heading_deg = models.FloatField(null=True, help_text="Null applies to both directions.")
+    polyline = models.TextField(
+        blank=True,
+        default="",
+        db_default="",
+        help_text="The line of a work zone, with precision 6. Empty for an alert at one point.",
+    )
+    # The bounding box of `polyline`.
+    west = models.FloatField(null=True)
+    south = models.FloatField(null=True)
+    east = models.FloatField(null=True)
+    north = models.FloatField(null=True)
     road_name = models.CharField(max_length=MAX_ROAD_NAME_LENGTH, blank=True)
     delay_s = models.PositiveIntegerField()
     is_confirmed = models.BooleanField(
@@ -47,7 +58,7 @@ class TrafficAlert(models.Model):
     objects = TrafficAlertQuerySet.as_manager()
 
     class Meta:
-        indexes = [models.Index(fields=["lat", "lng"])]
+        indexes = [models.Index(fields=["lat", "lng"]), models.Index(fields=["south", "west"])]
 
     def __str__(self) -> str:
         return f"{self.kind} at {self.lat},{self.lng}"

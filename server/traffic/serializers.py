@@ -16,6 +16,7 @@ class TrafficAlertSerializer(serializers.ModelSerializer[TrafficAlert]):
             "lat",
             "lng",
             "headingDeg",
+            "polyline",
             "roadName",
             "delayS",
             "isConfirmed",
@@ -23,6 +24,7 @@ class TrafficAlertSerializer(serializers.ModelSerializer[TrafficAlert]):
         ]
         extra_kwargs = {
             "headingDeg": {"source": "heading_deg"},
+            "polyline": {"read_only": True},
             "roadName": {"source": "road_name"},
             "delayS": {"source": "delay_s"},
             "isConfirmed": {"source": "is_confirmed"},

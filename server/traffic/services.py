@@ -6,8 +6,9 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
+from rest_framework.exceptions import NotFound
 from rest_framework.generics import get_object_or_404
 
 from accounts.models import User
@@ -49,16 +50,16 @@ class TrafficReport:
 
 def find_active_alerts(bbox: Bbox) -> QuerySet[TrafficAlert]:
     west, south, east, north = bbox
-    return TrafficAlert.objects.filter_active().filter(
-        lat__range=(south, north), lng__range=(west, east)
-    )
+    point_is_inside = Q(lat__range=(south, north), lng__range=(west, east))
+    line_overlaps = Q(west__lte=east, south__lte=north, east__gte=west, north__gte=south)
+    return TrafficAlert.objects.filter_active().filter(point_is_inside | line_overlaps)
 
 
 def report_alert(user: User, report: TrafficReport) -> TrafficAlert:
     """Create an alert, or confirm the active one that describes the same event."""
 
     def create_or_confirm() -> TrafficAlert:
-        enforce_rate_limit(REPORT_RATE_LIMIT, user.id)
+        _enforce_driver_rate_limit(REPORT_RATE_LIMIT, user)
         duplicate = _find_duplicate(report)
         if duplicate is not None:
             return _apply_vote(user, duplicate, is_present=True)
@@ -78,7 +79,7 @@ def report_alert(user: User, report: TrafficReport) -> TrafficAlert:
 
 
 def vote_on_alert(user: User, alert_id: UUID, is_present: bool) -> None:
-    enforce_rate_limit(VOTE_RATE_LIMIT, user.id)
+    _enforce_driver_rate_limit(VOTE_RATE_LIMIT, user)
     with transaction.atomic():
         active_alerts = TrafficAlert.objects.filter_active().select_for_update()
         alert = get_object_or_404(active_alerts, id=alert_id)
@@ -87,9 +88,37 @@ def vote_on_alert(user: User, alert_id: UUID, is_present: bool) -> None:
         _apply_vote(user, alert, is_present)
 
 
+def withdraw_report(user: User, alert_id: UUID) -> None:
+    """Undo the user's report: end the alert that it created, or the confirmation that it was."""
+    _enforce_driver_rate_limit(VOTE_RATE_LIMIT, user)
+    with transaction.atomic():
+        active_alerts = TrafficAlert.objects.filter_active().select_for_update()
+        alert = get_object_or_404(active_alerts, id=alert_id)
+        confirmations = alert.votes.filter(is_present=True)
+        deleted_count, _ = confirmations.filter(user=user).delete()
+        if alert.reporter_id == user.id:
+            if not confirmations.exists():
+                alert.expires_at = timezone.now()
+        elif deleted_count:
+            alert.is_confirmed = (
+                alert.source == TrafficSource.MODERATOR
+                or confirmations.exclude(user=alert.reporter).exists()
+            )
+        else:
+            raise NotFound
+        alert.save(update_fields=["is_confirmed", "expires_at"])
+        publish_alert(alert)
+
+
 def delete_expired_alerts() -> None:
     """Delete ended alerts, and with them the record of where their reporters were."""
     TrafficAlert.objects.filter(expires_at__lte=timezone.now()).delete()
+
+
+def _enforce_driver_rate_limit(rate_limit: RateLimit, user: User) -> None:
+    """Enforce `rate_limit`, except on a moderator, who works through whole lists of alerts."""
+    if not user.is_moderator:
+        enforce_rate_limit(rate_limit, user.id)
 
 
 def _find_duplicate(report: TrafficReport) -> TrafficAlert | None:

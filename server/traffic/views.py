@@ -45,6 +45,16 @@ class TrafficListView(ListAPIView[TrafficAlert]):
         return Response(TrafficAlertSerializer(alert).data, status.HTTP_201_CREATED)
 
 
+class TrafficReportView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, **kwargs: UUID) -> Response:
+        """Withdraw the caller's report of this alert."""
+        services.withdraw_report(get_request_user(request), kwargs["id"])
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
 class TrafficVoteView(APIView):
     permission_classes = [IsAuthenticated]
 

@@ -32,8 +32,7 @@ class WzdxFeed:
 @dataclass(frozen=True)
 class WorkZone:
     event_id: str
-    lat: float
-    lng: float
+    positions: list[Coordinate]
     heading_deg: float | None
     road_name: str
     is_closure: bool
@@ -80,8 +79,7 @@ def parse_work_zone(feature: Any) -> WorkZone | None:
                 raise MalformedEventError(f"end_date {end_date} is not after {start_date}")
             return WorkZone(
                 event_id=event_id,
-                lat=positions[0][1],
-                lng=positions[0][0],
+                positions=positions,
                 heading_deg=_find_heading_deg(positions, str(details.get("direction"))),
                 road_name=road_name.strip(),
                 is_closure=properties.get("vehicle_impact") == "all-lanes-closed",

@@ -75,6 +75,7 @@ RULES = [
     *build_rules(
         "signedIn",
         [
+            "delete /traffic/{alert}/report",
             "patch /maintenance-tasks/{task}",
             "patch /restriction-reports/{report}",
             "get /routes/{route}",

@@ -7,6 +7,7 @@ import pytest
 from django.core.management import CommandError, call_command
 from django.utils import timezone
 
+from regions.geometry import decode_polyline
 from traffic.importer import ImportReport, import_work_zones
 from traffic.models import TrafficAlert
 
@@ -60,6 +61,35 @@ def test_heading_is_set_only_when_geometry_and_direction_agree(
     import_work_zones([write_feed(build_event(details={"direction": direction}))])
 
     assert TrafficAlert.objects.get().heading_deg == expected_heading_deg
+
+
+def test_work_zone_is_listed_with_its_line_in_a_bbox_that_holds_only_its_middle(write_feed, client):
+    line = [[-111.8, 34.6], [-111.8, 34.65], [-111.8, 34.7], [-111.7, 34.9]]
+    import_work_zones([write_feed(build_event(coordinates=line))])
+
+    [alert] = client.get("/traffic", {"bbox": "-111.9,34.72,-111.6,34.8"}).json()["results"]
+
+    positions = [[round(lng, 6), round(lat, 6)] for lng, lat in decode_polyline(alert["polyline"])]
+    assert positions == [line[0], line[2], line[3]]
+
+
+def test_work_zone_is_not_listed_in_a_bbox_beside_it(write_feed, client):
+    import_work_zones([write_feed(build_event())])
+
+    assert client.get("/traffic", {"bbox": "-111.7,34,-111,35"}).json()["results"] == []
+
+
+@pytest.mark.parametrize("point_count", [1, 2])
+def test_work_zone_at_one_point_has_no_line(write_feed, point_count):
+    import_work_zones([write_feed(build_event(coordinates=[[-111.8, 34.6]] * point_count))])
+
+    assert TrafficAlert.objects.get().polyline == ""
+
+
+def test_work_zone_is_published_to_each_of_its_cells(write_feed, published_events):
+    import_work_zones([write_feed(build_event(coordinates=[[-111.8, 34.4], [-111.8, 34.6]]))])
+
+    assert [topic for topic, _ in published_events] == ["traffic.68_-224", "traffic.69_-224"]
 
 
 def test_ended_event_is_skipped_and_counted(write_feed):

@@ -177,6 +177,15 @@ def test_reports_are_rate_limited(client, settings):
     assert post_report(client).status_code == 429
 
 
+def test_moderator_is_not_rate_limited(db, settings):
+    settings.RATE_LIMIT_MULTIPLIER = 1
+    client = create_client(create_moderator())
+    for index in range(REPORT_RATE_LIMIT.request_count):
+        post_report(client, lat=34 + index / 10)
+
+    assert post_report(client).status_code == 201
+
+
 @pytest.mark.parametrize(
     ("field", "value"),
     [("lat", 91), ("lat", "NaN"), ("lng", -181), ("kind", "police"), ("headingDeg", 400)],
@@ -196,3 +205,50 @@ def test_invalid_bbox_is_refused(client, query):
 
 def test_reporting_needs_sign_in(anonymous_client):
     assert post_report(anonymous_client).status_code == 401
+
+
+def withdraw_report(client, alert):
+    return client.delete(f"/traffic/{alert['id']}/report")
+
+
+def test_withdrawn_report_is_removed_for_every_driver(client, published_events):
+    alert = post_report(client).json()
+
+    withdraw_report(client, alert)
+
+    assert list_alerts(client) == []
+    assert published_events[-1][1] == {"type": "traffic.removed", "alertId": alert["id"]}
+
+
+def test_withdrawn_report_stays_if_another_driver_confirmed_it(client):
+    alert = post_report(client).json()
+    post_report(create_other_client())
+
+    withdraw_report(client, alert)
+
+    assert len(list_alerts(client)) == 1
+
+
+def test_withdrawing_a_second_report_leaves_the_first_unconfirmed(client):
+    post_report(create_other_client(), kind="closure")
+    alert = post_report(client, kind="closure").json()
+
+    withdraw_report(client, alert)
+
+    assert [alert["isConfirmed"] for alert in list_alerts(client)] == [False]
+
+
+def test_withdrawing_a_second_report_leaves_a_moderators_alert_confirmed(client):
+    post_report(create_client(create_moderator()), kind="closure")
+    alert = post_report(client, kind="closure").json()
+
+    withdraw_report(client, alert)
+
+    assert [alert["isConfirmed"] for alert in list_alerts(client)] == [True]
+
+
+def test_another_drivers_report_cannot_be_withdrawn(client):
+    alert = post_report(create_other_client()).json()
+
+    assert withdraw_report(client, alert).status_code == 404
+    assert len(list_alerts(client)) == 1

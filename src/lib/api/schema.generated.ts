@@ -934,6 +934,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/traffic/{id}/report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** @description Withdraw the caller's report of this alert. */
+        delete: operations["traffic_report_destroy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/traffic/{id}/vote": {
         parameters: {
             query?: never;
@@ -2203,6 +2220,8 @@ export interface components {
              * @description Null applies to both directions.
              */
             headingDeg: number | null;
+            /** @description The line of a work zone, with precision 6. Empty for an alert at one point. */
+            readonly polyline: string;
             roadName: string;
             delayS: number;
             /** @description Only a confirmed closure reroutes drivers. */
@@ -4665,6 +4684,35 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["TrafficAlert"];
                 };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    traffic_report_destroy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Error */
             default: {
