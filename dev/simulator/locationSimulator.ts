@@ -30,6 +30,8 @@ export interface SimulatorState {
   /** Simulated seconds per real second while driving. At 0 the clock stands still. */
   timeScale: number;
   hasSignal: boolean;
+  /** The phone's location switch. While it is off, guidance updates cannot be started. */
+  isLocationEnabled: boolean;
   /** Set while the driver ignores the route. The next route clears it. */
   wrongTurnHeadingDeg: number | null;
   /** The clock stops when the vehicle is this far along the route. */
@@ -46,6 +48,7 @@ export function createLocationSimulator(position: LatLng, permission: LocationPe
     isDriving: false,
     timeScale: 1,
     hasSignal: true,
+    isLocationEnabled: true,
     wrongTurnHeadingDeg: null,
     breakpointM: null,
   }));
@@ -129,6 +132,7 @@ export function createLocationSimulator(position: LatLng, permission: LocationPe
     },
     async startGuidanceUpdates(listener) {
       await stopGuidanceUpdates();
+      if (!store.getState().isLocationEnabled) throw new Error('isLocationEnabled is false');
       guidanceListener = listener;
       clockMs = Date.now();
       listener({ type: 'fix', timeMs: clockMs, fix: createFix() });

@@ -65,7 +65,6 @@ test('an alert reported in one browser shows in another within 2 s', async ({
   await driveToDistance(page, 4000);
   await startDrive(otherPage, await createAccount(), juniperFlats, parkPastTunnel);
   await driveToDistance(otherPage, 5000);
-  await otherPage.getByRole('button', { name: 'Report traffic or a limit' }).click();
   const shownAt = page.evaluate(
     () =>
       new Promise<number>((resolve) => {
@@ -81,7 +80,7 @@ test('an alert reported in one browser shows in another within 2 s', async ({
       ),
   );
 
-  await otherPage.getByRole('button', { name: 'Traffic jam' }).click();
+  await otherPage.getByRole('button', { name: 'Report a traffic jam here' }).click();
 
   const latencyMs = (await shownAt) - (await pressedAt);
   console.log(`Alert latency: ${latencyMs} ms, Redis: ${Boolean(process.env.REDIS_URL)}`);

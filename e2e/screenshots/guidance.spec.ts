@@ -3,8 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import places from '../../dev/demo-locations.json';
+import { encodePolyline } from '../../src/lib/geo/polyline';
 import { buildRoutePlan } from '../../src/lib/guidance/routePlan';
-import { getBearingAt, getPositionAt } from '../../src/lib/guidance/track';
+import { getBearingAt, getPositionAt, sliceTrack } from '../../src/lib/guidance/track';
+import type { Route } from '../../src/lib/guidance/types';
+import { buildWorkZone } from '../../test/fakes/api/traffic';
 import { findStep, openPreview, pressStart, startDrive, startTrip } from '../guidance/drive';
 import {
   acceptFirstDriveNotice,
@@ -68,14 +71,19 @@ test('highway drive', async ({ page }) => {
   await driveToDistance(page, exitM - 330);
   await expect(page.getByText('Thanks for the update')).toBeHidden();
   await captureDrive(page, 'highway-exit');
+
+  await pressButton(page, 'Report a traffic jam here');
+  await expect(page.getByText('Reported. Thanks!')).toBeVisible();
+  await captureScreenshot(page, 'guidance/report-traffic');
+  await pressButton(page, 'Undo');
+  await pressButton(page, 'Report a low clearance here');
+  await captureScreenshot(page, 'guidance/report-clearance');
+  await pressButton(page, 'Undo');
+
   const viewport = page.viewportSize()!;
   await page.setViewportSize({ width: viewport.height, height: viewport.width });
-  await captureDrive(page, 'highway-exit-landscape');
+  await captureDrive(page, 'highway-exit-rotated');
   await page.setViewportSize(viewport);
-
-  await pressButton(page, 'Report traffic or a limit');
-  await captureScreenshot(page, 'guidance/report-sheet');
-  await pressButton(page, 'Close');
   await pressButton(page, 'Route overview');
   await captureDrive(page, 'overview');
   await pressButton(page, 'Re-center');
@@ -176,6 +184,60 @@ test('two close maneuvers', async ({ page }) => {
   await startDrive(page, account, places.juniperFlats, destination);
   await driveToDistance(page, startM - 200);
   await captureDrive(page, 'then');
+});
+
+test('work zone', async ({ page }) => {
+  const { track } = await openPreview(
+    page,
+    await createAccount(),
+    places.juniperFlats,
+    places.parkByInterstate,
+  );
+  const polyline = encodePolyline(sliceTrack(track, 5000, 9000));
+  const json = {
+    results: [buildWorkZone([[0, 0]], { ...getPositionAt(track, 5000), polyline })],
+    next: null,
+  };
+  await page.route(`${API_URL}/traffic?*`, (route) => route.fulfill({ json }));
+  await pressStart(page);
+  await acceptFirstDriveNotice(page);
+  await driveToDistance(page, 6000);
+  await expect(page.getByText('Road work')).toBeVisible();
+  await captureDrive(page, 'work-zone');
+});
+
+test('route for another RV, with location turned off', async ({ page }) => {
+  await page.route(`${API_URL}/routes`, (route) =>
+    route.continue({ postData: { ...route.request().postDataJSON(), heightM: 3 } }),
+  );
+  await openPreview(page, await createAccount(), places.juniperFlats, places.parkPastLowBridge);
+  await pressStart(page);
+  await expect(page.getByText(/This route isn’t safe/)).toBeVisible();
+  await captureDrive(page, 'violation');
+
+  await updateSimulator(page, { isLocationEnabled: false });
+  await pressButton(page, 'Start and reroute');
+  await acceptFirstDriveNotice(page);
+  await expect(page.getByText('Location is turned off')).toBeVisible();
+  await captureDrive(page, 'location-off');
+});
+
+test('crash during guidance', async ({ page }) => {
+  // Only the maneuver card reads `toward`, so null fails its render and leaves the engine running.
+  await page.route(`${API_URL}/routes`, async (request) => {
+    const response = await request.fetch();
+    const route: Route = await response.json();
+    const maneuvers = route.maneuvers.map((maneuver) => ({ ...maneuver, toward: null }));
+    await request.fulfill({ response, json: { ...route, maneuvers } });
+  });
+  await openPreview(page, await createAccount(), places.juniperFlats, places.nearbyPark);
+  await pressStart(page);
+  await acceptFirstDriveNotice(page);
+  await expect(page.getByText('Spoken directions are still running.')).toBeVisible();
+  await captureScreenshot(page, 'guidance/crash');
+
+  await pressButton(page, 'End navigation');
+  await expect(page.getByTestId('map-screen')).toBeVisible();
 });
 
 test('road reports', async ({ page }) => {

@@ -1,4 +1,5 @@
 import type { App } from './app';
+import { trackVoiceRateWrites } from './guidance/voiceRate';
 import { watchContributions } from './reviews/watchContributions';
 
 /** Keeps the queue, the user and the visible queries in step with the server. */
@@ -24,6 +25,7 @@ export function startSynchronization(app: App): void {
     ),
   );
   watchContributions(app);
+  trackVoiceRateWrites(app);
   app.live.subscribe({
     onEvent: (event) => event.type === 'user.changed' && reloadUser(),
     onSubscribed: reloadUser,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { PlaceSearch } from '@/components/search/PlaceSearch';
 import { useGoBack } from '@/components/ui';
-import { getVehiclePosition } from '@/lib/guidance/rerouting';
+import { getVehiclePosition } from '@/lib/guidance/session';
 
 import { useGuidance } from './useGuidance';
 

@@ -12,7 +12,7 @@ import {
   MANEUVER_LAYERS,
   TRAFFIC_LAYERS,
 } from '@/lib/guidance/mapFeatures';
-import { getVehicleHeadingDeg, getVehiclePosition } from '@/lib/guidance/rerouting';
+import { getVehicleHeadingDeg, getVehiclePosition } from '@/lib/guidance/session';
 
 import { useSession } from './useGuidance';
 
@@ -49,9 +49,9 @@ export function DriveOverlays() {
         areStopsNumbered={drive.stops.length > 1}
         showAvoided={false}
       />
+      <MapOverlay id="traffic" data={trafficFeatures} layers={TRAFFIC_LAYERS} />
       <ManeuverLayer />
       <RestrictionSigns restrictions={exceededRestrictions} variant="blocking" />
-      <MapOverlay id="traffic" data={trafficFeatures} layers={TRAFFIC_LAYERS} />
     </>
   );
 }

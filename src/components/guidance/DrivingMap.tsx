@@ -6,8 +6,7 @@ import { shallow } from 'zustand/shallow';
 import { BaseMap } from '@/components/map/BaseMap';
 import { getBoundingBox } from '@/lib/geo/geometry';
 import { CAMERA_TRANSITION_S, getFollowCamera } from '@/lib/guidance/followCamera';
-import { getVehiclePosition } from '@/lib/guidance/rerouting';
-import type { GuidanceSession } from '@/lib/guidance/session';
+import { getVehiclePosition, type GuidanceSession } from '@/lib/guidance/session';
 import { findSegmentIndex } from '@/lib/guidance/track';
 import type { CameraTarget, MapController, MapPadding } from '@/lib/services/map';
 
@@ -24,7 +23,7 @@ export interface MapWindow extends Required<MapPadding> {
 
 const FOLLOW_PITCH_DEG = 55;
 /** While following, the vehicle stays this far above the window's bottom edge. */
-const VEHICLE_BOTTOM_OFFSET = 132;
+const VEHICLE_BOTTOM_OFFSET = 140;
 const OVERVIEW_MARGIN = 48;
 const ARROW_SIZE = 72;
 const ARROW_COLOR = '#0A7AD6';

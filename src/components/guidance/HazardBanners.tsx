@@ -5,9 +5,8 @@ import { useApp } from '@/components/app/runtimeContext';
 import { Icon, type IconName, IconTile, useToast, useUnitSystem } from '@/components/ui';
 import { TRAFFIC_ICONS } from '@/components/traffic/trafficIcons';
 import { getHazardTitle, getRestrictionTitle } from '@/lib/guidance/describeHazard';
-import type { Hazard } from '@/lib/guidance/hazards';
+import type { Hazard, TrafficHazard } from '@/lib/guidance/hazards';
 import { voteOnAlert } from '@/lib/guidance/reports';
-import type { TrafficHazard } from '@/lib/guidance/routeTraffic';
 import type { Restriction, RouteWarning } from '@/lib/guidance/types';
 import { getTrafficLabel } from '@/lib/traffic/trafficAlert';
 import { formatDistance, formatDuration } from '@/lib/units';
@@ -41,6 +40,16 @@ function useDistanceAhead({ startM }: Hazard): string | null {
   );
 }
 
+/** "Next 2.1 mi": what remains of a hazard that the vehicle has reached. */
+function useRemainingLength({ startM, endM }: Hazard): string {
+  const { t } = useTranslation('guidance');
+  const unitSystem = useUnitSystem();
+  return useSession(({ state }) => {
+    const distance = formatDistance(endM - Math.max(startM, state.progressM), unitSystem);
+    return t('banner.nextDistance', { distance });
+  });
+}
+
 export function RestrictionBanner({
   restriction,
   distance,
@@ -62,11 +71,8 @@ export function RestrictionBanner({
 export function WarningBanner({ hazard }: { hazard: Extract<Hazard, { type: 'warning' }> }) {
   const { t } = useTranslation('guidance');
   const { avoidRoadAt } = useGuidance();
-  const unitSystem = useUnitSystem();
   const distanceAhead = useDistanceAhead(hazard);
-  const remainingDistance = useSession(({ state }) =>
-    formatDistance(hazard.endM - Math.max(hazard.startM, state.progressM), unitSystem),
-  );
+  const remainingLength = useRemainingLength(hazard);
   const avoidAction = {
     label: t('banner.avoid'),
     onPress: () => avoidRoadAt((hazard.startM + hazard.endM) / 2),
@@ -84,7 +90,7 @@ export function WarningBanner({ hazard }: { hazard: Extract<Hazard, { type: 'war
         </WarningSign>
       }
       title={getHazardTitle(hazard)}
-      detail={distanceAhead ?? t('banner.nextDistance', { distance: remainingDistance })}
+      detail={distanceAhead ?? remainingLength}
       actions={distanceAhead ? [avoidAction] : []}
     />
   );
@@ -97,6 +103,8 @@ export function TrafficBanner({ hazard }: { hazard: TrafficHazard }) {
   const [hasVoted, setHasVoted] = useState(false);
   const { alert } = hazard;
   const distanceAhead = useDistanceAhead(hazard);
+  const remainingLength = useRemainingLength(hazard);
+  const extent = alert.polyline ? remainingLength : t('guidance:banner.here');
   const isInSight = useSession(({ state }) => hazard.startM - state.progressM <= VOTE_DISTANCE_M);
   const delay = alert.delayS > 0 ? t('delay', { duration: formatDuration(alert.delayS) }) : null;
 
@@ -125,7 +133,7 @@ export function TrafficBanner({ hazard }: { hazard: TrafficHazard }) {
         />
       }
       title={getHazardTitle(hazard)}
-      detail={[distanceAhead ?? t('guidance:banner.here'), delay].filter(Boolean).join(' · ')}
+      detail={[distanceAhead ?? extent, delay].filter(Boolean).join(' · ')}
       actions={isInSight && !hasVoted && alert.source !== 'workZone' ? voteActions : []}
     />
   );

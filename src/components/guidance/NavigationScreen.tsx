@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Badge,
-  Button,
   createStyles,
   MaxFontScaleContext,
   OfflineBanner,
@@ -16,13 +15,14 @@ import { floatingShadow, MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@
 
 import { ArrivalPanel } from './ArrivalPanel';
 import { BannerSlot } from './BannerSlot';
-import { DriveControls } from './DriveControls';
 import { DriveOptionsSheet } from './DriveOptionsSheet';
 import { type CameraMode, DrivingMap } from './DrivingMap';
 import { EtaBar } from './EtaBar';
 import { InstructionPanel } from './InstructionPanel';
-import { LimitAhead, SpeedPanel } from './SpeedPanel';
+import { MapControls } from './MapControls';
+import { UndoReportBar } from './UndoReportBar';
 import { useGuidance, useIsDriveActive, useSession } from './useGuidance';
+import { useReporting } from './useReporting';
 
 const MARGIN = spacing.md;
 const LANDSCAPE_COLUMN_WIDTH = 360;
@@ -58,6 +58,7 @@ function DrivingScreen() {
   const { width, height } = useWindowDimensions();
   const dialog = useDialog();
   const { endDrive } = useGuidance();
+  const reporting = useReporting();
   const isDriving = useSession(({ state }) => state.status === 'driving');
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
@@ -91,38 +92,30 @@ function DrivingScreen() {
     </View>
   );
   const mapControls = (
-    <View style={styles.mapControls}>
-      <View style={[styles.gauges, !isLandscape && styles.gaugesAboveAttribution]}>
-        {cameraMode === 'follow' ? (
-          isDriving && (
-            <>
-              <LimitAhead />
-              <SpeedPanel />
-            </>
-          )
-        ) : (
-          <Button
-            label={t('controls.recenter')}
-            icon="navigate"
-            variant="secondary"
-            size="large"
-            style={styles.recenter}
-            onPress={() => setCameraMode('follow')}
-          />
-        )}
-      </View>
-      {isDriving && <DriveControls />}
-    </View>
+    <MapControls
+      isDriving={isDriving}
+      isFollowing={cameraMode === 'follow'}
+      reporting={reporting}
+      onRecenter={() => setCameraMode('follow')}
+    />
   );
   const bar = (
     <View
       style={[
         styles.bar,
         isLandscape ? styles.floatingBar : { paddingBottom: insets.bottom + MARGIN },
+        // The report buttons must not move under the driver's finger.
+        reporting.openKind && { minHeight: barHeight },
       ]}
       onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
     >
-      {isDriving ? (
+      {reporting.openKind ? (
+        <UndoReportBar
+          kind={reporting.openKind}
+          isSending={reporting.isSending}
+          onUndo={reporting.undoReport}
+        />
+      ) : isDriving ? (
         <EtaBar
           onEnd={() => void confirmEnd()}
           onOpenOptions={() => setIsOptionsSheetOpen(true)}
@@ -162,7 +155,7 @@ function DrivingScreen() {
           </View>
         ) : (
           <View style={styles.overlay}>
-            <View style={[styles.fill, { padding: MARGIN, paddingTop: insets.top + MARGIN }]}>
+            <View style={[styles.fill, styles.portrait, { paddingTop: insets.top + MARGIN }]}>
               {instructions}
               {mapControls}
             </View>
@@ -200,22 +193,13 @@ const useStyles = createStyles(({ colors, scheme }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   // Android draws the native map over its siblings unless they have both a z-index and an elevation.
   overlay: { ...StyleSheet.absoluteFill, zIndex: 1, elevation: 1, pointerEvents: 'box-none' },
+  portrait: { paddingHorizontal: MARGIN, paddingBottom: ATTRIBUTION_HEIGHT + spacing.sm },
   landscape: { flexDirection: 'row', gap: MARGIN },
   fill: { flex: 1, pointerEvents: 'box-none' },
   column: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
   instructions: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   pills: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, pointerEvents: 'none' },
-  mapControls: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  gauges: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
-  gaugesAboveAttribution: { marginBottom: ATTRIBUTION_HEIGHT },
-  recenter: { borderRadius: radii.pill, boxShadow: floatingShadow },
   bar: {
     paddingHorizontal: spacing.lg,
     paddingVertical: MARGIN,

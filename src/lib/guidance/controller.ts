@@ -34,7 +34,7 @@ function createGuidanceController(app: App) {
   const traffic = createRouteTraffic(app, (hazards) => {
     const session = getSession();
     if (session === null) return;
-    const othersHazards = hazards.filter(({ key }) => !ownAlertIds.has(key));
+    const othersHazards = hazards.filter(({ alert }) => !ownAlertIds.has(alert.id));
     updateSession({ context: replaceTraffic(session.context, othersHazards) });
   });
 
@@ -167,6 +167,7 @@ function createGuidanceController(app: App) {
       if (session === null || JSON.stringify(vehicle) === JSON.stringify(session.drive.vehicle)) {
         return;
       }
+      rerouter.clearAttempts();
       const drive = { ...session.drive, vehicle };
       const { plan, hazards } = session.context;
       const trafficHazards = hazards.filter(({ type }) => type === 'traffic');

@@ -72,6 +72,10 @@ export function getSpeedLimitKph({ context, state }: GuidanceSession): number | 
   return findSpanAt(context.plan.speedLimits, state.progressM)?.speedKph ?? null;
 }
 
+function isPointAlert(hazard: Hazard): boolean {
+  return hazard.type === 'traffic' && !hazard.alert.polyline;
+}
+
 /** The one hazard to show: an exceeded restriction at any distance, else the nearest one ahead. */
 export function findVisibleHazard({ context, state }: GuidanceSession): Hazard | null {
   if (!isOnRoute(state) || state.status !== 'driving') return null;
@@ -84,7 +88,7 @@ export function findVisibleHazard({ context, state }: GuidanceSession): Hazard |
   );
   return (
     remaining.find((hazard) => hazard.type === 'restriction') ??
-    near.find((hazard) => hazard.startM > progressM || hazard.type === 'traffic') ??
+    near.find((hazard) => hazard.startM > progressM || isPointAlert(hazard)) ??
     near.at(-1) ??
     null
   );

@@ -11,6 +11,7 @@ import type { Restriction, RouteWarning, Vehicle } from './types';
 const ONE_MILE_M = TWO_MILES_M / 2;
 const REMINDER_LEAD_S = 25;
 const MIN_REMINDER_DISTANCE_M = 300;
+const MIN_PASS_GAP_M = 50;
 const APPROACH_OFFSET_M = 20;
 const APPROACH_HEADING_TOLERANCE_DEG = 45;
 
@@ -28,6 +29,8 @@ export type Hazard = Span & { key: string } & (
     | { type: 'traffic'; alert: TrafficAlert }
   );
 
+export type TrafficHazard = Extract<Hazard, { type: 'traffic' }>;
+
 /** An exceeded restriction near the route, with the roads that lead into it. */
 export interface NearbyHazard {
   key: string;
@@ -35,29 +38,42 @@ export interface NearbyHazard {
   approaches: Track[];
 }
 
-function createKey({ kind, lat, lng }: LatLng & { kind: string }): string {
+export function createHazardKey({ kind, lat, lng }: LatLng & { kind: string }): string {
   return `${kind}:${lat.toFixed(4)},${lng.toFixed(4)}`;
+}
+
+/**
+ * Gives each pass over the same hazard its own key, so that each is announced. Passes are counted
+ * from the route's end, which a reroute does not move.
+ */
+function numberPasses(hazards: Hazard[]): Hazard[] {
+  return hazards.map((hazard) => {
+    const laterPasses = hazards.filter(
+      ({ key, startM }) => key === hazard.key && startM > hazard.endM + MIN_PASS_GAP_M,
+    );
+    return { ...hazard, key: `${hazard.key}#${laterPasses.length}` };
+  });
 }
 
 export function findRouteHazards({ route, track }: RoutePlan, vehicle: Vehicle): Hazard[] {
   const violations = findRouteViolations(route, vehicle).map((restriction): Hazard => {
     const alongM = track.vertexAlongM[restriction.shapeIndex];
-    const key = createKey(restriction);
+    const key = createHazardKey(restriction);
     return { type: 'restriction', key, restriction, startM: alongM, endM: alongM };
   });
   const warnings = route.warningDetails
     .filter((warning) => !PREVIEW_ONLY_WARNING_KINDS.includes(warning.kind))
     .map((warning): Hazard => {
       // Keyed by its end, because a reroute that begins inside the stretch moves its start.
-      const key = createKey({ kind: warning.kind, ...track.vertices[warning.endIndex] });
+      const key = createHazardKey({ kind: warning.kind, ...track.vertices[warning.endIndex] });
       return { type: 'warning', key, warning, ...convertToSpan(track, warning) };
     });
-  return [...violations, ...warnings];
+  return numberPasses([...violations, ...warnings]);
 }
 
 export function findNearbyHazards({ route }: RoutePlan, vehicle: Vehicle): NearbyHazard[] {
   return findViolatedRestrictions(route.nearbyRestrictions, vehicle).map((restriction) => ({
-    key: createKey(restriction),
+    key: createHazardKey(restriction),
     restriction,
     approaches: restriction.approachPolylines
       .map((polyline) => decodePolyline(polyline))

@@ -1,4 +1,4 @@
-import type { FeatureCollection, Geometry } from 'geojson';
+import type { Feature, FeatureCollection } from 'geojson';
 
 import { getDistanceM } from '@/lib/geo/geometry';
 import { convertToLngLat, createFeatureCollection, createPointFeature } from '@/lib/map/features';
@@ -6,7 +6,7 @@ import type { OverlayLayer } from '@/lib/services/map';
 
 import type { GuidanceContext } from './guidanceState';
 import { isArrival, type Step } from './routePlan';
-import { findSegmentIndex, getBearingAt, getPositionAt, type Track } from './track';
+import { getBearingAt, getPositionAt, sliceTrack, type Track } from './track';
 import type { Restriction } from './types';
 
 /** How much of the route the maneuver arrow covers on either side of the junction. */
@@ -40,35 +40,46 @@ export const MANEUVER_LAYERS: OverlayLayer[] = [
 
 export const TRAFFIC_LAYERS: OverlayLayer[] = [
   {
+    id: 'traffic-work-zones',
+    type: 'line',
+    paint: {
+      'line-color': '#FF9F1C',
+      'line-width': ['interpolate', ['linear'], ['zoom'], 10, 4, 16, 8],
+      'line-dasharray': [2, 1],
+    },
+  },
+  {
     id: 'traffic-alerts',
     type: 'symbol',
+    filter: ['==', ['geometry-type'], 'Point'],
     layout: { 'icon-image': 'traffic-alert', 'icon-allow-overlap': true },
   },
 ];
 
+function createLineFeature(track: Track, fromM: number, toM: number): Feature {
+  const coordinates = sliceTrack(track, fromM, toM).map(convertToLngLat);
+  return { type: 'Feature', properties: {}, geometry: { type: 'LineString', coordinates } };
+}
+
 /** An arrow along the route through the junction of `step`. */
 export function createManeuverFeatures(track: Track, step: Step): FeatureCollection {
   if (isArrival(step.maneuver)) return createFeatureCollection([]);
-  const fromM = step.startM - ARROW_ARM_M;
-  const toM = step.endM + ARROW_ARM_M;
-  const inner = track.vertices.slice(
-    findSegmentIndex(track, fromM) + 1,
-    findSegmentIndex(track, toM) + 1,
-  );
-  const tip = getPositionAt(track, toM);
-  const coordinates = [getPositionAt(track, fromM), ...inner, tip].map(convertToLngLat);
-  return createFeatureCollection<Geometry>([
-    { type: 'Feature', properties: {}, geometry: { type: 'LineString', coordinates } },
-    createPointFeature(tip, { bearingDeg: getBearingAt(track, toM) }),
+  const tipM = step.endM + ARROW_ARM_M;
+  return createFeatureCollection([
+    createLineFeature(track, step.startM - ARROW_ARM_M, tipM),
+    createPointFeature(getPositionAt(track, tipM), { bearingDeg: getBearingAt(track, tipM) }),
   ]);
 }
 
+/** An icon at the start of each alert, and a line along each work zone. */
 export function createTrafficFeatures({ plan, hazards }: GuidanceContext): FeatureCollection {
-  return createFeatureCollection(
-    hazards
-      .filter(({ type }) => type === 'traffic')
-      .map(({ startM }) => createPointFeature(getPositionAt(plan.track, startM))),
-  );
+  const alerts = hazards.filter((hazard) => hazard.type === 'traffic');
+  return createFeatureCollection([
+    ...alerts
+      .filter(({ alert }) => alert.polyline)
+      .map(({ startM, endM }) => createLineFeature(plan.track, startM, endM)),
+    ...alerts.map(({ startM }) => createPointFeature(getPositionAt(plan.track, startM))),
+  ]);
 }
 
 /** The restrictions on and near the route that the RV exceeds. One that is both is listed once. */

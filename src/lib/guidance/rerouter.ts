@@ -14,14 +14,18 @@ import {
   findBlockingHazards,
   getFailureKind,
   getRemainingStops,
-  getVehicleHeadingDeg,
-  getVehiclePosition,
   hasFailureLapsed,
   isDangerousFailure,
   isResponseLate,
 } from './rerouting';
 import { buildRoutePlan } from './routePlan';
-import { createContext, type GuidanceSession, type RerouteCause } from './session';
+import {
+  createContext,
+  getVehicleHeadingDeg,
+  getVehiclePosition,
+  type GuidanceSession,
+  type RerouteCause,
+} from './session';
 import { findSegmentIndex } from './track';
 import type { Drive, Route } from './types';
 import { getVoice } from './voice';
@@ -70,6 +74,8 @@ export function createRerouter(app: App, { getSession, updateSession }: SessionA
       return;
     }
     const drive = { ...requested, route, vehicle: session.drive.vehicle };
+    // This route was not asked to avoid them, and may have replaced a request that was.
+    if (cause !== 'closure' && cause !== 'restriction') attemptedHazardKeys.clear();
     voice.dropManeuvers();
     updateSession({ drive, context: createContext(plan, drive), state, rerouteFailure: null });
     if (cause !== 'offRoute') {
@@ -161,6 +167,9 @@ export function createRerouter(app: App, { getSession, updateSession }: SessionA
     },
 
     avoidRoadAt,
+
+    /** Allows another attempt to avoid each blocking hazard. */
+    clearAttempts: () => attemptedHazardKeys.clear(),
 
     avoidNextStretch(): void {
       const session = getSession();

@@ -28,20 +28,6 @@ export function getRemainingStops({ drive, state }: GuidanceSession): Drive['sto
   return drive.stops.slice(state.status === 'driving' ? state.legIndex : state.legIndex + 1);
 }
 
-/** Where the vehicle is: on the route when it is matched, since a fix may lie on the next road. */
-export function getVehiclePosition({ context, state }: GuidanceSession): LatLng | null {
-  if (isOnRoute(state) && state.status === 'driving') {
-    return getPositionAt(context.plan.track, state.progressM);
-  }
-  return state.fix && { lat: state.fix.lat, lng: state.fix.lng };
-}
-
-export function getVehicleHeadingDeg({ context, state }: GuidanceSession): number | null {
-  return isOnRoute(state) && state.status === 'driving'
-    ? getBearingAt(context.plan.track, state.progressM)
-    : state.headingDeg;
-}
-
 export function applyDriveChange(session: GuidanceSession, change: DriveChange): Drive {
   const { drive } = session;
   const addedPoints = change.excludedPoint ? [change.excludedPoint] : [];

@@ -1,6 +1,9 @@
-import type { GuidanceContext, GuidanceState } from './guidanceState';
+import type { LatLng } from '@/lib/geo/geometry';
+
+import { type GuidanceContext, type GuidanceState, isOnRoute } from './guidanceState';
 import { findNearbyHazards, findRouteHazards, type Hazard } from './hazards';
 import type { RoutePlan } from './routePlan';
+import { getBearingAt, getPositionAt } from './track';
 import type { Drive } from './types';
 
 export type RerouteCause = 'offRoute' | 'restriction' | 'closure' | 'avoid' | 'skip';
@@ -45,4 +48,18 @@ export function createContext(plan: RoutePlan, { vehicle }: Drive): GuidanceCont
 export function replaceTraffic(context: GuidanceContext, traffic: Hazard[]): GuidanceContext {
   const others = context.hazards.filter((hazard) => hazard.type !== 'traffic');
   return { ...context, hazards: sortHazards([...others, ...traffic]) };
+}
+
+/** Where the vehicle is: on the route when it is matched, since a fix may lie on the next road. */
+export function getVehiclePosition({ context, state }: GuidanceSession): LatLng | null {
+  if (isOnRoute(state) && state.status === 'driving') {
+    return getPositionAt(context.plan.track, state.progressM);
+  }
+  return state.fix && { lat: state.fix.lat, lng: state.fix.lng };
+}
+
+export function getVehicleHeadingDeg({ context, state }: GuidanceSession): number | null {
+  return isOnRoute(state) && state.status === 'driving'
+    ? getBearingAt(context.plan.track, state.progressM)
+    : state.headingDeg;
 }

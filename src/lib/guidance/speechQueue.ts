@@ -56,6 +56,11 @@ export function createSpeechQueue(speech: SpeechService, getRate: () => number) 
     dropManeuvers(): void {
       pending = pending.filter(({ isManeuver }) => !isManeuver);
     },
+    /** Drops everything except the safety warnings, which are spoken even when muted. */
+    keepSafetyOnly(): void {
+      pending = pending.filter(({ priority }) => priority === 'safety');
+      if (current?.utterance.priority !== 'safety') stopCurrent();
+    },
     clear(): void {
       pending = [];
       stopCurrent();

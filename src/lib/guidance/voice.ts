@@ -6,7 +6,7 @@ import type { Message } from './describeAnnouncement';
 import { createSpeechQueue } from './speechQueue';
 import { expandUnitSymbols } from './spokenQuantities';
 import { expandRouteNumbers } from './spokenText';
-import { getVoiceRate, trackVoiceRateWrites } from './voiceRate';
+import { getVoiceRate } from './voiceRate';
 
 const MUTED_KEY = 'guidance.isMuted';
 
@@ -17,7 +17,6 @@ export const getVoice = defineAppResource((app) => {
   const queue = createSpeechQueue(speech, () =>
     getVoiceRate(app.getUser(), app.queue.store.getState().writes),
   );
-  trackVoiceRateWrites(app);
   void app.keyValueStore.getItem(MUTED_KEY).then((value) => {
     if (value === 'true') store.setState({ isMuted: true });
   });
@@ -38,7 +37,7 @@ export const getVoice = defineAppResource((app) => {
     },
     setMuted(isMuted: boolean): void {
       store.setState({ isMuted });
-      if (isMuted) queue.clear();
+      if (isMuted) queue.keepSafetyOnly();
       void app.keyValueStore.setItem(MUTED_KEY, String(isMuted));
     },
   };

@@ -5,6 +5,7 @@ import type { Vehicle } from '@/lib/guidance/types';
 import {
   convertPoint,
   drawHighwayRoute,
+  drawRoute,
   drawTownRoute,
   type Point,
 } from '../../fakes/api/drawnRoutes';
@@ -24,6 +25,20 @@ test.each([
 
   const warnings = log.filter(({ announcement }) => announcement.type === 'hazard');
   expect(warnings.map(({ text }) => text)).toEqual([expected]);
+});
+
+test('a restriction that a round trip passes twice is announced both times', () => {
+  const restriction = buildRestriction({ limitM: 4.267, ...convertPoint([0, 4000]) });
+  const routeRestrictions = [80, 240].map((shapeIndex) => ({ ...restriction, shapeIndex }));
+  const route = drawRoute([0, 0], [[{ points: [[0, 8000]] }], [{ points: [[0, 0]] }]], {
+    routeRestrictions,
+  });
+  const { gps, getTexts } = createEngineDriver(route, TALL_VEHICLE);
+
+  gps.driveTo([0, 8000]);
+  gps.driveTo([0, 0]);
+
+  expect(getTexts().filter((text) => text.endsWith('Stop before it.'))).toHaveLength(2);
 });
 
 describe('a 14 ft clearance on the route', () => {

@@ -190,6 +190,16 @@ describe('when the active RV changes to one that exceeds a limit ahead', () => {
     expect(routeRequests.map(({ body }) => body.heightM)).toEqual([4.3]);
   });
 
+  test('asks again when the RV changes once more', async () => {
+    const { answerRequest, driveTo, guidance, routeRequests } = await changeToTallRv();
+    await answerRequest(createApiError(422, 'no_safe_route', { limitingRestrictions: [] }));
+
+    guidance.setVehicle({ ...TEST_VEHICLE, heightM: 4.2 });
+    await driveTo([0, 60]);
+
+    expect(routeRequests.map(({ body }) => body.heightM)).toEqual([4.3, 4.2]);
+  });
+
   test('warns, and does not ask again and again, if there is none', async () => {
     const { answerRequest, driveTo, routeRequests, getSpokenTexts } = await changeToTallRv();
 

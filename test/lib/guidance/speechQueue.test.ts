@@ -40,6 +40,18 @@ test('a turn interrupts an advisory, which is then spoken again', async () => {
   expect(texts).toEqual(['unpaved', 'turn', 'unpaved']);
 });
 
+test('muting drops what is waiting, except the safety warnings', async () => {
+  const { queue, texts, finishAll } = createSlowSpeechQueue();
+  queue.enqueue({ text: 'low bridge', priority: 'safety' });
+  queue.enqueue({ text: 'weak bridge', priority: 'safety' });
+  queue.enqueue({ text: 'unpaved', priority: 'normal' });
+
+  queue.keepSafetyOnly();
+  await finishAll();
+
+  expect(texts).toEqual(['low bridge', 'weak bridge']);
+});
+
 test('a turn does not interrupt a safety warning', () => {
   const { queue, texts } = createSlowSpeechQueue();
 

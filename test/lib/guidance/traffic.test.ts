@@ -1,9 +1,9 @@
 import { estimateStop, findVisibleHazard } from '@/lib/guidance/driveFigures';
-import { getReportLocation, sendReport } from '@/lib/guidance/reports';
+import { getReportLocation, openReport } from '@/lib/guidance/reports';
 import type { TrafficAlert } from '@/lib/traffic/trafficAlert';
 
 import { drawTownRoute } from '../../fakes/api/drawnRoutes';
-import { buildAlert } from '../../fakes/api/traffic';
+import { buildAlert, buildWorkZone } from '../../fakes/api/traffic';
 import { createGuidedApp, flushPromises } from './support/guidedApp';
 
 async function driveWithAlerts(...alerts: TrafficAlert[]) {
@@ -39,6 +39,32 @@ test.each<[string, TrafficAlert, boolean]>([
   ['that has expired', buildAlert([0, 1000], { expiresAt: '2020-01-01T00:00:00Z' }), false],
 ])('the banner for an alert %s', async (_name, alert, expected) => {
   expect((await driveWithAlerts(alert)).isBannerShown()).toBe(expected);
+});
+
+test('announces a work zone once to a driver who starts inside it', async () => {
+  const { getSpokenTexts, isBannerShown } = await driveWithAlerts(
+    buildWorkZone([
+      [0, -5000],
+      [0, 1500],
+    ]),
+  );
+
+  expect(getSpokenTexts().filter((text) => text.includes('work'))).toEqual(['Road work ahead.']);
+  expect(isBannerShown()).toBe(true);
+});
+
+test('a work zone that the driver is in does not hide an alert ahead', async () => {
+  const jam = buildAlert([0, 1200]);
+
+  const { getSession } = await driveWithAlerts(
+    buildWorkZone([
+      [0, 0],
+      [0, 1900],
+    ]),
+    jam,
+  );
+
+  expect(findVisibleHazard(getSession())?.key).toBe(jam.id);
 });
 
 test('a pushed delay changes the ETA, until the alert is cleared', async () => {
@@ -94,6 +120,17 @@ test.each([
   );
 });
 
+test('a closure is still avoided after another request replaces the one for it', async () => {
+  const closure = buildAlert([1500, 2000], { kind: 'closure', isConfirmed: true, headingDeg: 90 });
+  const { guidance, answerRequest, driveTo, routeRequests } = await driveWithAlerts(closure);
+
+  guidance.avoidRoadAt(1000);
+  await answerRequest(drawTownRoute());
+  await driveTo([0, 480]);
+
+  expect(routeRequests.at(-1)!.body.excludedPoints).toHaveLength(2);
+});
+
 test('a report records the road and heading, and does not warn its reporter', async () => {
   const { app, fakeApi, getSession, pushAlert, isBannerShown } = await driveWithAlerts();
   fakeApi.handle('post', '/traffic', ({ body }) => {
@@ -102,7 +139,7 @@ test('a report records the road and heading, and does not warn its reporter', as
     return alert;
   });
 
-  await sendReport(app, 'jam', getReportLocation(getSession())!);
+  await openReport(app, 'jam', getReportLocation(getSession())!).submission;
 
   expect(fakeApi.requests.at(-1)!.body).toMatchObject({ roadName: 'Main Street', headingDeg: 0 });
   expect(isBannerShown()).toBe(false);
@@ -112,7 +149,7 @@ test('a low clearance reported offline waits in the write queue', async () => {
   const { app, getSession, setOnline } = await driveWithAlerts();
   setOnline(false);
 
-  await sendReport(app, 'height', getReportLocation(getSession())!);
+  await openReport(app, 'height', getReportLocation(getSession())!).commit();
 
   expect(app.queue.store.getState().writes).toMatchObject([
     { url: '/restriction-reports', body: { kind: 'height', roadName: 'Main Street' } },
