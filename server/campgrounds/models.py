@@ -41,6 +41,8 @@ class Campground(models.Model):
     # Strictly increasing in commit order, so it is the position of the delta sync.
     updated_at = models.DateTimeField(unique=True)
 
+    # The table also has the generated column summary_members; see campgrounds.summaries.
+
     class Meta:
         indexes = [models.Index(fields=["lat", "lng"], name="campground_position")]
 
