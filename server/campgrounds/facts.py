@@ -8,6 +8,8 @@ from campgrounds.choices import Amenity, Discount, ParkType
 
 MIN_SITE_LENGTH_M = 3
 MAX_SITE_LENGTH_M = 60
+# The trailer limit of a park that takes only motorhomes. No trailer fits it.
+NO_TRAILERS_LENGTH_M = 0.0
 
 SCALAR_FIELDS = ("name", "locality", "address", "description", "phone", "website", "site_count")
 
@@ -44,6 +46,7 @@ def merge_facts(sources: Sequence[CampgroundFacts]) -> dict[str, Any]:
         (facts for facts in sources if facts.max_site_length_m or facts.max_trailer_length_m),
         located,
     )
+    refuses_trailers = any(facts.max_trailer_length_m == NO_TRAILERS_LENGTH_M for facts in sources)
     amenities = _merge_statements(facts.amenities for facts in sources)
     discounts = _merge_statements(facts.discounts for facts in sources)
     return {
@@ -52,7 +55,9 @@ def merge_facts(sources: Sequence[CampgroundFacts]) -> dict[str, Any]:
         "lat": located.lat,
         "lng": located.lng,
         "max_site_length_m": measured.max_site_length_m,
-        "max_trailer_length_m": measured.max_trailer_length_m,
+        "max_trailer_length_m": (
+            NO_TRAILERS_LENGTH_M if refuses_trailers else measured.max_trailer_length_m
+        ),
         "types": _merge_types(sources),
         "amenities": [name for name in Amenity.values if amenities.get(name)],
         "absent_amenities": [name for name in Amenity.values if amenities.get(name) is False],

@@ -27,7 +27,11 @@ class CampgroundSerializer(serializers.Serializer[Campground]):
     discounts = build_choice_list(Discount)
     amenities = build_choice_list(Amenity)
     maxSiteLengthM = serializers.FloatField(source="max_site_length_m", allow_null=True)
-    maxTrailerLengthM = serializers.FloatField(source="max_trailer_length_m", allow_null=True)
+    maxTrailerLengthM = serializers.FloatField(
+        source="max_trailer_length_m",
+        allow_null=True,
+        help_text="0 where trailers are not allowed.",
+    )
     avgRating = serializers.FloatField(source="avg_rating", allow_null=True)
     reviewCount = serializers.IntegerField(source="review_count")
     avgDownMbps = serializers.FloatField(source="avg_down_mbps", allow_null=True)

@@ -69,6 +69,8 @@ def build_redis_channel_layers(redis_url: str) -> dict[str, Any]:
 
 # Steps that higher layers add to import_region, each called with the new region directory.
 REGION_BUILD_STEPS = ["offline_packs.road_graph.road_index.build_road_index"]
+# Selectors of the rows that hold a campground's id without a foreign key.
+CAMPGROUND_REFERENCE_SELECTORS = ["trips.campground_references.select_trips_with_campground"]
 TIPPECANOE_PATH = env.str("TIPPECANOE_PATH", default=None)
 MEDIA_ROOT = DATA_DIRECTORY / "media"
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default="Rigway <no-reply@localhost>")

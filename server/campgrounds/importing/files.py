@@ -2,6 +2,7 @@
 
 import gzip
 import json
+import re
 import zlib
 from collections.abc import Iterator, Sequence
 from pathlib import Path
@@ -13,7 +14,7 @@ from campgrounds.importing.osm import parse_geojson_feature, read_osm_extract
 from campgrounds.importing.records import RecordResult, SkippedRecord, SkipReason
 from campgrounds.importing.ridb import parse_ridb_records
 
-OSM_EXTRACT_SUFFIXES = (".osm", ".osm.gz", ".osm.bz2", ".pbf")
+OSM_EXTRACT_SUFFIX = re.compile(r"\.(osm|osm\.gz|osm\.bz2|pbf)$")
 SUPPORTED_FORMATS = (
     "an OSM extract (.osm, .osm.pbf), GeoJSON with OSM tags, "
     "NPS API campground pages, or RIDB API facilities and campsites"
@@ -36,8 +37,8 @@ def read_files(paths: Sequence[Path]) -> list[RecordResult]:
     json_records: dict[SourceName, list[Any]] = {source: [] for source in JSON_FORMATS}
     for path in paths:
         try:
-            if path.name.endswith(OSM_EXTRACT_SUFFIXES):
-                results.extend(read_osm_extract(path))
+            if suffix := OSM_EXTRACT_SUFFIX.search(path.name.lower()):
+                results.extend(read_osm_extract(path, file_format=suffix[1]))
             else:
                 source, records = _read_json_records(path)
                 json_records[source].extend(records)

@@ -15,12 +15,16 @@ from campgrounds.facts import CampgroundFacts
 from campgrounds.importing.names import CAMPGROUND_NAME, RV_NAME
 from regions.geometry import METERS_PER_DEGREE
 
+SAME_WEBSITE_RADIUS_M = 3000
 SAME_NAME_RADIUS_M = 2000
+GENERIC_NAME_RADIUS_M = 750
 SIMILAR_NAME_RADIUS_M = 500
 # Two OSM elements, or an "RV park" and a "campground", can be neighbours with one name.
 NEIGHBOR_RADIUS_M = 200
+# Two sources that put a park on the same spot mean one park, whatever they call it.
+SAME_POSITION_RADIUS_M = 75
 MIN_SPELLING_SIMILARITY = 0.9
-CELL_SIZE_DEG = 0.06  # Wider than SAME_NAME_RADIUS_M up to 72 degrees of latitude.
+CELL_SIZE_DEG = 0.09  # Wider than SAME_WEBSITE_RADIUS_M up to 72 degrees of latitude.
 
 GENERIC_WORD = re.compile(
     r"the|and|at|of|[ck]ampgrounds?|camp(ing|sites?)?|cg|sites?|area|rv|park|resort|recreation"
@@ -30,7 +34,9 @@ QUALIFIER_WORD = re.compile(
     r"north|south|east|west|upper|lower|middle|little|big|old|new|horse|equestrian|overflow"
     r"|annex|primitive|dispersed|ii|\d+"
 )
-LOOP_SUFFIX = re.compile(r"\b(loop-([a-z]|\d+)|[a-z]-loop)\b")
+GENERIC_PHRASE = re.compile(
+    r"\b(loops?(-([a-z]|\d+)\b)+|[a-z]-loop|rv-village|drive-in|and-group)\b"
+)
 NAME_SUFFIX = re.compile(r"( - |, | \().*")
 
 
@@ -44,6 +50,9 @@ class MatchKey:
     leading_words: tuple[str, ...]
     # None when the name says both "RV" and "campground", or neither.
     is_rv_park: bool | None
+    # True for a name such as "RV Campground" or "Campground Loop A".
+    has_generic_name: bool
+    website: str
 
 
 def build_match_key(source: str, facts: CampgroundFacts) -> MatchKey:
@@ -58,12 +67,18 @@ def build_match_key(source: str, facts: CampgroundFacts) -> MatchKey:
         words=_get_distinctive_words(facts.name),
         leading_words=_get_distinctive_words(NAME_SUFFIX.sub("", facts.name)),
         is_rv_park=None if has_rv_name == has_campground_name else has_rv_name,
+        has_generic_name=all(map(GENERIC_WORD.fullmatch, _split_words(facts.name))),
+        website=facts.website,
     )
 
 
-def _get_distinctive_words(name: str) -> tuple[str, ...]:
+def _split_words(name: str) -> list[str]:
     slug = slugify(re.sub(r"[/_]", " ", name)).replace("saint-", "st-")
-    words = [word for word in LOOP_SUFFIX.sub("", slug).split("-") if word]
+    return [word for word in GENERIC_PHRASE.sub("", slug).split("-") if word]
+
+
+def _get_distinctive_words(name: str) -> tuple[str, ...]:
+    words = _split_words(name)
     distinctive = [word.removesuffix("s") for word in words if not GENERIC_WORD.fullmatch(word)]
     return tuple(distinctive or words)
 
@@ -86,18 +101,24 @@ class ParkIndex:
         for cell in product(range(row - 1, row + 2), range(column - 1, column + 2)):
             for other, campground_id in self._cells.get(cell, []):
                 distance_m = _measure_distance(key, other)
-                if distance_m > SAME_NAME_RADIUS_M or self._is_excluded(key, other, campground_id):
-                    continue
-                if distance_m <= _get_match_radius(key, other):
+                if self._is_match(key, other, campground_id, distance_m):
                     differences = (key.words != other.words, key.is_rv_park != other.is_rv_park)
                     matches.append((differences, distance_m, campground_id))
         return min(matches)[2] if matches else None
 
-    def _is_excluded(self, key: MatchKey, other: MatchKey, campground_id: UUID) -> bool:
+    def _is_match(
+        self, key: MatchKey, other: MatchKey, campground_id: UUID, distance_m: float
+    ) -> bool:
         """An agency lists each park once, and an RV park beside its campground is another park."""
         agencies = self._sources[campground_id] - {SourceName.OSM}
+        if distance_m > SAME_WEBSITE_RADIUS_M or key.source in agencies:
+            return False
+        if distance_m <= SAME_POSITION_RADIUS_M and key.source != other.source:
+            return True
         has_agency = bool(agencies) or key.source != SourceName.OSM
-        return key.source in agencies or (has_agency and _differ_by_kind(key, other))
+        if has_agency and _differ_by_kind(key, other):
+            return False
+        return distance_m <= _get_match_radius(key, other)
 
 
 def _get_cell(key: MatchKey) -> tuple[int, int]:
@@ -112,9 +133,14 @@ def _measure_distance(first: MatchKey, second: MatchKey) -> float:
 def _get_match_radius(first: MatchKey, second: MatchKey) -> float:
     """Return the distance within which two names mean one park, or -1 for unrelated names."""
     if "".join(first.words) == "".join(second.words):
-        return NEIGHBOR_RADIUS_M if _differ_by_kind(first, second) else SAME_NAME_RADIUS_M
+        if _differ_by_kind(first, second):
+            return NEIGHBOR_RADIUS_M
+        has_same_website = bool(first.website) and first.website == second.website
+        return SAME_WEBSITE_RADIUS_M if has_same_website else SAME_NAME_RADIUS_M
     if first.source == second.source:
         return NEIGHBOR_RADIUS_M if _is_abbreviation(first, second) else -1
+    if first.has_generic_name or second.has_generic_name:
+        return GENERIC_NAME_RADIUS_M
     is_similar = (
         _is_abbreviation(first, second)
         or first.leading_words == second.leading_words

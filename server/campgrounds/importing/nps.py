@@ -12,6 +12,7 @@ from campgrounds.importing.records import (
     SkipRecordError,
     parse_or_skip,
 )
+from campgrounds.importing.rv_statements import parse_rv_statements, split_sentences
 
 AMENITY_FIELDS = {
     Amenity.DUMP_STATION: "dumpStation",
@@ -35,9 +36,15 @@ def parse_nps_record(record: Mapping[str, Any]) -> RecordResult:
 
 def _parse_facts(record: Mapping[str, Any]) -> CampgroundFacts:
     accessibility, campsites = record["accessibility"], record["campsites"]
-    # Several RV parks have rvAllowed "0" beside a count of RV-only sites.
+    text = f"{record.get('description') or ''}\n{accessibility.get('rvInfo') or ''}"
+    statements = parse_rv_statements(split_sentences(text))
+    max_site_length_m = values.convert_site_length(accessibility.get("rvMaxLength"))
+    # rvAllowed is "0" also where nobody filled it in, and where only short RVs are allowed.
     if str(accessibility["rvAllowed"]) != "1" and not values.parse_count(campsites.get("rvOnly")):
-        raise SkipRecordError(SkipReason.NO_RVS)
+        offers_rv_sites = statements.offers_rv_sites or names.RV_NAME.search(record["name"])
+        if statements.refuses_rvs or not offers_rv_sites:
+            raise SkipRecordError(SkipReason.NO_RVS)
+        max_site_length_m = max_site_length_m or statements.max_site_length_m
     name = values.clean_name(record["name"])
     names.check_park_name(name)
     lat, lng = values.parse_us_position(record["latitude"], record["longitude"])
@@ -53,8 +60,11 @@ def _parse_facts(record: Mapping[str, Any]) -> CampgroundFacts:
         phone=values.clean_phone(phone.get("phoneNumber")),
         website=values.clean_website(record.get("reservationUrl")) or _get_page_url(record),
         site_count=values.parse_count(campsites.get("totalSites")),
-        max_site_length_m=values.convert_site_length(accessibility.get("rvMaxLength")),
-        max_trailer_length_m=values.convert_site_length(accessibility.get("trailerMaxLength")),
+        max_site_length_m=max_site_length_m,
+        max_trailer_length_m=(
+            values.convert_site_length(accessibility.get("trailerMaxLength"))
+            or statements.max_trailer_length_m
+        ),
         types=[ParkType.NATIONAL_PARK.value],
         amenities=_parse_amenities(record),
     )

@@ -13,7 +13,7 @@ from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
 from campgrounds.choices import Amenity, SourceName
-from campgrounds.facts import CampgroundFacts
+from campgrounds.facts import NO_TRAILERS_LENGTH_M, CampgroundFacts
 from campgrounds.importing import names, values
 from campgrounds.importing.records import (
     RecordResult,
@@ -43,10 +43,11 @@ AMENITY_KEYS = {
 WIFI_VALUES = {"wlan": True, "wifi": True, "yes": True, "no": False}
 
 
-def read_osm_extract(path: Path) -> Iterator[RecordResult]:
-    """Yield a result for every camp or caravan site of the .osm or .osm.pbf file at `path`."""
+def read_osm_extract(path: Path, file_format: str) -> Iterator[RecordResult]:
+    """Yield a result for every camp or caravan site at `path`. `file_format` is osmium's name."""
+    file = osmium.io.File(path, file_format)
     tourism_filter = osmium.filter.KeyFilter("tourism")
-    processor = osmium.FileProcessor(path).with_areas(tourism_filter).with_filter(tourism_filter)
+    processor = osmium.FileProcessor(file).with_areas(tourism_filter).with_filter(tourism_filter)
     for element in processor:
         tags = dict(element.tags)
         if not _get_tourism_values(tags) & CAMPING_VALUES:
@@ -121,7 +122,7 @@ def _parse_facts(tags: Tags, build_geometry: Callable[[], shapely.Geometry]) -> 
                 tags, "maxlength:motorhome", "maxlength:rv", "maxlength:vehicle", "maxlength"
             )
         ),
-        max_trailer_length_m=_parse_length(tags.get("maxlength:caravan", "")),
+        max_trailer_length_m=_parse_trailer_length(tags),
         types=names.derive_park_types(
             name,
             operator=_get_first_tag(tags, "operator", "brand", "owner", "ownership"),
@@ -198,6 +199,12 @@ def _parse_length(value: str) -> float | None:
     if unit == "m" or (not unit and number < 20):
         return values.check_site_length(number)
     return values.convert_site_length(number) if unit or number >= 30 else None
+
+
+def _parse_trailer_length(tags: Tags) -> float | None:
+    if _parse_boolean(tags.get("caravans")) is False:
+        return NO_TRAILERS_LENGTH_M
+    return _parse_length(tags.get("maxlength:caravan", ""))
 
 
 def _format_address(tags: Tags) -> str:

@@ -80,8 +80,9 @@ def _parse_facility(facility: Record, campsites: list[Record]) -> tuple[Campgrou
     rv_sites = [site for site in campsites if _is_rv_site(site)]
     description = ridb_description.parse_description(facility.get("FacilityDescription") or "")
     has_equipment_lists = any(site.get("PERMITTEDEQUIPMENT") for site in campsites)
-    if not rv_sites and not description.takes_rvs:
-        is_refused = has_equipment_lists or description.takes_rvs is False
+    statements = description.rv_statements
+    if not rv_sites and (statements.refuses_rvs or not statements.mentions_rvs):
+        is_refused = has_equipment_lists or statements.refuses_rvs
         raise SkipRecordError(SkipReason.NO_RVS if is_refused else SkipReason.RV_ACCESS_UNKNOWN)
 
     lat, lng = values.parse_us_position(facility["FacilityLatitude"], facility["FacilityLongitude"])
@@ -97,9 +98,11 @@ def _parse_facility(facility: Record, campsites: list[Record]) -> tuple[Campgrou
         phone=values.clean_phone(facility.get("FacilityPhone")),
         website=url,
         max_site_length_m=(
-            _get_max_length(rv_sites, MOTORHOME_EQUIPMENT) or description.max_site_length_m
+            _get_max_length(rv_sites, MOTORHOME_EQUIPMENT) or statements.max_site_length_m
         ),
-        max_trailer_length_m=_get_max_length(rv_sites, TRAILER_EQUIPMENT),
+        max_trailer_length_m=(
+            _get_max_length(rv_sites, TRAILER_EQUIPMENT) or statements.max_trailer_length_m
+        ),
         types=[AGENCY_TYPES[agency] for agency in agencies if agency in AGENCY_TYPES],
         amenities=description.amenities | _parse_site_amenities(rv_sites),
     )

@@ -6,25 +6,20 @@ from dataclasses import dataclass
 from campgrounds.choices import Amenity
 from campgrounds.importing import values
 from campgrounds.importing.names import compile_pattern
+from campgrounds.importing.rv_statements import (
+    NEGATION,
+    RvStatements,
+    is_rv_offer,
+    parse_rv_statements,
+    split_sentences,
+)
 
-RV_WORD = r"\bRV['’]?s?\b|(?<!horse )(?<!boat )\btrailers?\b|\bmotor ?homes?\b|recreational vehicle"
-RV_MENTION = compile_pattern(RV_WORD)
-RV_REFUSAL = compile_pattern(
-    rf"\bno ({RV_WORD})(?![ -]*(hook|dump|over|longer))"
-    rf"|({RV_WORD})(,| and| or| campers| trailers)* are (not (allowed|permitted)|prohibited)"
-    rf"|(not (suitable|recommended) for|not accommodate) ({RV_WORD})(?! (with|over))"
-)
-OTHER_LOCATION = compile_pattern(r"\b(nearest|nearby|miles?|town|marina|complex|visitor center)\b")
-NEGATION = compile_pattern(r"\b(no|not|without|non|nor|prohibited|bring|pack in)\b|n['’]t\b")
-SITE_LENGTH_PATTERNS = (
-    compile_pattern(r"max(?:imum|\.)? (?:\w+ ){0,3}length\D{0,30}(\d{2,3}) ?(?:feet|foot|ft|')"),
-    compile_pattern(
-        r"(?:RVs?|trailers?|spurs?)\b.{0,40}?"
-        r"(?:up to|less than|from \d+ to) (\d{2,3}) ?(?:feet|foot|ft|')"
-    ),
-)
+OTHER_FACILITY = compile_pattern(r"\b(nearest|nearby)\b")
+LANDMARK = compile_pattern(r"\b(miles?|town|marina|complex|visitor center)\b")
 AMENITY_PATTERNS = {
-    Amenity.ELECTRIC: compile_pattern(r"\belectric(al)? (hook|site|service)|\belectricity\b"),
+    Amenity.ELECTRIC: compile_pattern(
+        r"(?<!non-)(?<!non )\belectric(al)? (hook|site|service)|\belectricity\b"
+    ),
     Amenity.DUMP_STATION: compile_pattern(r"\bdump station"),
     Amenity.DRINKING_WATER: compile_pattern(r"\b(drinking|potable) water"),
     Amenity.TOILETS: compile_pattern(r"\btoilets?\b|\brestrooms?\b"),
@@ -38,44 +33,27 @@ IGNORED_SECTION = compile_pattern(r"^(nearby attractions|recreation|natural feat
 @dataclass(frozen=True)
 class DescriptionFacts:
     overview: str
-    takes_rvs: bool | None
-    max_site_length_m: float | None
+    rv_statements: RvStatements
     amenities: dict[str, bool]
 
 
 def parse_description(markup: str) -> DescriptionFacts:
     sections = [values.convert_html_to_text(part) for part in re.split(r"(?=<h2>)", markup)]
     sections = [section for section in sections if section and not IGNORED_SECTION.match(section)]
-    sentences = [
-        sentence
-        for sentence in re.split(r"(?<=[.!?])\s+|\n", "\n".join(sections))
-        if not OTHER_LOCATION.search(sentence)
-    ]
+    sentences = list(filter(_is_about_facility, split_sentences("\n".join(sections))))
     overview = sections[0].removeprefix("Overview\n") if sections else ""
     return DescriptionFacts(
         overview=values.shorten_description(overview),
-        takes_rvs=_parse_rv_access(sentences),
-        max_site_length_m=_parse_site_length(sentences),
+        rv_statements=parse_rv_statements(sentences),
         amenities=_parse_amenities(sentences),
     )
 
 
-def _parse_rv_access(sentences: list[str]) -> bool | None:
-    """A caveat such as "will not accommodate larger RVs" still means that some RVs fit."""
-    mentions = [sentence for sentence in sentences if RV_MENTION.search(sentence)]
-    if not mentions:
-        return None
-    return not any(RV_REFUSAL.search(sentence) for sentence in mentions)
-
-
-def _parse_site_length(sentences: list[str]) -> float | None:
-    lengths = (
-        values.convert_site_length(match[1])
-        for sentence in sentences
-        for pattern in SITE_LENGTH_PATTERNS
-        for match in pattern.finditer(sentence)
-    )
-    return max(filter(None, lengths), default=None)
+def _is_about_facility(sentence: str) -> bool:
+    """A landmark locates either another facility or, in an offer of RV sites, this one."""
+    if OTHER_FACILITY.search(sentence):
+        return False
+    return not LANDMARK.search(sentence) or ("sites" in sentence and is_rv_offer(sentence))
 
 
 def _parse_amenities(sentences: list[str]) -> dict[str, bool]:

@@ -3,6 +3,7 @@
 import html
 import re
 import textwrap
+import unicodedata
 from collections.abc import Mapping
 from typing import Any
 
@@ -18,8 +19,9 @@ MINOR_WORDS = frozenset({"OF", "THE", "AND", "AT", "ON", "IN"})
 
 
 def clean_text(value: str | None) -> str:
-    """Collapse white space, and drop NUL and lone surrogates, which PostgreSQL refuses."""
-    return " ".join(re.sub("[\0\ud800-\udfff]", "", value or "").split())
+    """Compose accents, collapse white space, and drop the characters that PostgreSQL refuses."""
+    text = unicodedata.normalize("NFC", value or "")
+    return " ".join(re.sub("[\0\ud800-\udfff]", "", text).split())
 
 
 def convert_html_to_text(markup: str) -> str:

@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import asdict, dataclass, field
+from itertools import chain
 from uuid import UUID, uuid4
 
 from campgrounds.choices import SourceName
-from campgrounds.facts import CampgroundFacts
-from campgrounds.importing.matching import ParkIndex, build_match_key
+from campgrounds.importing.duplicates import join_duplicates, load_match_keys
+from campgrounds.importing.matching import MatchKey, ParkIndex, build_match_key
 from campgrounds.importing.records import ParsedRecord, RecordResult, SkippedRecord, SkipReason
 from campgrounds.models import SourceRecord
 from campgrounds.services import BATCH_SIZE, lock_directory, rebuild_campgrounds
@@ -22,6 +23,8 @@ class ImportReport:
     skipped: list[SkippedRecord]
     accepted_count: int
     merged: list[tuple[ParsedRecord, UUID]] = field(default_factory=list)
+    # The (unlisted, kept) ids of stored parks that turned out to be one.
+    joined: list[tuple[UUID, UUID]] = field(default_factory=list)
     created_count: int = 0
     updated_count: int = 0
     unlisted_count: int = 0
@@ -37,8 +40,11 @@ def write_records(results: Sequence[RecordResult]) -> ImportReport:
         new_records = [record for key, record in parsed.items() if key not in stored]
         campground_ids = _update_records(stored, parsed)
         campground_ids |= _withdraw_records(stored, parsed, skipped)
-        campground_ids |= _create_records(new_records, report)
+        keys_by_campground = load_match_keys()
+        campground_ids |= _create_records(new_records, keys_by_campground, report)
         changed = rebuild_campgrounds(campground_ids)
+        report.joined = join_duplicates(keys_by_campground)
+        rebuild_campgrounds(set(chain(*report.joined)))
     report.unlisted_count = sum(not campground.is_listed for campground in changed)
     report.updated_count = len(changed) - report.created_count - report.unlisted_count
     return report
@@ -73,10 +79,16 @@ def _withdraw_records(
     return {record.campground_id for record in records}
 
 
-def _create_records(records: list[ParsedRecord], report: ImportReport) -> set[UUID]:
-    if not records:
-        return set()
-    index = _build_index()
+def _create_records(
+    records: list[ParsedRecord],
+    keys_by_campground: dict[UUID, list[MatchKey]],
+    report: ImportReport,
+) -> set[UUID]:
+    """Store each record with its matching park or a new one, and add it to `keys_by_campground`."""
+    index = ParkIndex()
+    for stored_id, keys in keys_by_campground.items():
+        for key in keys:
+            index.add_record(key, stored_id)
     rows = []
     # Agencies come first, so that OSM's duplicates attach to their parks in any file order.
     for record in sorted(records, key=lambda r: (r.source == SourceName.OSM, *_get_key(r))):
@@ -88,6 +100,7 @@ def _create_records(records: list[ParsedRecord], report: ImportReport) -> set[UU
         else:
             report.merged.append((record, campground_id))
         index.add_record(match_key, campground_id)
+        keys_by_campground.setdefault(campground_id, []).append(match_key)
         rows.append(
             SourceRecord(
                 campground_id=campground_id,
@@ -100,12 +113,3 @@ def _create_records(records: list[ParsedRecord], report: ImportReport) -> set[UU
     # The foreign key is checked at commit, by when rebuild_campgrounds has made the new parks.
     SourceRecord.objects.bulk_create(rows, BATCH_SIZE)
     return {row.campground_id for row in rows}
-
-
-def _build_index() -> ParkIndex:
-    index = ParkIndex()
-    for record in SourceRecord.objects.all():
-        facts = CampgroundFacts(**record.facts)
-        if facts.lat is not None:
-            index.add_record(build_match_key(record.source, facts), record.campground_id)
-    return index

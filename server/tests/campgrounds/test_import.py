@@ -31,11 +31,6 @@ OSM_EXTRACT = """<osm version="0.6">
 </osm>"""
 
 
-@pytest.fixture
-def import_sources(tmp_path):
-    return lambda **records: run_import(*write_sources(tmp_path, **records))
-
-
 def get_rows():
     return list(Campground.objects.order_by("id").values())
 
@@ -50,6 +45,12 @@ def test_extract_gives_nodes_clipped_ways_and_relations(tmp_path):
         ("Clipped", 40, -104.99),
         ("Relation", 40.01, -104.99),
     }
+
+
+def test_extension_may_be_in_capitals(tmp_path):
+    (tmp_path / "REGION.OSM.GZ").write_bytes(gzip.compress(OSM_EXTRACT.encode()))
+
+    assert "3 accepted" in run_import(tmp_path / "REGION.OSM.GZ")
 
 
 def test_three_sources_merge_into_one_park(import_sources):
@@ -82,12 +83,33 @@ def test_sources_merge_across_runs(import_sources):
         ("Colonial Creek North Campground", "Colonial Creek South Campground", 2),
         ("Stovepipe Wells Campground", "Stovepipe Wells RV Park", 2),
         ("Aspen Campground", "Willow Campground", 2),
+        ("Fort Pickens Campground", "Campground Loops B, C, D, E", 1),
+        ("Bayside Drive-in Campground", "Bayside Assateague Campground", 1),
+        ("Echo Bay RV Park (Lake Mead)", "Echo Bay RV Village", 1),
     ],
 )
 def test_neighbors_merge_by_name(import_sources, nps_name, osm_name, expected_count):
     import_sources(nps=[build_nps_record(name=nps_name)], osm=[build_feature(name=osm_name)])
 
     assert Campground.objects.count() == expected_count
+
+
+def test_two_sources_on_one_spot_are_one_park_under_any_name(import_sources):
+    import_sources(
+        nps=[build_nps_record()], osm=[build_feature(lat=40.0012, name="Willow RV Park")]
+    )
+
+    assert Campground.objects.count() == 1
+
+
+def test_shared_website_widens_the_match_of_one_name(import_sources):
+    website = "https://example.com/aspen"
+    import_sources(
+        nps=[build_nps_record(reservationUrl=website)],
+        osm=[build_feature(lat=40.023, website=website)],
+    )
+
+    assert Campground.objects.count() == 1
 
 
 def test_distant_parks_with_one_name_stay_separate(import_sources):
@@ -126,6 +148,15 @@ def test_import_never_overwrites_a_correction(import_sources):
 
     park = Campground.objects.get()
     assert (park.max_site_length_m, park.amenities) == (15, ["toilets"])
+
+
+def test_corrected_site_length_keeps_a_trailer_ban(import_sources):
+    import_sources(osm=[build_feature(caravans="no", motorhome="yes")])
+
+    apply_community_facts(Campground.objects.get().id, CampgroundFacts(max_site_length_m=15))
+
+    park = Campground.objects.get()
+    assert (park.max_site_length_m, park.max_trailer_length_m) == (15, 0)
 
 
 def test_park_is_unlisted_while_its_source_refuses_rvs(import_sources):

@@ -84,6 +84,10 @@ def test_osm_site_length(value, expected_m):
     assert parse_tags(maxlength=value).facts.max_site_length_m == expected_m
 
 
+def test_decomposed_accent_is_composed():
+    assert parse_tags(name="Can\u0303on RV Park").facts.name == "Ca\u00f1on RV Park"
+
+
 def test_osm_amenity_is_present_absent_or_unknown():
     facts = parse_tags(power_supply="20; 30; 50", shower="no", toilets="unknown").facts
 
@@ -114,6 +118,59 @@ def test_nps_rv_only_sites_overrule_the_rv_flag():
     assert record.facts.types == ["nationalPark"]
 
 
+def parse_unflagged_nps_record(rv_info, **values):
+    return parse_nps_record(build_nps_record({"rvAllowed": "0", "rvInfo": rv_info}, **values))
+
+
+@pytest.mark.parametrize(
+    "rv_info",
+    [
+        "Paved sites can accommodate tents or RVs.",
+        "There are 10 RV sites with hookups.",
+        "Some sites come with and without RV hook-ups.",
+        "RVs over 25 feet are not permitted.",
+    ],
+)
+def test_nps_text_overrules_the_rv_flag(rv_info):
+    assert parse_unflagged_nps_record(rv_info).facts.max_trailer_length_m is None
+
+
+@pytest.mark.parametrize(
+    "rv_info",
+    [
+        "There are no RV sites.",
+        "Sites cannot accommodate RVs.",
+        "RVs may park at the trailhead.",
+        "No trailers or RVs. The next valley has RV sites.",
+    ],
+)
+def test_nps_text_that_offers_no_rv_site_is_skipped(rv_info):
+    assert parse_unflagged_nps_record(rv_info).reason == SkipReason.NO_RVS
+
+
+def test_nps_campground_for_short_motorhomes_fits_no_trailer():
+    facts = parse_unflagged_nps_record(
+        "No towed units are allowed.", description="RVs exceeding 21 feet are not permitted."
+    ).facts
+
+    assert (facts.max_site_length_m, facts.max_trailer_length_m) == (6.401, 0)
+
+
+@pytest.mark.parametrize(
+    ("rv_info", "expected_m"),
+    [
+        ("The RV limit is 24 feet, no trailers.", 0),
+        ("No trailers over 20 feet.", None),
+        ("Trailers are not allowed in the group loop.", None),
+        ("Horse trailers are prohibited.", None),
+    ],
+)
+def test_nps_trailer_ban(rv_info, expected_m):
+    record = parse_nps_record(build_nps_record({"rvInfo": rv_info}))
+
+    assert record.facts.max_trailer_length_m == expected_m
+
+
 def test_nps_water_that_is_not_potable_is_no_drinking_water():
     amenities = {"potableWater": ["Water", " but not potable"], "showers": [], "laundry": ""}
 
@@ -141,6 +198,16 @@ def test_federal_site_with_implausible_coordinates_is_skipped(lat, lng):
 )
 def test_ridb_facility_is_skipped(values, expected_reason):
     assert parse_facility(**values).reason == expected_reason
+
+
+def test_ridb_trailer_ban_keeps_the_park_for_motorhomes():
+    assert parse_facility("Sites suit small RVs. No trailers.").facts.max_trailer_length_m == 0
+
+
+def test_ridb_offer_counts_beside_a_landmark():
+    record = parse_facility("Near the town of Aspen, 24 non-electric sites accommodate RVs.")
+
+    assert (record.facts.name, record.facts.amenities) == ("Aspen", {})
 
 
 def test_ridb_name_loses_its_capitals_and_suffix():

@@ -39,7 +39,7 @@ class Command(BaseCommand):
         self.stdout.write(
             f"Records: {report.accepted_count} accepted, {len(report.skipped)} skipped.\n"
             f"Parks: {report.created_count} created, {report.updated_count} updated, "
-            f"{report.unlisted_count} unlisted. "
+            f"{report.unlisted_count} unlisted, {len(report.joined)} duplicates joined. "
             f"{len(report.merged)} new records merged into another record's park."
         )
         skip_counts = Counter((record.source, record.reason) for record in report.skipped)
@@ -64,4 +64,7 @@ def _format_report(report: ImportReport) -> str:
         for record, campground_id in report.merged
     ]
     skipped = [asdict(record) for record in report.skipped]
-    return json.dumps({"merged": merged, "skipped": skipped}, indent=2)
+    joined = [
+        {"unlisted_id": str(unlisted), "kept_id": str(kept)} for unlisted, kept in report.joined
+    ]
+    return json.dumps({"merged": merged, "joined": joined, "skipped": skipped}, indent=2)
