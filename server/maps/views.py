@@ -1,4 +1,6 @@
 from django.http import Http404, HttpResponse
+from django.utils.cache import get_conditional_response
+from django.utils.http import quote_etag
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from pmtiles.tile import zxy_to_tileid
@@ -7,7 +9,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.region_directory import find_region_directory
+from core.region_directory import find_region_directory, get_region_directory
 from core.validation import validate_input
 from maps.classification import MAX_ZOOM
 from maps.negotiation import FixedContentNegotiation
@@ -27,18 +29,21 @@ class TileView(APIView):
     permission_classes = [AllowAny]
     content_negotiation_class = FixedContentNegotiation
 
-    @extend_schema(responses={(200, TILE_MEDIA_TYPE): OpenApiTypes.BINARY, 204: None})
+    @extend_schema(responses={(200, TILE_MEDIA_TYPE): OpenApiTypes.BINARY, 204: None, 304: None})
     def get(self, request: Request, z: int, x: int, y: int) -> HttpResponse:
         if z > MAX_ZOOM or max(x, y) >= 2**z:
             raise Http404
-        region_directory = find_region_directory()
-        if region_directory is None:
-            return HttpResponse(status=204, headers={"Cache-Control": "no-store"})
+        # MapLibre Native caches a 204 over the tile that it had, but never an error.
+        region_directory = get_region_directory()
         tile = load_tile_archive(region_directory).read_tile(zxy_to_tileid(z, x, y))
-        headers = {"Cache-Control": TILE_CACHE_CONTROL}
+        etag = quote_etag(region_directory.name)
+        headers = {"Cache-Control": TILE_CACHE_CONTROL, "ETag": etag}
         if tile is None:
             return HttpResponse(status=204, headers=headers)
-        return HttpResponse(tile, TILE_MEDIA_TYPE, headers={**headers, "Content-Encoding": "gzip"})
+        response = HttpResponse(
+            tile, TILE_MEDIA_TYPE, headers={**headers, "Content-Encoding": "gzip"}
+        )
+        return get_conditional_response(request, etag=etag, response=response) or response
 
 
 class PlaceSearchView(APIView):
