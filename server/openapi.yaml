@@ -650,6 +650,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /moderation/closed-parks:
+    get:
+      operationId: moderation_closed_parks_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCampgroundList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/closed-parks/{id}/reopen:
+    post:
+      operationId: moderation_closed_parks_reopen_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /moderation/counts:
     get:
       operationId: moderation_counts_retrieve
@@ -966,6 +1016,33 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/traffic-alerts:
+    get:
+      operationId: moderation_traffic_alerts_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTrafficAlertList'
+          description: ''
         default:
           description: Error
           content:
@@ -1978,6 +2055,8 @@ paths:
           description: ''
         '204':
           description: No response body
+        '304':
+          description: No response body
         default:
           description: Error
           content:
@@ -2593,6 +2672,7 @@ components:
           type: number
           format: double
           nullable: true
+          description: 0 where trailers are not allowed.
         avgRating:
           type: number
           format: double
@@ -2697,6 +2777,7 @@ components:
           type: number
           format: double
           nullable: true
+          description: 0 where trailers are not allowed.
         avgRating:
           type: number
           format: double
@@ -3665,6 +3746,19 @@ components:
       required:
       - next
       - results
+    PaginatedCampgroundList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Campground'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedMaintenanceTaskList:
       type: object
       properties:
@@ -4010,6 +4104,10 @@ components:
           - $ref: '#/components/schemas/Campground'
           nullable: true
           description: Null for a new park.
+        nearbyParkName:
+          type: string
+          nullable: true
+          description: A listed park that a new one may duplicate.
         note:
           type: string
         name:
@@ -4064,6 +4162,7 @@ components:
       - lng
       - maxSiteLengthM
       - name
+      - nearbyParkName
       - note
       - phone
       - removedAmenities

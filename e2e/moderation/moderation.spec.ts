@@ -5,7 +5,7 @@ import { createPark, findPark, locateButton, postReview } from '../campgrounds/d
 import { createAccount, openSignedIn, type Account } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
-  flagReview,
+  flagContent,
   openAsModerator,
   postTicket,
   pressCardButton,
@@ -17,7 +17,7 @@ const createUniqueName = (prefix: string) => `${prefix} ${randomUUID().slice(0, 
 
 test('approving a review that three flags hid restores the rating', async ({ page }) => {
   const park = await createPark();
-  await flagReview((await postReview(park.id, 2)).id, ['Spam', 'Spam', 'Rude']);
+  await flagContent('review', (await postReview(park.id, 2)).id, ['Spam', 'Spam', 'Rude']);
   const moderator = await openAsModerator(page, '/moderation');
   expect((await findPark(moderator, park.name)).avgRating).toBeNull();
 

@@ -13,6 +13,11 @@ export async function openAsModerator(page: Page, path: string): Promise<Account
   return moderator;
 }
 
+export async function openQueue(page: Page, title: string): Promise<void> {
+  await locateButton(page, new RegExp(`^${title}`)).click();
+  await page.getByRole('heading', { name: title }).waitFor();
+}
+
 /** Presses a button on the queue's card with the accessible name `cardName`. */
 export function pressCardButton(page: Page, cardName: string, name: string): Promise<void> {
   const card = page.getByRole('group', { name: cardName, exact: true });
@@ -33,12 +38,16 @@ export function postTicket({ api }: Account, subject: string, message: string) {
   return api.post('/tickets', { body: { id: randomUUID(), subject, message } });
 }
 
-/** Flags the review once for each reason, each time as a new user. */
-export async function flagReview(targetId: string, reasons: string[]): Promise<void> {
+/** Flags the item once for each reason, each time as a new user. */
+export async function flagContent(
+  targetType: Schemas['FlagTargetType'],
+  targetId: string,
+  reasons: string[],
+): Promise<void> {
   for (const reason of reasons) {
     const { api } = await createAccount('free', { rv: null });
     await api.post('/flags', {
-      body: { id: randomUUID(), targetType: 'review', targetId, reason },
+      body: { id: randomUUID(), targetType, targetId, reason },
     });
   }
 }

@@ -6,7 +6,12 @@ import locations from '../../dev/demo-locations.json';
 import { createPark, locateButton, postReview } from '../campgrounds/directoryDriver';
 import { drawPhoto } from '../campgrounds/photos';
 import { jumpMapTo, pressMapAt, waitForMapIdle } from '../map/mapDriver';
-import { flagReview, openAsModerator, reportLowBridge } from '../moderation/moderationDriver';
+import {
+  flagContent,
+  openAsModerator,
+  openQueue,
+  reportLowBridge,
+} from '../moderation/moderationDriver';
 import { createAccount, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { goOffline } from '../support/connection';
@@ -14,6 +19,7 @@ import { expect, test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshots';
 
 const QUEUE_PATTERN = `${API_URL}/moderation/**`;
+const LONG_ROAD_NAME = 'Grand Army of the Republic Highway Frontage Road';
 
 async function fillQueues(page: Page): Promise<void> {
   const author = await createAccount('verified', { displayName: 'Dana Whitfield' });
@@ -25,7 +31,11 @@ async function fillQueues(page: Page): Promise<void> {
   form.append('id', randomUUID());
   form.append('file', new Blob([new Uint8Array((await drawPhoto(page, 205)).buffer)]), 'photo.png');
   await author.api.send({ method: 'post', url: `/reviews/${review.id}/photos`, data: form });
-  await flagReview(review.id, ['Not accurate', 'Not accurate', 'This is about another park.']);
+  await flagContent('review', review.id, [
+    'Not accurate',
+    'Not accurate',
+    'This is about another park.',
+  ]);
   await author.api.post('/suggestions', {
     body: {
       ...locations.restArea,
@@ -39,11 +49,6 @@ async function fillQueues(page: Page): Promise<void> {
     },
   });
   await reportLowBridge(author, { limitM: 3.3528, note: 'Repaved. The new sign says 11 feet.' });
-}
-
-async function openQueue(page: Page, title: string): Promise<void> {
-  await locateButton(page, new RegExp(`^${title}`)).click();
-  await page.getByRole('heading', { name: title }).waitFor();
 }
 
 const goBack = (page: Page) => locateButton(page, 'Back').click();
@@ -113,6 +118,40 @@ test('road safety', async ({ page }) => {
   await locateButton(page, 'Save limit').click();
   await expect(page.getByText('Enter the posted limit.')).toBeVisible();
   await captureScreenshot(page, 'moderation/override-form');
+});
+
+test('traffic alerts and closed parks', async ({ page }) => {
+  const park = await createPark(`Old Stagecoach Stop Campground ${randomUUID().slice(0, 4)}`);
+  const driver = await createAccount('verified');
+  const { api } = await openAsModerator(page, '/moderation');
+  const id = randomUUID();
+  await driver.api.post('/corrections', { body: { id, campgroundId: park.id, isClosed: true } });
+  await api.post('/moderation/suggestions/{id}/decision', {
+    path: { id },
+    body: { decision: 'approve' },
+  });
+  // Outside the region, so that they appear on no other screenshot's route.
+  const { lat, lng } = locations.outsideCoverage;
+  await api.post('/traffic', {
+    body: { id: randomUUID(), kind: 'closure', roadName: 'US 6', lat, lng },
+  });
+  await driver.api.post('/traffic', {
+    body: { id: randomUUID(), kind: 'jam', roadName: LONG_ROAD_NAME, lat, lng },
+  });
+
+  await openQueue(page, 'Closed parks');
+  await locateButton(page, 'Reopen').first().waitFor();
+  await captureScreenshot(page, 'moderation/closures');
+  await goBack(page);
+
+  await openQueue(page, 'Traffic alerts');
+  await locateButton(page, 'Clear').first().waitFor();
+  await captureScreenshot(page, 'moderation/alerts');
+  await locateButton(page, 'Add an alert').click();
+  await jumpMapTo(page, locations.lowBridge, 13);
+  await pressMapAt(page, locations.lowBridge);
+  await locateButton(page, 'Continue').click();
+  await captureScreenshot(page, 'moderation/alert-form');
 });
 
 test('queue states', async ({ page }) => {

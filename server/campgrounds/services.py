@@ -13,6 +13,7 @@ from uuid import UUID
 
 from django.db import connection, transaction
 from django.db.models import Max
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from campgrounds.choices import SourceName
@@ -106,6 +107,17 @@ def apply_community_facts(campground_id: UUID, facts: CampgroundFacts) -> None:
             record.facts = asdict(combined)
             record.save(update_fields=["facts"])
         rebuild_campgrounds([campground_id])
+        publish_campground_change(campground_id)
+
+
+def reopen_campground(campground_id: UUID) -> None:
+    """Undo an approved closure and keep the other corrections. Repeating it changes nothing."""
+    with lock_directory():
+        campground = get_object_or_404(Campground, id=campground_id)
+        for record in campground.source_records.filter(facts__is_closed=True):
+            record.facts["is_closed"] = False
+            record.save(update_fields=["facts"])
+            rebuild_campgrounds([campground_id])
         publish_campground_change(campground_id)
 
 

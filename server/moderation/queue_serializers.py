@@ -98,6 +98,11 @@ def build_statement_list(choices: Any, facts_key: str, is_present: bool) -> seri
 class PendingSuggestionSerializer(SubmissionSerializer[Suggestion]):
     sender = SenderSerializer(source="user")
     campground = CampgroundSerializer(allow_null=True, help_text="Null for a new park.")
+    nearbyParkName = serializers.CharField(
+        source="nearby_park_name",
+        allow_null=True,
+        help_text="A listed park that a new one may duplicate.",
+    )
     note = serializers.CharField()
     name = serializers.CharField(source="facts.name")
     lat = serializers.FloatField(source="facts.lat", allow_null=True)

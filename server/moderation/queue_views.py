@@ -10,9 +10,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.permissions import IsModerator
-from core.pagination import ResultsPagination
+from campgrounds.models import Campground
+from campgrounds.selectors import select_closed_campgrounds
+from campgrounds.serializers import CampgroundSerializer
+from campgrounds.services import reopen_campground
 from core.validation import validate_input
-from moderation import flags, submissions
+from moderation import flags, selectors, submissions
 from moderation import queue_serializers as serializers
 from moderation.models import (
     CaseState,
@@ -21,15 +24,18 @@ from moderation.models import (
     Suggestion,
     VerificationRequest,
 )
+from moderation.pagination import (
+    LatestAlertPagination,
+    LatestChangePagination,
+    OldestFirstPagination,
+    QueuePagination,
+)
 from reviews.selectors import select_processed_photos
 from routing.models import RestrictionReport, RestrictionReportState
 from support.models import SupportTicket, TicketState
 from support.services import answer_ticket, close_ticket
-
-
-class OldestFirstPagination(ResultsPagination):
-    page_size = 20
-    ordering = "created_at"
+from traffic.models import TrafficAlert, TrafficSource
+from traffic.serializers import TrafficAlertSerializer
 
 
 class CountsView(APIView):
@@ -53,7 +59,7 @@ class CountsView(APIView):
 @extend_schema_view(get=extend_schema(parameters=[serializers.CaseQuerySerializer]))
 class CaseListView(ListAPIView[ModerationCase]):
     permission_classes = [IsModerator]
-    pagination_class = OldestFirstPagination
+    pagination_class = QueuePagination
     serializer_class = serializers.ModerationCaseSerializer
 
     def get_queryset(self) -> QuerySet[ModerationCase]:
@@ -98,9 +104,7 @@ class SuggestionQueueView(ListAPIView[Suggestion]):
     permission_classes = [IsModerator]
     pagination_class = OldestFirstPagination
     serializer_class = serializers.PendingSuggestionSerializer
-    queryset = Suggestion.objects.filter(state=SubmissionState.PENDING).select_related(
-        "user", "campground"
-    )
+    queryset = selectors.select_pending_suggestions()
 
 
 class SuggestionDecisionView(APIView):
@@ -113,10 +117,35 @@ class SuggestionDecisionView(APIView):
         return Response(status=204)
 
 
+class ClosedParkListView(ListAPIView[Campground]):
+    permission_classes = [IsModerator]
+    pagination_class = LatestChangePagination
+    serializer_class = CampgroundSerializer
+    queryset = select_closed_campgrounds()
+
+
+class ParkReopeningView(APIView):
+    permission_classes = [IsModerator]
+
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request, pk: UUID) -> Response:
+        reopen_campground(pk)
+        return Response(status=204)
+
+
+class TrafficAlertListView(ListAPIView[TrafficAlert]):
+    permission_classes = [IsModerator]
+    pagination_class = LatestAlertPagination
+    serializer_class = TrafficAlertSerializer
+
+    def get_queryset(self) -> QuerySet[TrafficAlert]:
+        return TrafficAlert.objects.filter_active().exclude(source=TrafficSource.WORK_ZONE)
+
+
 @extend_schema_view(get=extend_schema(parameters=[serializers.TicketQuerySerializer]))
 class TicketQueueView(ListAPIView[SupportTicket]):
     permission_classes = [IsModerator]
-    pagination_class = OldestFirstPagination
+    pagination_class = QueuePagination
     serializer_class = serializers.ReceivedTicketSerializer
 
     def get_queryset(self) -> QuerySet[SupportTicket]:

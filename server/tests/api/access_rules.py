@@ -115,6 +115,8 @@ RULES = [
         [
             "get /moderation/cases",
             "post /moderation/cases/{case}/decision",
+            "get /moderation/closed-parks",
+            "post /moderation/closed-parks/{campground}/reopen",
             "get /moderation/counts",
             "get /moderation/restriction-overrides",
             "post /moderation/restriction-overrides",
@@ -127,6 +129,7 @@ RULES = [
             "get /moderation/tickets",
             "post /moderation/tickets/{ticket}/close",
             "post /moderation/tickets/{ticket}/reply",
+            "get /moderation/traffic-alerts",
             "get /moderation/verifications",
             "post /moderation/verifications/{verification}/decision",
         ],

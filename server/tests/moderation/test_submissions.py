@@ -125,3 +125,14 @@ def test_declined_correction_changes_nothing(verified_client, moderator_client, 
 
 def test_correction_without_a_change_is_refused(verified_client, campground):
     assert post_correction(verified_client, campground, amenities=[]).status_code == 400
+
+
+def test_new_park_names_the_nearest_listed_park(verified_client, moderator_client):
+    create_campground(name="Aspen Campground", lat=39.104, lng=-115.904)
+    create_campground(name="Willow Campground", lat=39.102, lng=-115.902)
+    post_record(verified_client, "/suggestions", **NEW_PARK)
+    post_record(verified_client, "/suggestions", **{**NEW_PARK, "lat": 39.2})
+
+    pending = moderator_client.get("/moderation/suggestions").json()["results"]
+
+    assert [item["nearbyParkName"] for item in pending] == ["Willow Campground", None]

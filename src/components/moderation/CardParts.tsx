@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -11,7 +10,6 @@ import {
   Text,
   useIsTextCrowded,
 } from '@/components/ui';
-import type { Schemas } from '@/lib/api/types';
 import { radii, spacing, type Tone } from '@/lib/theme';
 
 interface CardHeaderProps {
@@ -53,6 +51,10 @@ export function CardInset({ title, children }: { title?: string; children: React
   );
 }
 
+export function CardStatusRow({ children }: { children: ReactNode }) {
+  return <View style={useStyles().statusRow}>{children}</View>;
+}
+
 export function CardActions({ children }: { children: ReactNode }) {
   return <View style={useStyles().actions}>{children}</View>;
 }
@@ -70,41 +72,6 @@ export function CardButton(props: ButtonProps) {
   );
 }
 
-interface DecisionButtonsProps {
-  mutation: {
-    isPending: boolean;
-    variables: Schemas['SubmissionDecision'] | undefined;
-    mutate(decision: Schemas['SubmissionDecision']): void;
-  };
-}
-
-export function DecisionButtons({ mutation }: DecisionButtonsProps) {
-  const { t } = useTranslation('moderation');
-  return (
-    <CardActions>
-      <CardButton
-        label={t('decline')}
-        variant="destructive"
-        {...bindDecision(mutation, 'decline')}
-      />
-      <CardButton label={t('approve')} icon="checkmark" {...bindDecision(mutation, 'approve')} />
-    </CardActions>
-  );
-}
-
-/** Returns the props of a button that sends `decision`, and waits while another is in flight. */
-export function bindDecision<Decision>(
-  mutation: { isPending: boolean; variables?: Decision; mutate(decision: Decision): void },
-  decision: NoInfer<Decision>,
-) {
-  const { isPending, variables, mutate } = mutation;
-  return {
-    onPress: () => mutate(decision),
-    isLoading: isPending && variables === decision,
-    disabled: isPending && variables !== decision,
-  };
-}
-
 const useStyles = createStyles(({ colors }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   headerText: { flex: 1, gap: spacing.xxs },
@@ -113,6 +80,13 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.surfaceMuted,
+  },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, flexBasis: 120 },

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/app/runtimeContext';
-import { Badge, Card, createStyles, SegmentedControl, Text } from '@/components/ui';
+import { Badge, Card, createStyles, Text } from '@/components/ui';
 import type { Schemas } from '@/lib/api/types';
 import { joinDetails } from '@/lib/campgrounds/describeCampground';
 import { groupReasons } from '@/lib/moderation/describeItems';
 import type { ModerationCase } from '@/lib/moderation/types';
 import { radii, spacing } from '@/lib/theme';
 
-import { bindDecision, CardActions, CardButton, CardHeader, CardInset } from './CardParts';
+import { ParkButton } from './CardLinks';
+import { CardActions, CardButton, CardHeader, CardInset, CardStatusRow } from './CardParts';
+import { bindDecision } from './DecisionButtons';
 import { QueueScreen } from './QueueScreen';
 import { useModerationAction } from './useModerationAction';
 import { useModerationQueue } from './useModerationQueue';
@@ -27,7 +29,7 @@ function CaseCard({ item }: { item: ModerationCase }) {
   const mutation = useModerationAction({
     send: (decision: Schemas['CaseDecision']) =>
       api.post('/moderation/cases/{id}/decision', { path: { id }, body: { decision } }),
-    describeSuccess: (decision) => t(`cases.done.${decision}`),
+    describeSuccess: (decision) => t(isOpen ? `cases.done.${decision}` : 'cases.restored'),
   });
 
   return (
@@ -39,6 +41,7 @@ function CaseCard({ item }: { item: ModerationCase }) {
           overall === null ? t('cases.tip') : t('cases.review', { stars: overall }),
           item.authorName ?? t('deletedAuthor'),
         ])}
+        trailing={<ParkButton campgroundId={item.campgroundId} />}
       />
       <Text>{item.text}</Text>
       {thumbnailUris.length > 0 && (
@@ -57,7 +60,7 @@ function CaseCard({ item }: { item: ModerationCase }) {
         </View>
       )}
       <CardInset>
-        <View style={styles.flagHeader}>
+        <CardStatusRow>
           <Text variant="label" color="textSecondary">
             {t('cases.flagCount', { count: reasons.length })}
           </Text>
@@ -66,7 +69,7 @@ function CaseCard({ item }: { item: ModerationCase }) {
           ) : (
             <Badge label={t('cases.visibleBadge')} tone="warning" icon="eye-outline" />
           )}
-        </View>
+        </CardStatusRow>
         {groupReasons(reasons).map((reason) => (
           <Text key={reason} variant="support">
             {reason}
@@ -103,14 +106,7 @@ export function CaseQueueScreen() {
     <QueueScreen
       title={t('cases.title')}
       queue={queue}
-      filter={
-        <SegmentedControl
-          label={t('stateFilter')}
-          options={options}
-          value={state}
-          onChange={setState}
-        />
-      }
+      stateFilter={{ options, value: state, onChange: setState }}
       renderItem={(item) => <CaseCard item={item} />}
       emptyTitle={t(`cases.empty.${state}`)}
       emptyMessage={t(`cases.emptyMessage.${state}`)}
@@ -125,11 +121,5 @@ const useStyles = createStyles(({ colors }) => ({
     aspectRatio: 4 / 3,
     borderRadius: radii.sm,
     backgroundColor: colors.surfaceMuted,
-  },
-  flagHeader: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
   },
 }));

@@ -25,13 +25,15 @@ const COUNT_REFRESH_INTERVAL_MS = 30_000;
 
 type Counts = Schemas['ModerationCounts'];
 
-const QUEUE_ICONS: Record<keyof Counts | 'overrides', IconName> = {
+const QUEUE_ICONS: Record<keyof Counts | 'overrides' | 'alerts' | 'closures', IconName> = {
   cases: 'flag-outline',
   verifications: 'shield-checkmark-outline',
   suggestions: 'location-outline',
   tickets: 'help-buoy-outline',
   reports: 'warning-outline',
   overrides: 'mci:sign-caution',
+  alerts: 'mci:car-multiple',
+  closures: 'lock-closed-outline',
 };
 
 function QueueRow({ name, count }: { name: keyof typeof QUEUE_ICONS; count?: number }) {
@@ -72,12 +74,16 @@ function QueueSummary({ counts }: { counts: Counts }) {
       <Section title={t('roads')}>
         <QueueRow name="reports" count={counts.reports} />
         <QueueRow name="overrides" />
+        <QueueRow name="alerts" />
       </Section>
       <Section title={t('community')}>
         <QueueRow name="cases" count={counts.cases} />
         <QueueRow name="verifications" count={counts.verifications} />
-        <QueueRow name="suggestions" count={counts.suggestions} />
         <QueueRow name="tickets" count={counts.tickets} />
+      </Section>
+      <Section title={t('directory')}>
+        <QueueRow name="suggestions" count={counts.suggestions} />
+        <QueueRow name="closures" />
       </Section>
     </>
   );

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/components/app/runtimeContext';
-import { Badge, Button, Card, Text, useDialog, useUnitSystem } from '@/components/ui';
+import { Badge, Card, Text, useDialog, useUnitSystem } from '@/components/ui';
 import type { RestrictionOverride } from '@/lib/moderation/types';
 import { formatDistance } from '@/lib/units';
 
+import { openLocation } from './CardLinks';
 import { CardActions, CardButton } from './CardParts';
 import { LimitHeader } from './LimitHeader';
 import { QueueScreen } from './QueueScreen';
@@ -16,7 +17,7 @@ function OverrideCard({ override }: { override: RestrictionOverride }) {
   const { t } = useTranslation('moderation');
   const { api } = useApp();
   const dialog = useDialog();
-  const { id, lat, lng, radiusM, note, isMatched } = override;
+  const { id, radiusM, note, isMatched } = override;
   const road = override.roadName || t('unnamedRoad');
   const distance = formatDistance(radiusM, useUnitSystem());
   const removal = useModerationAction({
@@ -46,12 +47,7 @@ function OverrideCard({ override }: { override: RestrictionOverride }) {
           isLoading={removal.isPending}
           onPress={removeOverride}
         />
-        <CardButton
-          label={t('suggestions.showOnMap')}
-          onPress={() =>
-            router.push({ pathname: '/moderation/location', params: { label: road, lat, lng } })
-          }
-        />
+        <CardButton label={t('showOnMap')} onPress={() => openLocation(road, override)} />
       </CardActions>
     </Card>
   );
@@ -70,14 +66,7 @@ export function OverrideListScreen() {
       renderItem={(override) => <OverrideCard override={override} />}
       emptyTitle={t('empty')}
       emptyMessage={t('emptyMessage')}
-      footer={
-        <Button
-          label={t('add')}
-          icon="add"
-          size="large"
-          onPress={() => router.push('/moderation/overrides/new')}
-        />
-      }
+      addAction={{ label: t('add'), onPress: () => router.push('/moderation/overrides/new') }}
     />
   );
 }

@@ -22,7 +22,7 @@ import {
   OVERRIDE_FIGURES,
   OVERRIDE_KINDS,
   type OverrideInput,
-} from '@/lib/moderation/forms';
+} from '@/lib/moderation/overrideForm';
 import type { RestrictionReport } from '@/lib/moderation/types';
 import { unitSymbols } from '@/lib/units';
 

@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  type Action,
   Button,
   createStyles,
   ListGap,
   Screen,
+  SegmentedControl,
   StatusView,
   useListContentStyle,
 } from '@/components/ui';
@@ -16,25 +18,29 @@ import { spacing } from '@/lib/theme';
 import { QueueStatus } from './QueueStatus';
 import type { ModerationQueue } from './useModerationQueue';
 
-interface QueueScreenProps<Item> {
+interface QueueScreenProps<Item, State> {
   title: string;
   queue: ModerationQueue<Item>;
   renderItem(item: Item): ReactElement;
   emptyTitle: string;
   emptyMessage: string;
-  filter?: ReactNode;
-  footer?: ReactNode;
+  stateFilter?: {
+    options: { value: State; label: string }[];
+    value: State;
+    onChange(state: NoInfer<State>): void;
+  };
+  addAction?: Action;
 }
 
-export function QueueScreen<Item extends { id: string }>({
+export function QueueScreen<Item extends { id: string }, State extends string>({
   title,
   queue,
   renderItem,
   emptyTitle,
   emptyMessage,
-  filter,
-  footer,
-}: QueueScreenProps<Item>) {
+  stateFilter,
+  addAction,
+}: QueueScreenProps<Item, State>) {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
   const contentStyle = useListContentStyle();
@@ -62,13 +68,17 @@ export function QueueScreen<Item extends { id: string }>({
   return (
     <Screen
       title={title}
-      footer={footer}
+      footer={addAction && <Button icon="add" size="large" {...addAction} />}
       isScrollable={!hasItems}
       showsOfflineBanner={items !== undefined}
       onRefresh={refreshQueue}
       isRefreshing={isRefreshing}
     >
-      {filter && <View style={hasItems && styles.filter}>{filter}</View>}
+      {stateFilter && (
+        <View style={hasItems && styles.filter}>
+          <SegmentedControl label={t('stateFilter')} {...stateFilter} />
+        </View>
+      )}
       {items === undefined && <QueueStatus query={queue} />}
       {items?.length === 0 && (
         <StatusView icon="checkmark-done-outline" title={emptyTitle} message={emptyMessage} />

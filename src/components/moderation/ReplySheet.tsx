@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/components/app/runtimeContext';
 import { describeRequestError, FormTextField, SubmitButton, Text } from '@/components/ui';
-import { isAlreadyDecided } from '@/lib/moderation/describeItems';
-import { replySchema } from '@/lib/moderation/forms';
+import { isAlreadyDecided } from '@/lib/moderation/errors';
+import { replySchema } from '@/lib/moderation/replyForm';
 import type { ReceivedTicket } from '@/lib/moderation/types';
 
 import { CardInset } from './CardParts';

@@ -9,12 +9,10 @@ import { formatDate } from '@/lib/units';
 import { CardActions, CardButton } from './CardParts';
 import { LimitHeader } from './LimitHeader';
 import { OverrideSheet } from './OverrideSheet';
-import { PositionPicker } from './PositionPicker';
+import { PositionPicker, STREET_ZOOM } from './PositionPicker';
 import { QueueStatus } from './QueueStatus';
 import { useModerationAction } from './useModerationAction';
 import { useReportQueue } from './useReportQueue';
-
-const STREET_ZOOM = 15.5;
 
 function ReportReview({ report }: { report: RestrictionReport }) {
   const { t } = useTranslation('moderation', { keyPrefix: 'reports' });

@@ -1,33 +1,31 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/app/runtimeContext';
-import { Banner, Card, createStyles, IconButton, Text, useUnitSystem } from '@/components/ui';
+import { Banner, Card, createStyles, Text, useUnitSystem } from '@/components/ui';
 import type { Schemas } from '@/lib/api/types';
 import { joinDetails } from '@/lib/campgrounds/describeCampground';
 import { listSuggestedFacts } from '@/lib/moderation/describeItems';
 import type { PendingSuggestion } from '@/lib/moderation/types';
 import { spacing } from '@/lib/theme';
 
-import { CardHeader, CardInset, DecisionButtons } from './CardParts';
+import { LocationButton, ParkButton } from './CardLinks';
+import { CardHeader, CardInset } from './CardParts';
+import { DecisionButtons } from './DecisionButtons';
 import { QueueScreen } from './QueueScreen';
 import { useModerationAction } from './useModerationAction';
 import { useModerationQueue } from './useModerationQueue';
 
-function openSubject({ campground, name, lat, lng }: PendingSuggestion) {
-  router.push(
-    campground
-      ? `/campgrounds/${campground.id}`
-      : { pathname: '/moderation/location', params: { label: name, lat, lng } },
-  );
+function SubjectButton({ campground, name, lat, lng }: PendingSuggestion) {
+  if (campground) return <ParkButton campgroundId={campground.id} />;
+  return lat !== null && lng !== null && <LocationButton label={name} position={{ lat, lng }} />;
 }
 
 function SuggestionCard({ suggestion }: { suggestion: PendingSuggestion }) {
   const { t } = useTranslation('moderation', { keyPrefix: 'suggestions' });
   const styles = useStyles();
   const { api } = useApp();
-  const { id, campground, sender, note } = suggestion;
+  const { id, campground, sender, note, nearbyParkName } = suggestion;
   const name = campground?.name ?? suggestion.name;
   const facts = listSuggestedFacts(suggestion, useUnitSystem());
   const mutation = useModerationAction({
@@ -42,17 +40,13 @@ function SuggestionCard({ suggestion }: { suggestion: PendingSuggestion }) {
         icon={campground ? 'create-outline' : 'add-circle-outline'}
         title={name}
         subtitle={joinDetails([t(campground ? 'correction' : 'newPark'), sender.displayName])}
-        trailing={
-          <IconButton
-            icon={campground ? 'open-outline' : 'map-outline'}
-            variant="filled"
-            label={t(campground ? 'openPark' : 'showOnMap')}
-            onPress={() => openSubject(suggestion)}
-          />
-        }
+        trailing={<SubjectButton {...suggestion} />}
       />
       {note !== '' && <Text>{note}</Text>}
       {suggestion.isClosed && <Banner tone="warning" message={t('closed')} />}
+      {nearbyParkName !== null && (
+        <Banner tone="warning" message={t('possibleDuplicate', { name: nearbyParkName })} />
+      )}
       {facts.length > 0 && (
         <CardInset>
           {facts.map(({ label, value }) => (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/components/app/runtimeContext';
-import { Card, SegmentedControl, Text, useDialog } from '@/components/ui';
+import { Card, Text, useDialog } from '@/components/ui';
 import type { Schemas } from '@/lib/api/types';
 import { joinDetails } from '@/lib/campgrounds/describeCampground';
 import type { ReceivedTicket } from '@/lib/moderation/types';
@@ -75,14 +75,7 @@ export function TicketQueueScreen() {
       <QueueScreen
         title={t('tickets.title')}
         queue={queue}
-        filter={
-          <SegmentedControl
-            label={t('stateFilter')}
-            options={options}
-            value={state}
-            onChange={setState}
-          />
-        }
+        stateFilter={{ options, value: state, onChange: setState }}
         renderItem={(ticket) => (
           <ReceivedTicketCard ticket={ticket} onAnswer={() => setSelectedTicket(ticket)} />
         )}

@@ -6,7 +6,8 @@ import type { Schemas } from '@/lib/api/types';
 import type { PendingVerification } from '@/lib/moderation/types';
 import { formatDate } from '@/lib/units';
 
-import { CardHeader, DecisionButtons } from './CardParts';
+import { CardHeader } from './CardParts';
+import { DecisionButtons } from './DecisionButtons';
 import { QueueScreen } from './QueueScreen';
 import { useModerationAction } from './useModerationAction';
 import { useModerationQueue } from './useModerationQueue';

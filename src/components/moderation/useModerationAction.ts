@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { describeRequestError, useToast } from '@/components/ui';
-import { isAlreadyDecided } from '@/lib/moderation/describeItems';
+import { isAlreadyDecided } from '@/lib/moderation/errors';
 import { MODERATION_QUERY_KEY } from '@/lib/moderation/types';
 
 interface ActionOptions<Input> {

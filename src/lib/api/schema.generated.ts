@@ -305,6 +305,38 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/moderation/closed-parks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_closed_parks_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/closed-parks/{id}/reopen": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["moderation_closed_parks_reopen_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/moderation/counts": {
         parameters: {
             query?: never;
@@ -475,6 +507,22 @@ export interface paths {
         get?: never;
         put?: never;
         post: operations["moderation_tickets_reply_create"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/traffic-alerts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["moderation_traffic_alerts_list"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1155,7 +1203,10 @@ export interface components {
             amenities: components["schemas"]["Amenity"][];
             /** Format: double */
             maxSiteLengthM: number | null;
-            /** Format: double */
+            /**
+             * Format: double
+             * @description 0 where trailers are not allowed.
+             */
             maxTrailerLengthM: number | null;
             /** Format: double */
             avgRating: number | null;
@@ -1191,7 +1242,10 @@ export interface components {
             amenities: components["schemas"]["Amenity"][];
             /** Format: double */
             maxSiteLengthM: number | null;
-            /** Format: double */
+            /**
+             * Format: double
+             * @description 0 where trailers are not allowed.
+             */
             maxTrailerLengthM: number | null;
             /** Format: double */
             avgRating: number | null;
@@ -1537,6 +1591,10 @@ export interface components {
             results: components["schemas"]["ArticleSummary"][];
             next: string | null;
         };
+        PaginatedCampgroundList: {
+            results: components["schemas"]["Campground"][];
+            next: string | null;
+        };
         PaginatedMaintenanceTaskList: {
             results: components["schemas"]["MaintenanceTask"][];
             next: string | null;
@@ -1653,6 +1711,8 @@ export interface components {
             sender: components["schemas"]["Sender"];
             /** @description Null for a new park. */
             campground: components["schemas"]["Campground"] | null;
+            /** @description A listed park that a new one may duplicate. */
+            nearbyParkName: string | null;
             note: string;
             name: string;
             /** Format: double */
@@ -3124,6 +3184,66 @@ export interface operations {
             };
         };
     };
+    moderation_closed_parks_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedCampgroundList"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_closed_parks_reopen_create: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     moderation_counts_retrieve: {
         parameters: {
             query?: never;
@@ -3484,6 +3604,37 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    moderation_traffic_alerts_list: {
+        parameters: {
+            query?: {
+                /** @description The pagination cursor value. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaginatedTrafficAlertList"];
+                };
             };
             /** @description Error */
             default: {
@@ -4583,6 +4734,13 @@ export interface operations {
             };
             /** @description No response body */
             204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description No response body */
+            304: {
                 headers: {
                     [name: string]: unknown;
                 };

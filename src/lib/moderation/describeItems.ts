@@ -1,13 +1,8 @@
-import { hasErrorStatus } from '../api/errors';
 import { i18n } from '../i18n';
 import { formatDimensionLimit, formatWeightLimit, type UnitSystem } from '../units';
 import type { PendingSuggestion, RestrictionOverride } from './types';
 
 const t = i18n.getFixedT(null, 'moderation');
-
-export function isAlreadyDecided(error: unknown): boolean {
-  return hasErrorStatus(error, 409) || hasErrorStatus(error, 404);
-}
 
 /** Returns each distinct reason once, with its count when several flags give it. */
 export function groupReasons(reasons: string[]): string[] {

@@ -1,7 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildCampground } from '../../fakes/api/directoryBuilders';
 import { createApiError } from '../../fakes/api/fakeApi';
-import { buildCase, buildOverride, buildReport, SENDER } from '../../fakes/api/moderationBuilders';
+import {
+  buildCase,
+  buildOverride,
+  buildReport,
+  buildSuggestion,
+  SENDER,
+} from '../../fakes/api/moderationBuilders';
 import { buildTicket } from '../../fakes/api/support';
 import { renderApp } from '../../support/renderApp';
 import { createTestApp } from '../../support/testApp';
@@ -115,4 +122,50 @@ test('a report is accepted with the corrected figure and position', async () => 
   await screen.findByText('Saved. New routes use it now.');
   const body = { limitM: expect.closeTo(3.353, 3), lat: 38.7, lng: -116.2 };
   expect(acceptReport).toHaveBeenCalledWith(expect.objectContaining({ body }));
+});
+
+test('a closed park is reopened', async () => {
+  const context = await createModeratorApp();
+  let closedParks = [buildCampground({ name: 'Willow RV Park' })];
+  const path = '/moderation/closed-parks';
+  context.fakeApi.handle('get', path, () => ({ results: closedParks, next: null }));
+  context.fakeApi.handle('post', `${path}/{id}/reopen`, (request) => {
+    closedParks = closedParks.filter(({ id }) => id !== request.path.id);
+    return undefined;
+  });
+  renderApp(context, '/moderation/closures');
+
+  await pressButton('Reopen');
+
+  expect(await screen.findByText('No closed parks')).toBeTruthy();
+});
+
+test('a suggested park beside a listed one carries a warning', async () => {
+  const context = await createModeratorApp();
+  context.fakeApi.handle('get', '/moderation/suggestions', () => ({
+    results: [buildSuggestion({ nearbyParkName: 'Willow Campground' })],
+    next: null,
+  }));
+
+  renderApp(context, '/moderation/suggestions');
+
+  expect(await screen.findByText(/^Willow Campground is already listed/)).toBeTruthy();
+});
+
+test('an alert that is sent again after a failure keeps its id', async () => {
+  const context = await createModeratorApp();
+  const sentIds: string[] = [];
+  context.fakeApi.handle('post', '/traffic', ({ body }) => {
+    sentIds.push(body.id);
+    throw createApiError(500, 'server_error');
+  });
+  renderApp(context, '/moderation/alerts/new');
+  fireEvent(await screen.findByTestId('map'), 'press', { lat: 38.7, lng: -116.2 });
+  await pressButton('Continue');
+
+  await pressButton('Send alert');
+  await screen.findByText(/That didn’t go through/);
+  await pressButton('Send alert');
+
+  await waitFor(() => expect(sentIds).toEqual([sentIds[0], sentIds[0]]));
 });

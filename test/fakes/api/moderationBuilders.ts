@@ -33,6 +33,7 @@ export function buildSuggestion(values: Partial<PendingSuggestion> = {}): Pendin
     state: 'pending',
     sender: SENDER,
     campground: null,
+    nearbyParkName: null,
     note: '',
     name: 'Willow RV Park',
     lat: 38.6,

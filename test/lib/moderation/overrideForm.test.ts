@@ -2,7 +2,7 @@ import {
   createOverrideSchema,
   getOverrideValues,
   type OverrideValues,
-} from '@/lib/moderation/forms';
+} from '@/lib/moderation/overrideForm';
 
 import { buildReport } from '../../fakes/api/moderationBuilders';
 

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import type { Schemas } from '../api/types';
 import { i18n } from '../i18n';
-import { MAX_MESSAGE_LENGTH } from '../support/tickets';
 import {
   formatDimension,
   formatDistance,
@@ -19,14 +18,6 @@ import {
 import type { OverrideKind, RestrictionReport } from './types';
 
 const t = i18n.getFixedT(null, 'moderation');
-
-export const replySchema = z.object({
-  reply: z
-    .string()
-    .trim()
-    .min(1, t('tickets.replyMissing'))
-    .max(MAX_MESSAGE_LENGTH, t('tickets.replyTooLong', { max: MAX_MESSAGE_LENGTH })),
-});
 
 /** The one field that each kind needs, and the range that the server accepts for it. */
 export const OVERRIDE_FIGURES = {

@@ -1,0 +1,1 @@
+export { ClosedParkListScreen as default } from '@/components/moderation/ClosedParkListScreen';
