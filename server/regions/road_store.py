@@ -37,8 +37,11 @@ type Row = tuple[Any, ...]
 class RoadStore:
     """Reads the store of `region_directory`. One instance may serve several threads."""
 
-    def __init__(self, region_directory: Path, mode: str = "ro") -> None:
-        uri = f"{(region_directory / ROAD_STORE_FILENAME).resolve().as_uri()}?mode={mode}"
+    # A finished store never changes, so a query needs no file lock.
+    uri_options = "mode=ro&immutable=1"
+
+    def __init__(self, region_directory: Path) -> None:
+        uri = f"{(region_directory / ROAD_STORE_FILENAME).resolve().as_uri()}?{self.uri_options}"
         self.connection = sqlite3.connect(uri, uri=True, check_same_thread=False)
         self.lock = threading.Lock()
 
@@ -106,8 +109,10 @@ class RoadStore:
 class RoadStoreWriter(RoadStore):
     """Creates the store. Nothing is durable until `close`."""
 
+    uri_options = "mode=rwc"
+
     def __init__(self, region_directory: Path) -> None:
-        super().__init__(region_directory, mode="rwc")
+        super().__init__(region_directory)
         self.connection.executescript(SCHEMA)
 
     def close(self) -> None:

@@ -37,6 +37,9 @@ TRUCK_BAN_PENALTY_S = 600
 # Valhalla rounds limits to centimetres and 10 kg, and then truncates them through floats.
 # Figures are lowered by two such steps, and the verifier decides the exact fits.
 LENIENCY = 0.02
+# How much costlier than the best path a search still looks. Valhalla's 420 allows for a heuristic
+# that overestimates, which `top_speed` rules out here.
+SEARCH_EXTENSION_S = 120
 
 BASE_COSTING = {
     "hgv_no_access_penalty": TRUCK_BAN_PENALTY_S,
@@ -71,6 +74,7 @@ class Engine:
     def __init__(self, region_directory: Path) -> None:
         with tempfile.NamedTemporaryFile(suffix=".json") as config_file:
             config = build_valhalla_config(region_directory / TILE_DIRECTORY_NAME)
+            config["thor"]["bidirectional_astar"]["threshold_delta"] = SEARCH_EXTENSION_S
             config_file.write(orjson.dumps(config))
             config_file.flush()
             self.actor = Actor(Path(config_file.name))
