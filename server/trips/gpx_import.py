@@ -2,18 +2,14 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
-from xml.etree import ElementTree
 
-import gpxpy
-from defusedxml import DefusedXmlException
-from defusedxml.ElementTree import fromstring
 from gpxpy.geo import haversine_distance
-from gpxpy.gpx import GPX, GPXException, GPXRoutePoint, GPXTrackPoint, GPXWaypoint
+from gpxpy.gpx import GPX, GPXRoutePoint, GPXTrackPoint, GPXWaypoint
 
 from core.errors import ApiError
 from trips.gpx_export import NIGHTS_TAG
+from trips.gpx_parser import parse_gpx
 from trips.limits import (
-    MAX_GPX_SIZE_BYTES,
     MAX_LABEL_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NIGHTS,
@@ -43,7 +39,7 @@ class ImportedTrip:
 
 def read_gpx_trip(content: bytes) -> ImportedTrip:
     """Take stops from the routes, else the waypoints, else the tracks. Raises ApiError."""
-    gpx = _parse_gpx(content)
+    gpx = parse_gpx(content)
     waypoints = [_create_stop(point) for point in gpx.waypoints]
     stops = _read_route_stops(gpx)
     if not stops and len(waypoints) >= 2:
@@ -69,28 +65,6 @@ def read_gpx_trip(content: bytes) -> ImportedTrip:
 def normalize_text(text: str | None, max_length: int) -> str:
     """Collapse whitespace to single spaces and truncate to max_length."""
     return " ".join((text or "").split())[:max_length].strip()
-
-
-def _parse_gpx(content: bytes) -> GPX:
-    if len(content) > MAX_GPX_SIZE_BYTES:
-        raise ApiError(413, "gpx_too_large", f"The file exceeds {MAX_GPX_SIZE_BYTES} bytes.")
-    try:
-        root = fromstring(content)
-    except DefusedXmlException as error:
-        raise ApiError(400, "gpx_has_entities", "The file declares XML entities.") from error
-    except (ElementTree.ParseError, LookupError, ValueError) as error:
-        raise ApiError(400, "gpx_invalid", f"The file is not readable XML: {error}.") from error
-
-    namespace, separator, root_name = root.tag.rpartition("}")
-    if root_name != "gpx":
-        raise ApiError(400, "gpx_invalid", f"The root element is <{root_name}>, not <gpx>.")
-    # gpxpy assumes UTF-8 and unprefixed tags, so it gets the decoded tree without the namespace.
-    for element in root.iter():
-        element.tag = element.tag.removeprefix(namespace + separator)
-    try:
-        return gpxpy.parse(ElementTree.tostring(root, encoding="unicode"))
-    except (GPXException, ValueError, RecursionError) as error:
-        raise ApiError(400, "gpx_invalid", f"The file is not valid GPX: {error}.") from error
 
 
 def _read_route_stops(gpx: GPX) -> list[ImportedStop]:

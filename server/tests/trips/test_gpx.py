@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories import create_client, create_user
 from tests.trips.builders import build_stop, create_trip, get_labels, upload_gpx
-from trips.limits import MAX_GPX_SIZE_BYTES
+from trips.limits import MAX_GPX_SIZE_BYTES, MAX_GPX_WAYPOINT_COUNT
 from trips.models import Trip
 
 SHAPING = (
@@ -88,6 +88,23 @@ def test_a_recorded_track_gives_only_its_ends(client):
     trip = import_trip(client, build_gpx(f"<trk><trkseg>{points}</trkseg></trk>"))
 
     assert get_labels(trip) == ["34.00000, -111.00000", "35.00000, -111.00000"]
+
+
+def test_a_named_track_point_is_a_stop(client):
+    points = [(34,), (34.2,), (34.5, "Lunch"), (34.7,), (35,)]
+    segment = "".join(build_point("trkpt", *point) for point in points)
+
+    trip = import_trip(client, build_gpx(f"<trk><trkseg>{segment}</trkseg></trk>"))
+
+    assert get_labels(trip) == ["34.00000, -111.00000", "Lunch", "35.00000, -111.00000"]
+
+
+def test_too_many_waypoints_are_refused_before_the_rest_is_read(client):
+    waypoints = build_point("wpt", 34) * (MAX_GPX_WAYPOINT_COUNT + 1)
+
+    response = upload_gpx(client, build_gpx(f"{waypoints}<unclosed>"))
+
+    assert response.json()["code"] == "gpx_too_many_stops"
 
 
 def test_an_unnamed_trip_takes_the_file_name(client):
