@@ -4307,6 +4307,7 @@ components:
           type: string
           minLength: 1
           description: '`apple` or `google`.'
+          maxLength: 16
         receipt:
           type: string
           minLength: 1

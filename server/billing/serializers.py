@@ -3,7 +3,7 @@ from rest_framework import serializers
 
 
 class ReceiptSerializer(serializers.Serializer[None]):
-    store = serializers.CharField(help_text="`apple` or `google`.")
+    store = serializers.CharField(max_length=16, help_text="`apple` or `google`.")
     receipt = serializers.CharField(
         max_length=20_000, help_text="Apple's signed transaction, or Google's purchase token."
     )

@@ -31,6 +31,13 @@ class PackEstimate:
     size_bytes: int
 
 
+def estimate_trip_pack(trip: Trip) -> PackEstimate:
+    """Every visit to a downloaded trip asks, so an existing pack answers without a new estimate."""
+    route = get_complete_route(trip)
+    pack = OfflinePack.objects.filter(route=route, state=OfflinePackState.READY).first()
+    return PackEstimate(route.id, pack.bbox, pack.size_bytes) if pack else estimate_pack(route)
+
+
 def estimate_pack(route: Route) -> PackEstimate:
     """Raise a 422 `pack_too_large` if the estimate exceeds the limit."""
     contents = PackContents(route, get_region_directory())

@@ -25,7 +25,6 @@ from offline_packs.serializers import (
     PackTripSerializer,
 )
 from trips.models import Trip
-from trips.route_planning import get_complete_route
 
 BINARY_MEDIA_TYPE = "application/octet-stream"
 
@@ -44,8 +43,8 @@ class PackEstimateView(APIView):
 
     @extend_schema(parameters=[PackTripSerializer], responses=PackEstimateSerializer)
     def get(self, request: Request) -> Response:
-        route = get_complete_route(get_own_trip(request, request.query_params))
-        return Response(PackEstimateSerializer(services.estimate_pack(route)).data)
+        estimate = services.estimate_trip_pack(get_own_trip(request, request.query_params))
+        return Response(PackEstimateSerializer(estimate).data)
 
 
 class PackListView(APIView):

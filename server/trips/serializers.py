@@ -82,7 +82,8 @@ class TripSerializer(serializers.Serializer[Trip]):
     @extend_schema_field(TripRouteSummarySerializer(allow_null=True))
     def get_route_summary(self, trip: Trip) -> dict[str, Any] | None:
         summary = get_current_summary(trip)
-        return dict(TripRouteSummarySerializer(summary).data) if summary else None
+        # The stored JSON has this shape already, and a nested serializer would cost 1 ms a trip.
+        return summary and {key: summary[key] for key in ("distanceM", "durationS", "outline")}
 
     def validate_stops(self, stops: list[dict[str, Any]]) -> list[TripStop]:
         if len({stop["id"] for stop in stops}) < len(stops):

@@ -43,6 +43,7 @@ class OwnedTripView(GenericAPIView[Trip]):
         return get_request_user(self.request).trips.select_related("route_plan")
 
 
+@method_decorator(compress_response, name="dispatch")
 class TripListView(OwnedTripView, ListAPIView[Trip]):
     """The caller's trips, newest first."""
 

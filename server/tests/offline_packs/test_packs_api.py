@@ -74,8 +74,12 @@ def get_file(client, pack, **headers):
 
 
 @async_to_sync
-async def read_body(response):
-    return b"".join([part async for part in response.streaming_content])
+async def read_parts(response):
+    return [part async for part in response.streaming_content]
+
+
+def read_body(response):
+    return b"".join(read_parts(response))
 
 
 def read_section(client, pack, name):
@@ -92,11 +96,18 @@ def list_pack_files(settings):
     return [path.name.partition(".")[0] for path in (settings.MEDIA_ROOT / "packs").iterdir()]
 
 
-def test_estimate_is_within_15_percent_of_the_pack(client, trip, pack):
+def test_estimate_is_within_15_percent_of_the_pack(client, trip):
     estimate = client.get("/packs/estimate", {"tripId": trip["id"]}).json()
+    pack = request_pack(client, trip)
 
     assert estimate["sizeBytes"] == pytest.approx(pack["sizeBytes"], rel=0.15)
     assert estimate["routeId"] == pack["routeId"]
+
+
+def test_estimate_of_a_built_pack_is_its_size(client, trip, pack):
+    estimate = client.get("/packs/estimate", {"tripId": trip["id"]}).json()
+
+    assert estimate == {key: pack[key] for key in ("routeId", "bbox", "sizeBytes")}
 
 
 def test_every_chunk_matches_its_hash(client, trip, monkeypatch):
@@ -243,6 +254,14 @@ def test_range_returns_exactly_those_bytes(client, pack):
 
     assert (response.status_code, read_body(response)) == (206, b"PMTiles")
     assert response["Content-Range"] == f"bytes 0-6/{pack['sizeBytes']}"
+
+
+def test_file_is_streamed_in_bounded_parts(client, pack, monkeypatch):
+    monkeypatch.setattr("offline_packs.range_response.READ_SIZE_BYTES", 10_000)
+
+    parts = read_parts(get_file(client, pack, **{"Accept-Encoding": "gzip"}))
+
+    assert max(map(len, parts)) == 10_000
 
 
 def test_stale_if_range_returns_the_whole_file(client, pack):
