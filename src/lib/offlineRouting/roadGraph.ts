@@ -19,16 +19,6 @@ export interface RoadGraphMetadata {
   builtAtMs: number;
 }
 
-export class RoadGraphFormatError extends Error {
-  constructor(
-    message: string,
-    readonly isNewerFormat = false,
-  ) {
-    super(message);
-    this.name = 'RoadGraphFormatError';
-  }
-}
-
 const PREAMBLE_LENGTH = 12;
 const DEFAULT_CACHE_CAPACITY_BYTES = 4 * 1024 * 1024;
 
@@ -39,13 +29,12 @@ export async function openRoadGraph(
 ): Promise<RoadGraph> {
   const preamble = await readExactly(source, 0, PREAMBLE_LENGTH);
   if (decodeAscii(preamble.subarray(0, MAGIC.length)) !== MAGIC) {
-    throw new RoadGraphFormatError(`The road graph does not start with "${MAGIC}".`);
+    throw new Error(`The road graph does not start with "${MAGIC}".`);
   }
   const view = new DataView(preamble.buffer, preamble.byteOffset, PREAMBLE_LENGTH);
   const version = view.getUint32(4, true);
   if (version !== FORMAT_VERSION) {
-    const message = `The road graph has format ${version}, not ${FORMAT_VERSION}.`;
-    throw new RoadGraphFormatError(message, version > FORMAT_VERSION);
+    throw new Error(`The road graph has format ${version}, not ${FORMAT_VERSION}.`);
   }
   const directory = await readExactly(source, PREAMBLE_LENGTH, view.getUint32(8, true));
   return new RoadGraph(source, directory, cacheCapacityBytes);
@@ -106,7 +95,7 @@ async function readExactly(source: ByteSource, offset: number, length: number) {
   const bytes = await source.readBytes(offset, length);
   if (bytes.length !== length) {
     const message = `Read ${bytes.length} of ${length} bytes at offset ${offset} of the road graph.`;
-    throw new RoadGraphFormatError(message);
+    throw new Error(message);
   }
   return bytes;
 }

@@ -137,32 +137,24 @@ test('bytes at an odd offset of their buffer are read', async () => {
   expect(map.listNodes(await computeRoute([graph], map, 'AD'))).toBe('ABCD');
 });
 
-test('a graph of a newer format is reported as such', async () => {
+test('a graph of a newer format is refused', async () => {
   const { bytes } = await drawLongRoad();
   bytes[VERSION_OFFSET] += 1;
 
-  await expect(openRoadGraph(createByteSource(bytes))).rejects.toMatchObject({
-    name: 'RoadGraphFormatError',
-    isNewerFormat: true,
-  });
+  await expect(openRoadGraph(createByteSource(bytes))).rejects.toThrow('has format 2');
 });
 
 test('a file that is no road graph is refused', async () => {
   const bytes = Buffer.from('<html>Welcome to the campground Wi-Fi</html>');
 
-  await expect(openRoadGraph(createByteSource(bytes))).rejects.toMatchObject({
-    name: 'RoadGraphFormatError',
-    isNewerFormat: false,
-  });
+  await expect(openRoadGraph(createByteSource(bytes))).rejects.toThrow('does not start with');
 });
 
 test('a truncated graph fails instead of giving a route', async () => {
   const map = await drawLongRoad();
   const graph = await openRoadGraph(createByteSource(map.bytes.subarray(0, -10)));
 
-  await expect(computeRoute([graph], map, 'AD')).rejects.toMatchObject({
-    name: 'RoadGraphFormatError',
-  });
+  await expect(computeRoute([graph], map, 'AD')).rejects.toThrow(/^Read \d+ of \d+ bytes/);
 });
 
 test('an aborted request rejects', async () => {
