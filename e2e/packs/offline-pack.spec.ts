@@ -1,5 +1,7 @@
 import locations from '../../dev/demo-locations.json';
+import { setLocation } from '../guidance/simulator';
 import { getRenderedLabels, jumpMapTo } from '../map/mapDriver';
+import { getRoutePreviewPath } from '../routes/routePreview';
 import { createAccount, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { goOffline } from '../support/connection';
@@ -44,6 +46,21 @@ test('two packs give labelled maps, place search and park details offline', asyn
   });
   await page.goto(`/campgrounds/${park.id}`);
   await expect(page.getByText(detail.description)).toBeVisible();
+});
+
+test('an offline preview explains its detour as the server does', async ({ page }) => {
+  const account = await createAccount('pro', { rv: { heightM: 3.8 } });
+  const tripId = await saveTrip(account, 'West', [juniperFlats, locations.parkPastLowBridge]);
+  await setLocation(page, juniperFlats);
+  await openSignedIn(page, account, `/trips/${tripId}`);
+  const onlineText = await page.getByText(/^Avoids /).innerText();
+  await downloadPack(page);
+  await goOffline(page);
+
+  await page.goto(getRoutePreviewPath(locations.parkPastLowBridge));
+
+  const [restrictionText] = onlineText.split(', +');
+  await expect(page.getByTestId('route-avoidance')).toContainText(`${restrictionText}, +`);
 });
 
 test('a download that was cut resumes after a restart', async ({ page }) => {

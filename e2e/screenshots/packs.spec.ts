@@ -1,9 +1,13 @@
 import type { Page, Route } from '@playwright/test';
 
 import locations from '../../dev/demo-locations.json';
+import { setLocation } from '../guidance/simulator';
+import { waitForMapIdle } from '../map/mapDriver';
 import { downloadPack, saveTrip } from '../packs/tripPacks';
+import { getRoutePreviewPath } from '../routes/routePreview';
 import { createAccount, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { goOffline } from '../support/connection';
 import { expect, test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshots';
 
@@ -52,4 +56,17 @@ test('offline maps', async ({ page }) => {
   await capturePackCard(page, 'too-large', /Split it/);
   await page.getByRole('button', { name: /^Delete offline maps/ }).click();
   await captureScreenshot(page, 'packs/delete');
+});
+
+test('a route preview without a signal', async ({ page }) => {
+  const account = await createAccount('pro');
+  const tripId = await saveTrip(account, 'Cottonwood weekend', [juniperFlats, parkPastLowBridge]);
+  await setLocation(page, juniperFlats);
+  await openSignedIn(page, account, `/trips/${tripId}`);
+  await downloadPack(page);
+  await goOffline(page);
+  await page.goto(getRoutePreviewPath(parkPastLowBridge));
+  await page.getByText(/^Avoids /).waitFor();
+  await waitForMapIdle(page);
+  await captureScreenshot(page, 'packs/route-preview');
 });

@@ -6,8 +6,9 @@ import { isTransientError } from '@/lib/api/errors';
 import type { User } from '@/lib/api/types';
 import { createLiveClient, getLiveUrl } from '@/lib/live/liveClient';
 import { hasActivePro } from '@/lib/session/membership';
-import { fetchTrips, isTripEvent, mergeTrip, TRIPS_QUERY_KEY } from '@/lib/trips/api';
+import { fetchTrips, TRIPS_QUERY_KEY } from '@/lib/trips/api';
 import { createTripEditor, hasUnsavedChanges, type TripEditor } from '@/lib/trips/tripEditor';
+import { createTripList, TRIPS_STALE_TIME_MS } from '@/lib/trips/tripList';
 import type { Trip } from '@/lib/trips/types';
 import { fetchRvs, RVS_QUERY_KEY } from '@/lib/vehicles/rvRepository';
 
@@ -29,14 +30,10 @@ export function createAccount() {
     },
   });
 
-  async function updateTrips(update: (trips: Trip[]) => Trip[]): Promise<void> {
-    await queryClient.cancelQueries({ queryKey: TRIPS_QUERY_KEY });
-    queryClient.setQueryData<Trip[]>(TRIPS_QUERY_KEY, (trips = []) => update(trips));
-    void refreshTrips();
-  }
-
-  const refreshTrips = () => queryClient.invalidateQueries({ queryKey: TRIPS_QUERY_KEY });
-  const storeTrip = (trip: Trip) => updateTrips((trips) => mergeTrip(trips, trip));
+  const { storeTrip, removeTrip, refreshTrips, handleLiveEvent } = createTripList({
+    api,
+    queryClient,
+  });
 
   function getEditor(trip: Trip): TripEditor {
     const editor =
@@ -55,7 +52,7 @@ export function createAccount() {
   function discardTrip(tripId: string): Promise<void> {
     editors.get(tripId)?.cancelSaving();
     editors.delete(tripId);
-    return updateTrips((trips) => trips.filter(({ id }) => id !== tripId));
+    return removeTrip(tripId);
   }
 
   /** The last saved copy of each trip that has edits which the server lacks. */
@@ -71,7 +68,7 @@ export function createAccount() {
     const reloadUser = () => api.get('/me').then(connection.session.setUser, () => undefined);
     live.subscribe({
       onEvent(event) {
-        if (isTripEvent(event)) void refreshTrips();
+        handleLiveEvent(event);
         if (event.type === 'user.changed') void reloadUser();
       },
       onSubscribed: () => void Promise.all([refreshTrips(), reloadUser()]),
@@ -119,6 +116,7 @@ export function useTrips() {
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: TRIPS_QUERY_KEY,
     queryFn: ({ signal }) => fetchTrips(api, signal),
+    staleTime: TRIPS_STALE_TIME_MS,
   });
   const deletedTrips = listUnsavedTrips().filter((trip) => !data?.some(({ id }) => id === trip.id));
   return { trips: data && [...deletedTrips, ...data], error, isFetching, refetch };

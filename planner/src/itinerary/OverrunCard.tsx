@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoMoonOutline, IoTimeOutline } from 'react-icons/io5';
 
@@ -21,6 +22,8 @@ import styles from './OverrunCard.module.css';
 
 /** A shorter detour is described as on the route. */
 const MIN_DETOUR_S = 60;
+/** One day's suggestions cost the server up to 16 searches, so later days load on request. */
+const MAX_AUTOMATIC_DAY_COUNT = 3;
 
 function StayButton({ label, onClick }: { label: string; onClick: () => void }) {
   const { t } = useTranslation('planner', { keyPrefix: 'overrun' });
@@ -80,15 +83,31 @@ function SuggestionRow({
 
 function Suggestions({ overrun }: { overrun: DayOverrun }) {
   const { t } = useTranslation(['planner', 'ui']);
-  const { trip, draft, rv } = useWorkspace();
+  const { trip, draft, days, rv } = useWorkspace();
   const { stops } = draft;
+  const [isRequested, setIsRequested] = useState(false);
+  const { legIndex, ...overrunFigures } = overrun;
+  const earlierDayCount = days.filter(
+    (day) => day.overrun && day.overrun.legIndex < legIndex,
+  ).length;
+  const isEnabled = isRequested || earlierDayCount < MAX_AUTOMATIC_DAY_COUNT;
+  const legKey = getPositionsKey(stops.slice(legIndex, legIndex + 2));
   const { data, isError, refetch } = useQuery({
-    queryKey: ['overnightSuggestions', trip.id, getPositionsKey(stops), overrun, rv],
+    queryKey: ['overnightSuggestions', trip.id, legKey, overrunFigures, rv],
     queryFn: ({ signal }) =>
       rv ? fetchOvernightSuggestions(api, { tripId: trip.id, stops, overrun, rv }, signal) : [],
     staleTime: Infinity,
+    enabled: isEnabled,
   });
 
+  if (!isEnabled && !data) {
+    return (
+      <li className={styles.option}>
+        <p>{t('overrun.prompt')}</p>
+        <Button size="small" label={t('overrun.find')} onClick={() => setIsRequested(true)} />
+      </li>
+    );
+  }
   if (isError) {
     return (
       <li className={styles.option}>

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { describeParkType, joinDetails } from '@/lib/campgrounds/describeCampground';
 import type { Campground } from '@/lib/campgrounds/types';
@@ -64,12 +64,7 @@ async function searchStops(
 
 /** Places, then parks. Results are only ever those of `query`, so Enter cannot pick a stale one. */
 export function useStopResults(query: string, near: LatLng | null) {
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
-
+  const [debouncedQuery] = useDebounce(query, DEBOUNCE_DELAY_MS);
   const isSearchable = query.length >= MIN_QUERY_LENGTH;
   const { data, status } = useQuery({
     queryKey: ['stopResults', query, near?.lat, near?.lng],

@@ -6,8 +6,9 @@ import { createTripContent } from '@/lib/trips/tripContent';
 import { useIsPro, useTrips } from '../app/account';
 import { TopBar } from '../app/TopBar';
 import { Button } from '../ui/Button';
+import { ExpiredNotice } from '../ui/ExpiredNotice';
 import { LoadFailure } from '../ui/LoadFailure';
-import { EmptyState, Notice } from '../ui/Notice';
+import { EmptyState } from '../ui/Notice';
 import { Wordmark } from '../ui/Wordmark';
 import { ImportButton } from './ImportButton';
 import styles from './LibraryPage.module.css';
@@ -15,18 +16,6 @@ import { TripCard } from './TripCard';
 import { useTripCreation } from './useTripCreation';
 
 const SKELETON_KEYS = [0, 1, 2];
-
-export function ExpiredNotice() {
-  const { t } = useTranslation(['planner', 'trips']);
-  return (
-    <Notice
-      tone="accent"
-      icon={IoLockClosedOutline}
-      title={t('trips:expired.title')}
-      detail={t('library.expiredMessage')}
-    />
-  );
-}
 
 function CreationActions() {
   const { t } = useTranslation('trips');

@@ -17,7 +17,11 @@ const OUTLINE_FRAME = { width: 320, height: 170, padding: 30 };
 
 function TripOutline({ trip }: { trip: Trip }) {
   if (trip.stops.length === 0) return <IoTrailSignOutline size={36} aria-hidden />;
-  const { path, stops } = projectTripOutline(trip, OUTLINE_FRAME);
+  const { path, stops } = projectTripOutline(
+    trip.routeSummary?.outline ?? [],
+    trip.stops,
+    OUTLINE_FRAME,
+  );
   return (
     <svg
       className={styles.outline}
@@ -26,8 +30,8 @@ function TripOutline({ trip }: { trip: Trip }) {
     >
       <path d={path} stroke={SIGN_COLORS.routeCasing} strokeWidth={6} />
       <path d={path} stroke={SIGN_COLORS.route} strokeWidth={3.5} />
-      {stops.map(({ id, x, y }) => (
-        <circle key={id} cx={x} cy={y} r={6} />
+      {stops.map(({ x, y }, index) => (
+        <circle key={index} cx={x} cy={y} r={6} />
       ))}
     </svg>
   );

@@ -1,10 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import maplibregl, {
-  type GeoJSONSource,
-  type MapGeoJSONFeature,
-  type StyleSpecification,
-} from 'maplibre-gl';
+import maplibregl, { type GeoJSONSource, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoRemove, IoScanOutline } from 'react-icons/io5';
@@ -13,12 +9,10 @@ import { Map, type MapEvent, type MapMouseEvent, type MapRef } from 'react-map-g
 
 import { EMPTY_FILTERS } from '@/lib/campgrounds/filters';
 import { createPinFeatures, createPinLayers, PIN_CLUSTER_OPTIONS } from '@/lib/campgrounds/pins';
-import type { BoundingBox, LatLng } from '@/lib/geo/geometry';
-import { i18n } from '@/lib/i18n';
+import type { BoundingBox } from '@/lib/geo/geometry';
 import { ASSET_PROTOCOL, ASSET_PROTOCOL_URL, createAssetProtocol } from '@/lib/map/assetProtocol';
 import { CONTIGUOUS_US_BOUNDS } from '@/lib/map/camera';
-import { formatCoordinates } from '@/lib/map/coordinates';
-import { convertToPosition, parseCluster } from '@/lib/map/features';
+import { parseCluster } from '@/lib/map/features';
 import { createMapStyle, createServerTileSource } from '@/lib/map/style';
 import { getCurrentSections, getTripBounds } from '@/lib/trips/tripLegs';
 
@@ -27,50 +21,22 @@ import { API_BASE_URL } from '../app/browser';
 import { useColorScheme } from '../app/theme';
 import { Button, IconButton } from '../ui/Button';
 import { Badge } from '../ui/Notice';
-import { useWorkspace, type MapSelection } from '../workspace/workspaceContext';
+import { useWorkspace } from '../workspace/workspaceContext';
 import { FilterPopover } from './FilterPopover';
 import { Overlay } from './Overlay';
 import styles from './PlannerMap.module.css';
+import { createPointSelection, findSelectableFeature, PARK_SOURCE_ID } from './selection';
 import { SelectionCard } from './SelectionCard';
 import { TripLayers } from './TripLayers';
 import { useVisibleCampgrounds } from './useVisibleCampgrounds';
 
 maplibregl.addProtocol(ASSET_PROTOCOL, createAssetProtocol(archiveUrl));
 
-const PARK_SOURCE_ID = 'campgrounds';
-const SERVICE_KINDS = ['fuel', 'dumpStation', 'restArea'] as const;
 const FIT_OPTIONS = { padding: { top: 96, right: 80, bottom: 64, left: 64 }, maxZoom: 11 };
 const POSITION_ZOOM = 12;
 /** Further out, one page of the directory would cover only part of the view. */
 const MIN_PARK_ZOOM = 5.5;
 const CAMERA_DURATION_MS = 600;
-
-/** A service or a town on the basemap under the pointer, or else the bare position. */
-function createPointSelection(
-  feature: MapGeoJSONFeature | undefined,
-  position: LatLng,
-): MapSelection {
-  if (feature?.geometry.type !== 'Point') {
-    const candidate = { ...position, label: formatCoordinates(position) };
-    return { type: 'point', candidate, description: i18n.t('planner:map.droppedPin') };
-  }
-  const kind = SERVICE_KINDS.find((serviceKind) => serviceKind === feature.properties.kind);
-  const description = kind && i18n.t(`search:kind.${kind}`);
-  const label: string = feature.properties.name || description || formatCoordinates(position);
-  const candidate = { ...convertToPosition(feature.geometry.coordinates), label };
-  return { type: 'point', candidate, description };
-}
-
-function findSelectableFeature({ target, point }: MapMouseEvent) {
-  return target
-    .queryRenderedFeatures(point)
-    .find(
-      ({ source, sourceLayer, properties }) =>
-        source === PARK_SOURCE_ID ||
-        sourceLayer === 'places' ||
-        SERVICE_KINDS.includes(properties.kind),
-    );
-}
 
 export function PlannerMap() {
   const { t } = useTranslation(['planner', 'trips']);

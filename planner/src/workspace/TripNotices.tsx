@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { describeSaveError } from '@/lib/trips/describeTrip';
 
 import { useAccount } from '../app/account';
-import { ExpiredNotice } from '../library/LibraryPage';
 import { Button } from '../ui/Button';
+import { ExpiredNotice } from '../ui/ExpiredNotice';
 import { Notice } from '../ui/Notice';
 import { ConflictNotice } from './ConflictNotice';
 import { useWorkspace } from './workspaceContext';

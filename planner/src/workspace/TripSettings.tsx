@@ -1,7 +1,7 @@
 import { useState, type ChangeEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatAmount, listTripTotals } from '@/lib/trips/describeTrip';
+import { formatAmount } from '@/lib/trips/describeTrip';
 import { getDailyLimit, type DailyLimit } from '@/lib/trips/drivingDays';
 import type { DrivingMeasure } from '@/lib/trips/legGeometry';
 import { METERS_PER_MILE, type UnitSystem } from '@/lib/units';
@@ -119,21 +119,5 @@ export function TripSettings() {
       <StartDateInput />
       <DailyLimitSelect />
     </div>
-  );
-}
-
-export function TripTotals() {
-  const unitSystem = useUnitSystem();
-  const { draft, legs } = useWorkspace();
-  if (legs.length === 0) return null;
-  return (
-    <dl className={styles.totals}>
-      {listTripTotals(draft, legs, unitSystem).map(({ label, value }) => (
-        <div key={label}>
-          <dt>{label}</dt>
-          <dd>{value}</dd>
-        </div>
-      ))}
-    </dl>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useApp, useIsPro, useServices } from '@/components/app/runtimeContext';
+import { RouteThumbnail } from '@/components/routes/RouteThumbnail';
 import {
   Banner,
   IconButton,
@@ -13,12 +14,14 @@ import {
   StatRow,
   StatusView,
 } from '@/components/ui';
+import { decodePolyline } from '@/lib/geo/polyline';
 import { getPackStore, listTripPacks, type TripPacks } from '@/lib/packs/packStore';
 import { formatBytes } from '@/lib/units';
 
 import { PackCard } from './PackCard';
-import { RouteThumbnail } from './RouteThumbnail';
 import { usePack } from './usePack';
+
+const THUMBNAIL_SIZE = 60;
 
 function StorageSummary({ tripPacks }: { tripPacks: TripPacks[] }) {
   const { t } = useTranslation('packs');
@@ -43,6 +46,15 @@ function StorageSummary({ tripPacks }: { tripPacks: TripPacks[] }) {
   );
 }
 
+function PackThumbnail({ outlinePolyline }: { outlinePolyline?: string }) {
+  if (outlinePolyline === undefined) {
+    return <IconTile icon="cloud-download-outline" tone="accent" size={THUMBNAIL_SIZE} />;
+  }
+  const points = decodePolyline(outlinePolyline);
+  const ends = [points[0], points[points.length - 1]];
+  return <RouteThumbnail routePoints={points} stops={ends} size={THUMBNAIL_SIZE} />;
+}
+
 function DownloadCard({ packs: { tripId, tripName, ready } }: { packs: TripPacks }) {
   const { t } = useTranslation('packs');
   const pack = usePack({ id: tripId, name: tripName });
@@ -50,13 +62,7 @@ function DownloadCard({ packs: { tripId, tripName, ready } }: { packs: TripPacks
     <PackCard
       pack={pack}
       title={tripName}
-      leading={
-        ready ? (
-          <RouteThumbnail polyline={ready.outlinePolyline} />
-        ) : (
-          <IconTile icon="cloud-download-outline" tone="accent" size={60} />
-        )
-      }
+      leading={<PackThumbnail outlinePolyline={ready?.outlinePolyline} />}
       trailing={
         ready && (
           <IconButton
@@ -75,7 +81,9 @@ export function DownloadsScreen() {
   const { t } = useTranslation('packs');
   const isPro = useIsPro();
   const state = useStore(getPackStore(useApp()).store);
-  const tripPacks = listTripPacks(state).sort((a, b) => a.tripName.localeCompare(b.tripName));
+  const tripPacks = listTripPacks(state).sort((first, second) =>
+    first.tripName.localeCompare(second.tripName),
+  );
   const hasPacks = tripPacks.length > 0;
   return (
     <Screen title={t('title')}>

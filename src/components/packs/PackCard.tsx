@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,17 @@ function usePackButtons({ status, canDownload, start, pause, cancel }: Pack): Bu
   }
 }
 
+/** The system suspends a download when the screen locks. */
+function KeepOpenNote() {
+  const { t } = useTranslation('packs');
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <Text variant="meta" color="textMuted">
+      {t('keepOpen')}
+    </Text>
+  );
+}
+
 interface PackCardProps {
   pack: Pack;
   title: string;
@@ -84,6 +96,7 @@ export function PackCard({ pack, title, leading, trailing }: PackCardProps) {
           tone={status === 'downloading' ? 'accent' : 'neutral'}
         />
       )}
+      {(status === 'preparing' || status === 'downloading') && <KeepOpenNote />}
       {failure && (
         <Banner tone={isWaiting ? 'warning' : 'error'} message={describeFailure(failure)} />
       )}

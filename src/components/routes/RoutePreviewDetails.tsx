@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { LocationPermissionCard } from '@/components/location/LocationPermissionCard';
 import { createStyles, Skeleton, SkeletonGroup, Text } from '@/components/ui';
 import type { LatLng } from '@/lib/geo/geometry';
-import { decodePolyline } from '@/lib/geo/polyline';
+import { getRouteVertices } from '@/lib/routes/routeVertices';
 import type { Route } from '@/lib/routes/types';
 import { radii, spacing } from '@/lib/theme';
 
@@ -26,10 +26,7 @@ const SelectableSteps = memo(function SelectableSteps({
   onSelect,
 }: SelectionProps & { route: Route }) {
   return (
-    <RouteSteps
-      route={route}
-      onSelect={(index) => onSelect(decodePolyline(route.polyline)[index])}
-    />
+    <RouteSteps route={route} onSelect={(index) => onSelect(getRouteVertices(route)[index])} />
   );
 });
 

@@ -1,8 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { useApp, useIsPro } from '@/components/app/runtimeContext';
@@ -12,17 +13,22 @@ import {
   Banner,
   describeRequestError,
   Icon,
+  ListGap,
   ListRow,
   QueryStatus,
   Screen,
   Section,
+  SectionHeader,
   StatusView,
   useGoBack,
+  useIsTextCrowded,
+  useListContentStyle,
   useTheme,
   useToast,
   useUnitSystem,
 } from '@/components/ui';
 import { formatCoordinates, parsePositionParameters } from '@/lib/map/coordinates';
+import { spacing } from '@/lib/theme';
 import { describeTripSize } from '@/lib/trips/describeTrip';
 import { MAX_NAME_LENGTH } from '@/lib/trips/limits';
 import { canAddStop, createStop, normalizeText } from '@/lib/trips/tripContent';
@@ -41,6 +47,8 @@ function TripChooser({ candidate }: { candidate: StopCandidate }) {
   const toast = useToast();
   const unitSystem = useUnitSystem();
   const { colors } = useTheme();
+  const isTextCrowded = useIsTextCrowded();
+  const listContentStyle = useListContentStyle();
   const query = useTrips();
   const [stop] = useState(() => createStop(app.services.createUuid(), candidate));
   const [isCreating, setIsCreating] = useState(false);
@@ -73,9 +81,25 @@ function TripChooser({ candidate }: { candidate: StopCandidate }) {
     return hasStop ? t('addStop.alreadyAdded') : describeTripSize(trip, unitSystem);
   }
 
-  return (
-    <Screen title={t('addStop.title')} subtitle={stop.label}>
-      {addition.error && <Banner tone="error" message={describeRequestError(addition.error)} />}
+  function renderTrip({ item: trip }: { item: Trip }) {
+    return (
+      <Section>
+        <ListRow
+          leading={!isTextCrowded && <TripThumbnail trip={trip} size={56} />}
+          title={trip.name}
+          subtitle={describeTripRow(trip)}
+          trailing={renderTrailing(trip)}
+          accessibilityLabel={t('addStop.addTo', { name: trip.name })}
+          onPress={
+            canAddStop(trip) ? () => !addition.isPending && addition.mutate(trip) : undefined
+          }
+        />
+      </Section>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
       <Section>
         <ListRow
           icon="add"
@@ -86,23 +110,27 @@ function TripChooser({ candidate }: { candidate: StopCandidate }) {
         />
       </Section>
       {query.data === undefined && <QueryStatus query={query} skeletonRowCount={2} />}
-      {query.data !== undefined && query.data.length > 0 && (
-        <Section title={t('addStop.choose')}>
-          {query.data.map((trip) => (
-            <ListRow
-              key={trip.id}
-              leading={<TripThumbnail trip={trip} size={56} />}
-              title={trip.name}
-              subtitle={describeTripRow(trip)}
-              trailing={renderTrailing(trip)}
-              accessibilityLabel={t('addStop.addTo', { name: trip.name })}
-              onPress={
-                canAddStop(trip) ? () => !addition.isPending && addition.mutate(trip) : undefined
-              }
-            />
-          ))}
-        </Section>
-      )}
+      {Boolean(query.data?.length) && <SectionHeader title={t('addStop.choose')} />}
+    </View>
+  );
+  return (
+    <Screen
+      title={t('addStop.title')}
+      subtitle={stop.label}
+      isScrollable={false}
+      footer={
+        addition.error && <Banner tone="error" message={describeRequestError(addition.error)} />
+      }
+    >
+      <FlashList
+        data={query.data}
+        keyExtractor={(trip) => trip.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={listContentStyle}
+        ItemSeparatorComponent={ListGap}
+        ListHeaderComponent={header}
+        renderItem={renderTrip}
+      />
       {isCreating && (
         <NewTripSheet
           initialName={normalizeText(t('defaultName', { label: stop.label }), MAX_NAME_LENGTH)}
@@ -132,3 +160,5 @@ export function AddStopScreen() {
   const campgroundId = z.guid().safeParse(parameters.campgroundId).data;
   return <TripChooser candidate={{ ...position, label, campgroundId }} />;
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, marginBottom: spacing.sm } });

@@ -5,15 +5,12 @@ import { Banner, useUnitSystem } from '@/components/ui';
 import { useActivateRv } from '@/components/vehicles/useActivateRv';
 import { useActiveRv } from '@/components/vehicles/useActiveRv';
 import { useRvProfiles } from '@/components/vehicles/useRvProfiles';
-import { findRouteViolations } from '@/lib/offlineRouting/restrictions';
 import { describeRestriction } from '@/lib/routes/describeRoute';
-import { getRouteDimensions } from '@/lib/vehicles/routeDimensions';
 
 import { ExpiredBanner } from './ExpiredBanner';
 import type { TripRouteState } from './useTripRoute';
 
-/** A stored route may predate a change of RV, so its limits are checked against the active one. */
-function RvBanners({ sections, routedRvId }: TripRouteState) {
+function RvBanners({ violations, routedRvId }: TripRouteState) {
   const { t } = useTranslation('trips', { keyPrefix: 'overview' });
   const unitSystem = useUnitSystem();
   const activateRv = useActivateRv();
@@ -22,9 +19,7 @@ function RvBanners({ sections, routedRvId }: TripRouteState) {
   if (activeRv === null) return null;
 
   const exceededLimits = new Set(
-    sections
-      .flatMap((section) => findRouteViolations(section, getRouteDimensions(activeRv)))
-      .map((restriction) => describeRestriction(restriction, unitSystem)),
+    violations.map((restriction) => describeRestriction(restriction, unitSystem)),
   );
   return (
     <>

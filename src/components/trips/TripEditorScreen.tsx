@@ -22,7 +22,7 @@ import { describeSaveError } from '@/lib/trips/describeTrip';
 import { MAX_STOP_COUNT } from '@/lib/trips/limits';
 import { canAddStop, createStop, insertStop } from '@/lib/trips/tripContent';
 import { createTripEditor, hasUnsavedChanges } from '@/lib/trips/tripEditor';
-import { storeTrip } from '@/lib/trips/tripRepository';
+import { getTripList } from '@/lib/trips/tripRepository';
 import type { StopCandidate, Trip } from '@/lib/trips/types';
 
 import { ConflictSheet } from './ConflictSheet';
@@ -36,7 +36,7 @@ function useTripEditor(trip: Trip) {
       api: app.api,
       trip,
       createUuid: app.services.createUuid,
-      onTripSaved: (savedTrip) => storeTrip(app, savedTrip),
+      onTripSaved: getTripList(app).storeTrip,
     }),
   );
   useEffect(() => editor.receiveTrip(trip), [editor, trip]);

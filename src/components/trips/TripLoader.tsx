@@ -1,9 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/components/app/runtimeContext';
+import { useApp, useIsOnline } from '@/components/app/runtimeContext';
 import { QueryStatus, Screen, SkeletonList, StatusView } from '@/components/ui';
+import { getTripList } from '@/lib/trips/tripRepository';
 import type { Trip } from '@/lib/trips/types';
 
 import { useTrips } from './useTrips';
@@ -17,11 +19,22 @@ interface TripLoaderProps {
 /** Finds the trip that the URL names, and shows why when there is none. */
 export function TripLoader({ Content, keepsDeletedTrip = false }: TripLoaderProps) {
   const { t } = useTranslation(['trips', 'ui']);
+  const app = useApp();
   const router = useRouter();
   const isOnline = useIsOnline();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTrips();
-  const listedTrip = query.data?.find((trip) => trip.id === id.toLowerCase());
+  const tripId = id.toLowerCase();
+  // The list may have missed a live event, and a link may name a trip that was planned just now.
+  const refresh = useQuery({
+    queryKey: ['tripRefresh', tripId],
+    queryFn: async () => {
+      await getTripList(app).refreshTrip(tripId);
+      return null;
+    },
+    gcTime: 0,
+  });
+  const listedTrip = query.data?.find((trip) => trip.id === tripId);
   const [keptTrip, setKeptTrip] = useState<Trip>();
   if (keepsDeletedTrip && listedTrip && !keptTrip) setKeptTrip(listedTrip);
 
@@ -29,11 +42,11 @@ export function TripLoader({ Content, keepsDeletedTrip = false }: TripLoaderProp
   if (trip) return <Content key={trip.id} trip={trip} />;
 
   function renderStatus() {
-    if (query.isFetching) return <SkeletonList rowCount={4} />;
+    if (query.isFetching || refresh.isFetching) return <SkeletonList rowCount={4} />;
     if (!query.data) return <QueryStatus query={query} />;
-    if (!isOnline) {
+    if (!isOnline || refresh.isError) {
       return (
-        <StatusView kind="offline" action={{ label: t('ui:retry'), onPress: query.refetch }} />
+        <StatusView kind="offline" action={{ label: t('ui:retry'), onPress: refresh.refetch }} />
       );
     }
     return (

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useApp, useIsPro } from '@/components/app/runtimeContext';
+import { useIsPro } from '@/components/app/runtimeContext';
 import { BaseMap } from '@/components/map/BaseMap';
 import { PackRow } from '@/components/packs/PackRow';
 import { RestrictionSigns } from '@/components/routes/RestrictionSigns';
@@ -14,7 +13,6 @@ import {
   Badge,
   Button,
   createStyles,
-  describeRequestError,
   IconButton,
   MapButton,
   OfflineBanner,
@@ -23,9 +21,7 @@ import {
   StatRow,
   StatusView,
   Text,
-  useDialog,
   useGoBack,
-  useToast,
   useUnitSystem,
   type SheetHandle,
 } from '@/components/ui';
@@ -36,9 +32,9 @@ import type { MapController } from '@/lib/services/map';
 import { sizes, spacing } from '@/lib/theme';
 import { describeTripDates, describeTripEnds, listTripTotals } from '@/lib/trips/describeTrip';
 import { getBlockingRestrictions, getTripBounds } from '@/lib/trips/tripLegs';
-import { deleteStoredTrip } from '@/lib/trips/tripRepository';
 import type { Trip } from '@/lib/trips/types';
 
+import { DeleteTripButton } from './DeleteTripButton';
 import { StartButton } from './StartButton';
 import { TripBanners } from './TripBanners';
 import { TripLoader } from './TripLoader';
@@ -50,41 +46,6 @@ const SNAP_POINTS = ['22%', `${SHEET_HEIGHT_RATIO * 100}%`, '100%'];
 const DEFAULT_SNAP_INDEX = 1;
 const FOOTER_HEIGHT = 80;
 const POSITION_ZOOM = 13;
-
-function DeleteTripButton({ trip }: { trip: Trip }) {
-  const { t } = useTranslation('trips', { keyPrefix: 'delete' });
-  const app = useApp();
-  const dialog = useDialog();
-  const toast = useToast();
-  const router = useRouter();
-  const deletion = useMutation({
-    mutationFn: () => deleteStoredTrip(app, trip.id),
-    onSuccess: () => {
-      router.dismissTo('/trips');
-      toast.show({ message: t('done') });
-    },
-    onError: (error) => toast.show({ message: describeRequestError(error), tone: 'error' }),
-  });
-
-  async function confirmDeletion() {
-    const isConfirmed = await dialog.confirm({
-      title: t('title', { name: trip.name }),
-      message: t('message'),
-      confirmLabel: t('confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate();
-  }
-  return (
-    <Button
-      label={t('action')}
-      icon="trash-outline"
-      variant="plain"
-      isLoading={deletion.isPending}
-      onPress={confirmDeletion}
-    />
-  );
-}
 
 function TripOverview({ trip }: { trip: Trip }) {
   const { t } = useTranslation(['trips', 'ui']);

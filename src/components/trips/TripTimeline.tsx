@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { Fragment } from 'react';
+import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -114,7 +114,7 @@ function DayHeader({ day }: { day: DrivingDay }) {
 /** The stops in order, with the leg between each two, under a heading for each driving day. */
 export function TripTimeline(props: TripTimelineProps) {
   const { trip, legs } = props;
-  const days = getDrivingDays(trip, legs);
+  const days = useMemo(() => getDrivingDays(trip, legs), [trip, legs]);
   return (
     <View>
       {days[0] && <DayHeader day={days[0]} />}

@@ -5,6 +5,7 @@ import type { CampgroundDetail } from '@/lib/campgrounds/types';
 import type { BoundingBox } from '@/lib/geo/geometry';
 import { decodePolyline, encodePolyline } from '@/lib/geo/polyline';
 import type { Route } from '@/lib/routes/types';
+import { refreshStoredTrip } from '@/lib/trips/tripRepository';
 
 import { readJsonSection } from './packFiles';
 import type { BuiltPack } from './packsApi';
@@ -31,6 +32,8 @@ export async function publishPack(app: App, pack: BuiltPack, directory: string):
   await saveCampgroundDetails(app, details);
   // Pins and park search come from the directory, which may never have synced on this device.
   await getDirectory(app).synchronize();
+  // An update from the downloads screen must not leave the overview with the previous route.
+  await refreshStoredTrip(app, pack.tripId);
   const ready: ReadyPack = {
     ...sections,
     routeId: pack.routeId,

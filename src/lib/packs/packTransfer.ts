@@ -67,6 +67,8 @@ export async function transferPack(app: App, pack: BuiltPack, options: TransferO
   const { directory, allowsCellular, signal, onProgress } = options;
   const missingChunks: Chunk[] = [];
   for (const chunk of listChunks(pack, directory)) {
+    // Hashing a large partial pack takes long enough for Pause to seem broken.
+    if (signal.aborted) throw new Error('The pack transfer was aborted.');
     const storedBytes = await files.readBytes(chunk.path, chunk.fileOffset, chunk.length);
     if (!(await isChunkIntact(files, chunk, storedBytes))) missingChunks.push(chunk);
   }

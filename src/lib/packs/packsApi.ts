@@ -3,7 +3,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import { DownloadError } from './downloadFailure';
 
-export const SUPPORTED_FORMAT_VERSION = 1;
+const SUPPORTED_FORMAT_VERSION = 1;
 
 const BUILD_POLL_INTERVAL_MS = 1_000;
 /** The server gives up on a build after 30 minutes. */

@@ -70,7 +70,7 @@ export function describeMargin(heightM: number, unitSystem: UnitSystem): string 
 }
 
 /** For example, "Avoids 11′0″ bridge on East West Road, +7 min". */
-export function describeAvoidedRestriction(
+function describeAvoidedRestriction(
   restriction: Restriction,
   unitSystem: UnitSystem,
   addedDurationS = 0,

@@ -6,6 +6,7 @@ import { convertToLngLat, createFeatureCollection, createPointFeature } from '@/
 import type { UnitSystem } from '@/lib/units';
 
 import { formatRestrictionSign } from './describeRoute';
+import { getRouteVertices } from './routeVertices';
 import type { Restriction, Route } from './types';
 
 function createLineFeature(kind: string, points: readonly LatLng[]): Feature<LineString> {
@@ -16,8 +17,9 @@ function createLineFeature(kind: string, points: readonly LatLng[]): Feature<Lin
 /** The routes' lines, the stretches that carry a warning and, optionally, a car's shorter ways. */
 export function createRouteLineFeatures(routes: readonly Route[], includesCarRoutes = true) {
   return createFeatureCollection(
-    routes.flatMap(({ polyline, warningDetails, carRoutes }) => {
-      const points = decodePolyline(polyline);
+    routes.flatMap((route) => {
+      const { warningDetails, carRoutes } = route;
+      const points = getRouteVertices(route);
       return [
         ...(includesCarRoutes ? carRoutes : []).map((carRoute) =>
           createLineFeature('car', decodePolyline(carRoute.polyline)),
@@ -62,9 +64,5 @@ export function createSignFeatures(restrictions: readonly Restriction[], unitSys
 
 /** Includes what the route avoids, so that the reason for a detour is in view. */
 export function getRouteBounds(route: Route): BoundingBox {
-  return getBoundingBox([
-    ...decodePolyline(route.polyline),
-    ...route.stops,
-    ...route.avoidedRestrictions,
-  ]);
+  return getBoundingBox([...getRouteVertices(route), ...route.stops, ...route.avoidedRestrictions]);
 }

@@ -1,7 +1,6 @@
 import { fetchAllPages, type ApiClient } from '../api/client';
 import { ApiError, hasErrorStatus } from '../api/errors';
 import type { Schemas } from '../api/types';
-import type { LiveEvent } from '../live/liveClient';
 import { MAX_GPX_SIZE_BYTES } from './limits';
 import type { Trip, TripContent, TripRoute } from './types';
 
@@ -19,12 +18,17 @@ export async function fetchTrips(api: ApiClient, signal?: AbortSignal): Promise<
   );
 }
 
-/** Returns `trips` with `trip` added or updated. */
-export function mergeTrip(trips: readonly Trip[], trip: Trip): Trip[] {
-  return sortTrips([trip, ...trips.filter(({ id }) => id !== trip.id)]);
+/** Resolves to null if the trip has been deleted. */
+export async function fetchTrip(api: ApiClient, id: string): Promise<Trip | null> {
+  try {
+    return await api.get('/trips/{id}', { path: { id } });
+  } catch (error) {
+    if (hasErrorStatus(error, 404)) return null;
+    throw error;
+  }
 }
 
-function sortTrips(trips: Trip[]): Trip[] {
+export function sortTrips(trips: Trip[]): Trip[] {
   return trips.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
 }
 
@@ -43,10 +47,6 @@ export async function deleteTrip(api: ApiClient, id: string): Promise<void> {
   } catch (error) {
     if (!hasErrorStatus(error, 404)) throw error;
   }
-}
-
-export function isTripEvent({ type }: LiveEvent): boolean {
-  return type.startsWith('trip.');
 }
 
 export function fetchTripRoute(

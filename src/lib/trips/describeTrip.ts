@@ -43,14 +43,15 @@ const MAX_STREET_LENGTH_M = 30_000;
 
 /** For example, "2 hr 5 min · 128 mi · via I-40". The road is the one driven furthest. */
 export function describeLeg(leg: RoutedLeg, unitSystem: UnitSystem): string {
+  const maneuvers = getLegManeuvers(leg);
   const distancesByRoad = new Map<string, number>();
-  for (const { roadRefs, roadName, distanceM } of getLegManeuvers(leg)) {
+  for (const { roadRefs, roadName, distanceM } of maneuvers) {
     const road = roadRefs[0]?.replace(/^I /, 'I-') ?? roadName;
     if (road) distancesByRoad.set(road, (distancesByRoad.get(road) ?? 0) + distanceM);
   }
   const [mainRoad] = [...distancesByRoad].sort((first, second) => second[1] - first[1]);
   const driving = describeDriving(leg, unitSystem);
-  const hasMisnamedStep = getLegManeuvers(leg).some(
+  const hasMisnamedStep = maneuvers.some(
     ({ roadRefs, distanceM }) => roadRefs.length === 0 && distanceM > MAX_STREET_LENGTH_M,
   );
   return mainRoad && !hasMisnamedStep ? t('via', { driving, road: mainRoad[0] }) : driving;
@@ -163,13 +164,14 @@ export function listLegNotices(leg: TripLeg, unitSystem: UnitSystem): LegNotice[
     ...describeWarning(warning, unitSystem),
     position: warning,
   }));
-  const avoidances = listAvoidanceNotices(leg.section, unitSystem)
-    .filter(({ restriction }) => isOnLeg(restriction))
-    .map(({ restriction, ...text }): LegNotice => ({
+  const avoidedRestrictions = leg.section.avoidedRestrictions.filter(isOnLeg);
+  const avoidances = listAvoidanceNotices({ ...leg.section, avoidedRestrictions }, unitSystem).map(
+    ({ restriction, ...text }): LegNotice => ({
       kind: 'avoidance',
       ...text,
       position: restriction,
-    }));
+    }),
+  );
   return [...warnings, ...avoidances];
 }
 

@@ -1,5 +1,5 @@
 import { getBearingDeg, getDistanceM, movePoint, type LatLng } from '../geo/geometry';
-import { decodePolyline } from '../geo/polyline';
+import { getRouteVertices } from '../routes/routeVertices';
 import type { RoutedLeg } from './tripLegs';
 
 export type DrivingMeasure = 'distanceM' | 'durationS';
@@ -25,7 +25,7 @@ function findPointAtDistance(points: readonly LatLng[], distanceM: number): LatL
 /** The point reached after driving `amount` on a leg. Speed is constant between two maneuvers. */
 export function findPointOnLeg(leg: RoutedLeg, measure: DrivingMeasure, amount: number): LatLng {
   const { endIndex } = leg.section.legs[leg.sectionLegIndex];
-  const points = decodePolyline(leg.section.polyline);
+  const points = getRouteVertices(leg.section);
   let remainingAmount = amount;
   for (const maneuver of getLegManeuvers(leg)) {
     if (remainingAmount < maneuver[measure]) {

@@ -1,10 +1,9 @@
 import { getBoundingBox, RADIANS_PER_DEGREE, type LatLng } from '../geo/geometry';
-import type { Trip } from './types';
 
 export interface TripOutline {
   /** An SVG path. It is empty while the trip has no complete route. */
   path: string;
-  stops: { id: string; x: number; y: number }[];
+  stops: { x: number; y: number }[];
 }
 
 interface OutlineFrame {
@@ -14,9 +13,12 @@ interface OutlineFrame {
 }
 
 /** Projects a trip's route and stops into a thumbnail, centred and to scale. */
-export function projectTripOutline(trip: Trip, frame: OutlineFrame): TripOutline {
-  const routePoints = trip.routeSummary?.outline ?? [];
-  const [west, south, east, north] = getBoundingBox([...routePoints, ...trip.stops]);
+export function projectTripOutline(
+  routePoints: readonly LatLng[],
+  stops: readonly LatLng[],
+  frame: OutlineFrame,
+): TripOutline {
+  const [west, south, east, north] = getBoundingBox([...routePoints, ...stops]);
   const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const lngScale = Math.cos(center.lat * RADIANS_PER_DEGREE);
   const degreesPerPixel = Math.max(
@@ -33,6 +35,6 @@ export function projectTripOutline(trip: Trip, frame: OutlineFrame): TripOutline
       .map(projectPoint)
       .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
       .join(''),
-    stops: trip.stops.map((stop) => ({ id: stop.id, ...projectPoint(stop) })),
+    stops: stops.map(projectPoint),
   };
 }

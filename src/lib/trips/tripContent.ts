@@ -22,7 +22,7 @@ export function createTripContent(name: string, stops: TripStop[] = []): TripCon
 }
 
 /** The name of a trip that the user has not named, such as "Kingman to Winslow". */
-export function getAutomaticName(stops: readonly TripStop[]): string {
+function getAutomaticName(stops: readonly TripStop[]): string {
   if (stops.length < 2) return i18n.t('trips:untitled');
   const [first, last] = [stops[0], stops[stops.length - 1]].map(({ label }) =>
     label.replace(STATE_SUFFIX_PATTERN, ''),

@@ -5,7 +5,7 @@ import type { ApiClient } from '../api/client';
 import { hasErrorStatus, isTransientError } from '../api/errors';
 import { getBackoffDelayMs } from '../backoff';
 import { i18n } from '../i18n';
-import { createTrip, putTrip } from './api';
+import { createTrip, fetchTrip, putTrip } from './api';
 import { createTripCopy, getTripContent, updateAutomaticName } from './tripContent';
 import type { Trip, TripContent } from './types';
 
@@ -96,15 +96,6 @@ export function createTripEditor(options: TripEditorOptions): TripEditor {
     if (autosaveDelayMs !== undefined) scheduleSave(autosaveDelayMs);
   }
 
-  async function fetchRemoteTrip(): Promise<Trip | null> {
-    try {
-      return await api.get('/trips/{id}', { path: { id: trip.id } });
-    } catch (error) {
-      if (hasErrorStatus(error, 404)) return null;
-      throw error;
-    }
-  }
-
   async function sendContent(content: TripContent): Promise<void> {
     unconfirmedContent = content;
     try {
@@ -114,7 +105,7 @@ export function createTripEditor(options: TripEditorOptions): TripEditor {
       await onTripSaved(savedTrip);
     } catch (error) {
       if (!hasErrorStatus(error, 409) && !hasErrorStatus(error, 404)) throw error;
-      setState({ conflict: { remoteTrip: await fetchRemoteTrip() } });
+      setState({ conflict: { remoteTrip: await fetchTrip(api, trip.id) } });
     }
     unconfirmedContent = null;
     failureCount = 0;

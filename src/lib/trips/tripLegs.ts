@@ -1,5 +1,5 @@
 import { getBoundingBox, type BoundingBox, type LatLng } from '../geo/geometry';
-import { decodePolyline } from '../geo/polyline';
+import { getRouteVertices } from '../routes/routeVertices';
 import type { Restriction, Route } from '../routes/types';
 import type { LegFailure, TripRoute } from './types';
 
@@ -88,6 +88,6 @@ export function getTripBounds(
   stops: readonly LatLng[],
   sections: readonly Route[],
 ): BoundingBox | null {
-  const points = sections.flatMap((section) => decodePolyline(section.polyline)).concat(stops);
+  const points = sections.flatMap(getRouteVertices).concat(stops);
   return points.length === 0 ? null : getBoundingBox(points);
 }

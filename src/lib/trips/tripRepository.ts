@@ -1,29 +1,44 @@
 /** Keeps the phone's stored trips in step with the writes that the server accepts. */
-import type { App } from '../app';
-import { updateCachedList } from '../vehicles/cachedLists';
-import {
-  createTrip,
-  deleteTrip,
-  getTripRouteQueryKey,
-  mergeTrip,
-  putTrip,
-  TRIPS_QUERY_KEY,
-} from './api';
+import { type App, defineAppResource } from '../app';
+import { createTrip, deleteTrip, fetchTripRoute, getTripRouteQueryKey, putTrip } from './api';
 import {
   createTripContent,
   findBestInsertionIndex,
   getTripContent,
   insertStop,
 } from './tripContent';
+import { createTripList } from './tripList';
 import type { Trip, TripStop } from './types';
 
-export function storeTrip(app: App, trip: Trip): Promise<void> {
-  return updateCachedList<Trip>(app, TRIPS_QUERY_KEY, (trips) => mergeTrip(trips, trip));
+export const getTripList = defineAppResource((app) => {
+  const tripList = createTripList(app);
+  let watcherCount = 0;
+  let unsubscribe: () => void;
+
+  /** Follows changes from other devices, with one subscription for all screens. Returns the cleanup. */
+  function watchTrips(): () => void {
+    if (watcherCount++ === 0) {
+      const { handleLiveEvent, refreshTrips } = tripList;
+      unsubscribe = app.live.subscribe({ onEvent: handleLiveEvent, onSubscribed: refreshTrips });
+    }
+    return () => {
+      if (--watcherCount === 0) unsubscribe();
+    };
+  }
+  return { ...tripList, watchTrips };
+});
+
+/** Stores the server's current trip and route, or rejects. */
+export async function refreshStoredTrip(app: App, tripId: string): Promise<void> {
+  await getTripList(app).refreshTrip(tripId);
+  const tripRoute = await fetchTripRoute(app.api, tripId);
+  await app.cache.write(getTripRouteQueryKey(tripId), tripRoute);
+  app.queryClient.setQueryData(getTripRouteQueryKey(tripId), tripRoute);
 }
 
 export async function createStoredTrip(app: App, id: string, name: string, stops: TripStop[]) {
   const trip = await createTrip(app.api, id, createTripContent(name, stops));
-  await storeTrip(app, trip);
+  await getTripList(app).storeTrip(trip);
   return trip;
 }
 
@@ -39,14 +54,12 @@ export async function addStopToTrip(app: App, tripId: string, stop: TripStop): P
       insertStop(getTripContent(trip), stop, index),
     );
   }
-  await storeTrip(app, trip);
+  await getTripList(app).storeTrip(trip);
   return trip;
 }
 
 export async function deleteStoredTrip(app: App, tripId: string): Promise<void> {
   await deleteTrip(app.api, tripId);
   await app.cache.remove(getTripRouteQueryKey(tripId));
-  await updateCachedList<Trip>(app, TRIPS_QUERY_KEY, (trips) =>
-    trips.filter(({ id }) => id !== tripId),
-  );
+  await getTripList(app).removeTrip(tripId);
 }

@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { User } from '@/lib/api/types';
+import { i18n } from '@/lib/i18n';
+import { getPackDownloads } from '@/lib/packs/packDownloads';
 import type { Trip } from '@/lib/trips/types';
 
 import { buildRv, PRO_STANDING } from '../../fakes/api/accounts';
+import { addPackEndpoints } from '../../fakes/api/packs';
 import { buildRestriction } from '../../fakes/api/routes';
 import { addTripEndpoints, buildSection, buildTrip, buildTripRoute } from '../../fakes/api/trips';
 import { renderApp } from '../../support/renderApp';
@@ -29,7 +32,7 @@ test('the list follows a change from another device', async () => {
   await screen.findByText(trip.name);
 
   context.trips.set(trip.id, { ...trip, name: 'Renamed in the browser' });
-  act(() => context.services.network.emitLiveEvent({ type: 'trip.changed' }));
+  act(() => context.services.network.emitLiveEvent({ type: 'trip.changed', tripId: trip.id }));
 
   expect(await screen.findByText('Renamed in the browser')).toBeTruthy();
 });
@@ -53,7 +56,7 @@ test('an expired member cannot start a trip offline', async () => {
   expect(screen.getByRole('button', { name: 'Start navigation' })).toBeDisabled();
 });
 
-test('a stored route warns when the active RV no longer fits it', async () => {
+async function createAppWithTallRv() {
   const context = await createTripsApp();
   const section = buildSection(trip.stops, {
     routeRestrictions: [{ ...buildRestriction({ limitM: 4.2 }), shapeIndex: 1 }],
@@ -62,10 +65,45 @@ test('a stored route warns when the active RV no longer fits it', async () => {
     buildTripRoute(trip.stops, { sections: [section] }),
   );
   context.account.rvs = [buildRv({ name: 'Tall One', heightM: 4.15 })];
+  return context;
+}
 
-  renderApp(context, `/trips/${trip.id}`);
+test('a stored route warns when the active RV no longer fits it', async () => {
+  renderApp(await createAppWithTallRv(), `/trips/${trip.id}`);
 
   expect(await screen.findByText('Tall One doesn’t fit this route')).toBeTruthy();
+});
+
+test('a route that the active RV does not fit is computed again instead of driven', async () => {
+  const context = await createAppWithTallRv();
+  const computeRoute = jest.fn(() => buildSection(trip.stops));
+  context.fakeApi.handle('post', '/routes', computeRoute);
+  context.services.location.emitFix(trip.stops[0]);
+  renderApp(context, `/trips/${trip.id}`);
+  await screen.findByText('Tall One doesn’t fit this route');
+
+  await pressButton('Start navigation');
+  fireEvent.press((await screen.findAllByText(/ away$/))[0]);
+
+  await screen.findByText(i18n.t('guidance:firstDrive.title'));
+  expect(computeRoute).toHaveBeenCalledWith(
+    expect.objectContaining({ body: expect.objectContaining({ heightM: 4.15 }) }),
+  );
+});
+
+test('deleting a trip deletes its offline maps', async () => {
+  const context = await createTripsApp();
+  addPackEndpoints(context.fakeApi);
+  const request = { tripId: trip.id, tripName: trip.name, allowsCellular: true };
+  await getPackDownloads(context.app).startDownload(request);
+  renderApp(context, `/trips/${trip.id}`);
+  await screen.findByText(/^Ready offline/);
+
+  await pressButton('Delete trip');
+  await pressButton('Delete');
+
+  await screen.findByText('Trip deleted');
+  expect(context.services.files.contents.size).toBe(0);
 });
 
 test('the editor reorders and removes stops, then returns to the overview', async () => {

@@ -7,6 +7,7 @@ import type { Place } from '@/lib/search/placesApi';
 
 import { createApiError, type FakeApi } from './fakeApi';
 import { buildRoute } from './routes';
+import { buildTrip, buildTripRoute } from './trips';
 
 export const CHUNK_SIZE_BYTES = 1024;
 
@@ -50,10 +51,10 @@ function buildPack(changes: Partial<PackContent>) {
     sizeBytes,
     manifest: { formatVersion, chunkSizeBytes: CHUNK_SIZE_BYTES, sections },
   };
-  return { pack, file: Buffer.concat(sectionBytes.map(([, bytes]) => bytes)) };
+  return { pack, route, file: Buffer.concat(sectionBytes.map(([, bytes]) => bytes)) };
 }
 
-/** Serves one pack for every trip. */
+/** Serves one pack and its route for every trip. */
 export function addPackEndpoints(fakeApi: FakeApi, content: Partial<PackContent> = {}) {
   const server = {
     ...buildPack(content),
@@ -70,6 +71,10 @@ export function addPackEndpoints(fakeApi: FakeApi, content: Partial<PackContent>
     nextUpdatedSince: null,
     hasMore: false,
   }));
+  fakeApi.handle('get', '/trips/{id}', ({ path }) => buildTrip({ id: path.id }));
+  fakeApi.handle('post', '/trips/{id}/route', () =>
+    buildTripRoute([], { sections: [server.route] }),
+  );
   fakeApi.handle('get', '/packs/estimate', () => server.pack);
   fakeApi.handle('post', '/packs', ({ body }) => ({ ...server.pack, tripId: body.tripId }));
   fakeApi.handleRaw('get', '/packs/{id}/file', async ({ headers }, { id }) => {

@@ -1,8 +1,8 @@
 import { getDetailQueryKey } from '@/lib/campgrounds/detailCache';
 import { getPackDownloads } from '@/lib/packs/packDownloads';
 import { getSectionPath } from '@/lib/packs/packFiles';
-import { readPackRoute } from '@/lib/packs/packRoute';
 import { getPackStore } from '@/lib/packs/packStore';
+import { getTripRouteQueryKey } from '@/lib/trips/api';
 
 import { createApiError } from '../../fakes/api/fakeApi';
 import {
@@ -53,13 +53,23 @@ async function createScenario(content: Partial<PackContent> = {}) {
 }
 
 describe('a complete download', () => {
-  test('stores the tiles and the route', async () => {
-    const { app, download, readReadyTiles } = await createScenario();
+  test('stores the tiles', async () => {
+    const { download, readReadyTiles } = await createScenario();
 
     await download();
 
     expect(await readReadyTiles()).toEqual(buildTiles(4));
-    expect(await readPackRoute(app, REQUEST.tripId)).toEqual(buildRoute());
+  });
+
+  test("replaces the trip's stored route with the one that the update was built for", async () => {
+    const { app, server, download } = await createScenario();
+    await download();
+    server.replacePack({ route: buildRoute({ id: 'route-2' }) });
+
+    await download();
+
+    const storedRoute = await app.cache.read(getTripRouteQueryKey(REQUEST.tripId));
+    expect(storedRoute).toMatchObject({ sections: [{ id: 'route-2' }] });
   });
 
   test('makes the campground details readable offline', async () => {

@@ -1,6 +1,6 @@
+import type { App } from '@/lib/app';
 import type { CampgroundDetail } from '@/lib/campgrounds/types';
 import { readJsonSection } from '@/lib/packs/packFiles';
-import { readPackRoute } from '@/lib/packs/packRoute';
 import { getPackStore, listReadyPacks } from '@/lib/packs/packStore';
 import { requestRoute } from '@/lib/routes/requestRoute';
 import type { Route } from '@/lib/routes/types';
@@ -14,6 +14,11 @@ const MILL_ROAD_STOPS = [
   { lat: 38.64855, lng: -116.19481 },
 ];
 
+async function readPackRoute(app: App): Promise<Route> {
+  const [pack] = listReadyPacks(await getPackStore(app).loadState());
+  return readJsonSection<Route>(app.services.files, pack, 'route');
+}
+
 function isOnBypass({ maneuvers }: Route): boolean {
   return maneuvers.some(({ instruction }) => instruction.includes('Bypass Road'));
 }
@@ -21,12 +26,12 @@ function isOnBypass({ maneuvers }: Route): boolean {
 test('the stored route is readable', async () => {
   const { app } = await openStoredPhone();
 
-  expect(await readPackRoute(app, TRIP_ID)).toMatchObject({ tripId: TRIP_ID, distanceM: 8371 });
+  expect(await readPackRoute(app)).toMatchObject({ tripId: TRIP_ID, distanceM: 8371 });
 });
 
 test('the road graph yields a new route', async () => {
   const { app } = await openStoredPhone();
-  const { stops, vehicle } = (await readPackRoute(app, TRIP_ID))!;
+  const { stops, vehicle } = await readPackRoute(app);
 
   const route = await requestRoute(app, { ...vehicle, stops: [...stops].reverse() });
 

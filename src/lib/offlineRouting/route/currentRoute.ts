@@ -1,6 +1,7 @@
 /** The route being driven: which of its parts the request's vehicle may keep, and where to rejoin. */
 import { getBearingDeg, getDistanceM, getTurnAngleDeg, type LatLng } from '@/lib/geo/geometry';
-import { decodePolyline, encodePolyline } from '@/lib/geo/polyline';
+import { encodePolyline } from '@/lib/geo/polyline';
+import { getRouteVertices } from '@/lib/routes/routeVertices';
 
 import { convertLatToUnits, convertLngToUnits, ROUNDABOUT } from '../graph/format';
 import { measureLengthM, projectOntoLine } from '../graph/lines';
@@ -39,7 +40,7 @@ export class CurrentRoute {
   private readonly closedIndexes: number[];
 
   constructor({ route, shapeIndex }: RouteProgress, request: RouteRequest) {
-    const points = decodePolyline(route.polyline);
+    const points = [...getRouteVertices(route)];
     const violations = findRouteViolations(route, request).filter(
       (violation) => violation.shapeIndex >= shapeIndex,
     );

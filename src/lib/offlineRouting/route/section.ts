@@ -17,7 +17,7 @@ export function sumManeuvers(maneuvers: Maneuver[], field: 'distanceM' | 'durati
 }
 
 /** Applies `mapIndex` to every index of the lists. */
-export function mapIndexes(lists: IndexedLists, mapIndex: (index: number) => number): IndexedLists {
+function mapIndexes(lists: IndexedLists, mapIndex: (index: number) => number): IndexedLists {
   const mapPoint = <T extends { shapeIndex: number }>(item: T): T => ({
     ...item,
     shapeIndex: mapIndex(item.shapeIndex),
