@@ -12,7 +12,6 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'flatbush',
   'flatqueue',
-  'pbf',
 ];
 
 const sharedOptions = {

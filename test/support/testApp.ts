@@ -33,8 +33,9 @@ export async function createTestRuntime(options: TestOptions = {}) {
   runtime.store.subscribe(({ app }) => app && disableGarbageCollection(app.queryClient));
   addCleanup(async () => {
     fakeApi.isReachable = true;
-    await runtime.store.getState().app?.close();
     runtime.connectivity.stop();
+    await runtime.applySession();
+    await runtime.store.getState().app?.close();
   });
   await runtime.start();
 

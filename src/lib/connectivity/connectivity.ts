@@ -10,12 +10,14 @@ export interface Connectivity {
   onReconnect(listener: () => void): () => void;
   /** Asks the server for its health. The result arrives through `reportReachability`. */
   probeServer(): Promise<void>;
+  /** Ends the periodic probes for good. */
   stop(): void;
 }
 
 export function createConnectivity(requestHealth: () => Promise<unknown>): Connectivity {
   const store = createStore(() => ({ isOnline: true }));
   let probeTimer: ReturnType<typeof setInterval> | undefined;
+  let isStopped = false;
 
   async function probeServer(): Promise<void> {
     await requestHealth().catch(() => undefined);
@@ -24,7 +26,7 @@ export function createConnectivity(requestHealth: () => Promise<unknown>): Conne
   function reportReachability(isReachable: boolean): void {
     if (isReachable === store.getState().isOnline) return;
     clearInterval(probeTimer);
-    probeTimer = isReachable ? undefined : setInterval(probeServer, PROBE_INTERVAL_MS);
+    if (!isReachable && !isStopped) probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
     store.setState({ isOnline: isReachable });
   }
 
@@ -34,6 +36,9 @@ export function createConnectivity(requestHealth: () => Promise<unknown>): Conne
     reportReachability,
     onReconnect: (listener) => store.subscribe(({ isOnline }) => isOnline && listener()),
     probeServer,
-    stop: () => clearInterval(probeTimer),
+    stop() {
+      isStopped = true;
+      clearInterval(probeTimer);
+    },
   };
 }
