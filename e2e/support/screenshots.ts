@@ -1,11 +1,14 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+
+import { findSeriousViolations } from './accessibility';
 
 const ANIMATION_SETTLE_MS = 600;
 
 /** Imitates the system text size. A phone caps titles and tab labels, which this does not. */
 function scaleText(scale: number): void {
-  const elements = Array.from(document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea'))
+  const texts = Array.from(document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea'));
+  const articleBody = document.querySelector('iframe')?.contentDocument?.body;
+  const elements = [...texts, ...(articleBody ? [articleBody] : [])]
     .filter((element) => !element.dataset.isScaled && element.ariaHidden !== 'true')
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
@@ -14,19 +17,8 @@ function scaleText(scale: number): void {
   for (const { element, fontSize, lineHeight } of elements) {
     element.dataset.isScaled = 'true';
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    element.style.lineHeight = String(parseFloat(lineHeight) / parseFloat(fontSize));
   }
-}
-
-async function findSeriousViolations(page: Page): Promise<string[]> {
-  // react-native-web removes the role of a modal that another modal covers, but not aria-modal.
-  const axe = new AxeBuilder({ page }).exclude('[aria-modal]:not([role])');
-  // axe cannot run in the article reader's iframe, which allows no scripts.
-  axe.exclude('iframe');
-  const { violations } = await axe.analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
 /** Saves `screenshots/<name>.<theme>.png`. With AXE set, serious violations fail the test. */

@@ -16,7 +16,7 @@ const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'u
 function buildStyleSheet({ colors, fontScale }: DocumentOptions): string {
   return `
     html { background: ${colors.background}; color: ${colors.text}; -webkit-text-size-adjust: none; }
-    body { max-width: 640px; margin: 0 auto; padding: 4px 20px 64px; overflow-wrap: break-word;
+    body { max-width: 608px; margin: 0 auto; padding: 16px 20px 64px; overflow-wrap: break-word;
       font: ${BASE_FONT_SIZE * fontScale}px/1.6 -apple-system, Roboto, system-ui, sans-serif; }
     h1 { margin: 0.2em 0 0.4em; font-size: min(1.7em, 11vw); line-height: 1.15; font-weight: 800; }
     h2, h3 { margin: 1.6em 0 0.4em; font-size: 1.2em; line-height: 1.3; }
@@ -31,9 +31,17 @@ function buildStyleSheet({ colors, fontScale }: DocumentOptions): string {
     li::marker { color: ${colors.accentText}; font-weight: 700; }
     blockquote { margin: 1.2em 0; padding: 1px 1em; border-radius: 14px; background: ${colors.accentTint}; }
     pre { white-space: pre-wrap; }
-    table { width: 100%; table-layout: fixed; border-collapse: collapse; font-size: 0.85em; line-height: 1.35; }
+    .table-scroller { overflow-x: auto; }
+    table { width: 100%; border-collapse: collapse; font-size: 0.85em; line-height: 1.35; }
     th, td { padding: 0.65em 0.6em 0.65em 0; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: top; }
     th { border-color: ${colors.borderStrong}; color: ${colors.textSecondary}; }`;
+}
+
+/** A table that is wider than the screen scrolls sideways, so that it splits no word. */
+function wrapTables(bodyHtml: string): string {
+  return bodyHtml
+    .replaceAll('<table>', '<div class="table-scroller" tabindex="0"><table>')
+    .replaceAll('</table>', '</table></div>');
 }
 
 /** A self-contained page. Its policy allows no script and no network request. */
@@ -50,5 +58,5 @@ export function buildArticleDocument(article: Article, options: DocumentOptions)
     <p class="eyebrow">${escapeHtml(options.eyebrow)}</p>
     <h1>${title}</h1>
     <p class="summary">${escapeHtml(article.summary)}</p>
-    </header><main>${article.bodyHtml}</main></body></html>`;
+    </header><main>${wrapTables(article.bodyHtml)}</main></body></html>`;
 }
