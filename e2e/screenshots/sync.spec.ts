@@ -1,4 +1,6 @@
 import type { QueuedWrite } from '../../src/lib/queue/types';
+import { buildTicket } from '../../test/fakes/api/support';
+import { stubResponse } from '../maintenance/responses';
 import { createAccount, openSignedIn } from '../support/accounts';
 import { goOffline } from '../support/connection';
 import { expect, test } from '../support/fixtures';
@@ -38,4 +40,12 @@ test('unknown link', async ({ page }) => {
   await openSignedIn(page, await createAccount(), '/no-such-screen');
   await expect(page.getByText('That link leads nowhere')).toBeVisible();
   await captureScreenshot(page, 'app/not-found');
+});
+
+test('a screen that fails to render', async ({ page }) => {
+  const ticket = buildTicket({ createdAt: 'not a date' });
+  await stubResponse(page, '/tickets', { json: { results: [ticket], next: null } });
+  await openSignedIn(page, await createAccount(), '/support');
+  await expect(page.getByText('This screen ran into a problem')).toBeVisible();
+  await captureScreenshot(page, 'app/crash');
 });

@@ -17,6 +17,7 @@ export interface Runtime extends Connection {
   services: Services;
   settings: SettingsStore;
   store: StoreApi<RuntimeState>;
+  /** Restores the stored sign-in. Call it again to retry after `storageFailed`. */
   start(): Promise<void>;
   /** Opens the signed-in user's storage, or closes it after a sign-out. */
   applySession(): Promise<void>;
@@ -24,11 +25,21 @@ export interface Runtime extends Connection {
   deleteAccount(): Promise<void>;
 }
 
+/** Holds the id of a user who asked for deletion, until their data on this device is erased. */
+const DELETED_USER_KEY = 'session.deletedUserId';
+
 async function eraseUserData(services: Services, userId: string): Promise<void> {
   const keyValueStore = createUserKeyValueStore(services.keyValueStore, userId);
   for (const key of await keyValueStore.getAllKeys()) await keyValueStore.removeItem(key);
   await services.files.deleteDirectory(`users/${userId}`);
   await services.sqlite.deleteDatabase(getUserDatabaseName(userId));
+}
+
+async function eraseDeletedUserData(services: Services): Promise<void> {
+  const userId = await services.keyValueStore.getItem(DELETED_USER_KEY);
+  if (userId === null) return;
+  await eraseUserData(services, userId);
+  await services.keyValueStore.removeItem(DELETED_USER_KEY);
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -38,24 +49,35 @@ export function createRuntime(services: Services): Runtime {
   const settings = createSettingsStore(services.keyValueStore);
   const mutex = new Mutex();
 
-  function applySession(): Promise<void> {
-    return mutex.runExclusive(async () => {
-      const { user } = session.store.getState();
-      const previousApp = store.getState().app;
-      if (previousApp !== null && previousApp.userId === user?.id) return;
-      if (previousApp !== null || user === null) store.setState({ status: 'signedOut', app: null });
-      await previousApp?.close();
-      if (user === null) return;
-      try {
-        const app = await openApp({ services, settings, connection, user });
-        startSynchronization(app);
-        store.setState({ status: 'signedIn', app });
-      } catch (error) {
-        console.error('Opening the local storage failed', error);
-        store.setState({ status: 'storageFailed', app: null });
-      }
-    });
+  function reportStorageFailure(error: unknown): void {
+    console.error('Opening the local storage failed', error);
+    store.setState({ status: 'storageFailed', app: null });
   }
+
+  async function switchApp(): Promise<void> {
+    const { user } = session.store.getState();
+    const previousApp = store.getState().app;
+    if (previousApp !== null && previousApp.userId === user?.id) return;
+    if (previousApp !== null || user === null) store.setState({ status: 'signedOut', app: null });
+    await previousApp?.close();
+    if (user === null) return eraseDeletedUserData(services);
+    const app = await openApp({ services, settings, connection, user });
+    startSynchronization(app);
+    store.setState({ status: 'signedIn', app });
+  }
+
+  function applySession(): Promise<void> {
+    return mutex.runExclusive(switchApp).catch(reportStorageFailure);
+  }
+
+  async function restoreSession(): Promise<void> {
+    await settings.persist.rehydrate();
+    await session.restore();
+    void session.revokePendingToken();
+  }
+
+  session.store.subscribe(applySession);
+  services.network.onChange(connectivity.probeServer);
 
   return {
     ...connection,
@@ -63,20 +85,15 @@ export function createRuntime(services: Services): Runtime {
     settings,
     store,
     applySession,
-    async start() {
-      await Promise.all([session.restore(), settings.persist.rehydrate()]);
-      session.store.subscribe(applySession);
-      services.network.onChange(connectivity.probeServer);
-      void session.revokePendingToken();
-      await applySession();
-    },
+    start: () => restoreSession().then(applySession, reportStorageFailure),
     async deleteAccount() {
       const userId = session.store.getState().user?.id;
       if (userId === undefined) return;
+      // Stored first: after a lost response, the server's next refusal signs out, which erases.
+      await services.keyValueStore.setItem(DELETED_USER_KEY, userId);
       await api.delete('/me');
       await session.signOut();
       await applySession();
-      await eraseUserData(services, userId);
     },
   };
 }

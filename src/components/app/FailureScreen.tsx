@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, StatusView } from '@/components/ui';
@@ -10,7 +10,8 @@ interface FailureScreenProps {
 
 export function FailureScreen({ kind, onRetry }: FailureScreenProps) {
   const { t } = useTranslation(['common', 'ui']);
-  const canGoBack = kind === 'crash' && router.canGoBack();
+  const isOnMap = usePathname() === '/';
+  const canGoBack = kind === 'crash' && !isOnMap;
   return (
     <Screen title={t('ui:appName')} variant={canGoBack ? 'stack' : 'root'}>
       <StatusView

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { GuidanceHost } from '@/components/guidance/GuidanceHost';
 import { UiProvider, useTheme, useUiFonts } from '@/components/ui';
 
+import { BackToTabsFallback } from './BackToTabsFallback';
 import { FailureScreen } from './FailureScreen';
 import { useRuntime } from './runtimeContext';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -37,7 +38,7 @@ function RootStack() {
 }
 
 export function RootLayout() {
-  const { store, services, settings, applySession } = useRuntime();
+  const { store, services, settings, start } = useRuntime();
   const status = useStore(store, (state) => state.status);
   const isReady = useUiFonts() && status !== 'starting';
 
@@ -49,8 +50,9 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView>
       <UiProvider settings={settings}>
+        <BackToTabsFallback />
         {status === 'storageFailed' ? (
-          <FailureScreen kind="storage" onRetry={applySession} />
+          <FailureScreen kind="storage" onRetry={start} />
         ) : (
           <RootStack />
         )}

@@ -1,5 +1,6 @@
-import { Redirect, usePathname } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { Redirect, useFocusEffect, useNavigation, usePathname } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { create, useStore } from 'zustand';
 
 import { useRuntime } from './runtimeContext';
@@ -11,12 +12,24 @@ const RV_SETUP_ROUTE = 'rv/setup';
 /** A trip link that was opened before sign-in. It opens once the user has an RV. */
 const useDeferredLink = create<{ path: string | null }>(() => ({ path: null }));
 
+/** Makes `routeName` the only screen, so that no earlier one waits beneath it. */
+function ResetHistory({ routeName }: { routeName: string }) {
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(
+      () => navigation.dispatch(CommonActions.reset({ routes: [{ name: routeName }] })),
+      [navigation, routeName],
+    ),
+  );
+  return null;
+}
+
 function RedirectToSignIn() {
   const pathname = usePathname();
   useEffect(() => {
     if (pathname.startsWith('/trips/')) useDeferredLink.setState({ path: pathname });
   }, [pathname]);
-  return <Redirect href="/sign-in" />;
+  return <ResetHistory routeName={SIGN_IN_ROUTE} />;
 }
 
 export function takeDeferredLink(): string | null {
@@ -32,7 +45,7 @@ export function ScreenGuard({ routeName, children }: { routeName: string; childr
   const hasRv = useStore(session.store, ({ user }) => user?.activeRvId !== null);
 
   if (app === null) return routeName === SIGN_IN_ROUTE ? children : <RedirectToSignIn />;
-  if (!hasRv && routeName !== RV_SETUP_ROUTE) return <Redirect href="/rv/setup" />;
+  if (!hasRv && routeName !== RV_SETUP_ROUTE) return <ResetHistory routeName={RV_SETUP_ROUTE} />;
   if (routeName === SIGN_IN_ROUTE) return <Redirect href="/" />;
   return (
     <SignedInProvider key={app.userId} app={app}>
