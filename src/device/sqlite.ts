@@ -12,5 +12,9 @@ export const sqlite: SqliteService = {
       close: () => database.closeAsync(),
     };
   },
-  deleteDatabase: (name) => deleteDatabaseAsync(name),
+  async deleteDatabase(name) {
+    // The library rejects a missing file, which a repeated deletion finds. Opening creates it.
+    await (await openDatabaseAsync(name)).closeAsync();
+    await deleteDatabaseAsync(name);
+  },
 };

@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { createApiClient, type SendRequest } from './api/client';
 import type { Connection } from './api/connection';
@@ -68,7 +69,12 @@ export async function openApp({ services, settings, connection, user }: AppOptio
     api,
     userId: user.id,
     getUser: () => (isSignedIn() && session.store.getState().user) || user,
-    reloadUser: async () => session.setUser(await api.get('/me')),
+    async reloadUser() {
+      const previousUser = app.getUser();
+      const fetchedUser = await api.get('/me');
+      // After a change during the request, the response may be the older of the two.
+      return shallow(previousUser, app.getUser()) ? session.setUser(fetchedUser) : app.reloadUser();
+    },
     keyValueStore,
     database,
     cache: await openResponseCache(database, connectivity),

@@ -39,7 +39,7 @@ interface UntypedOptions {
   timeoutMs?: number;
 }
 
-export function fillPathTemplate(template: string, values: UntypedOptions['path'] = {}): string {
+function fillPathTemplate(template: string, values: UntypedOptions['path'] = {}): string {
   return template.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(values[name]));
 }
 

@@ -22,8 +22,9 @@ function isApiResponse(response: AxiosResponse): boolean {
 
 function createApiError(response: AxiosResponse): ApiError {
   const body = response.data?.code ? response.data : { code: 'http_error', detail: '' };
-  const retryAfter = response.headers['retry-after'];
-  return new ApiError(response.status, body, retryAfter ? Number(retryAfter) : null);
+  // A proxy may send a date instead of seconds.
+  const retryAfterS = Number(response.headers['retry-after']) || null;
+  return new ApiError(response.status, body, retryAfterS);
 }
 
 /** An axios instance that rejects with ApiError or UnreachableError, and reports reachability. */

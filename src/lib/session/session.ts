@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { AxiosRequestConfig } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -45,6 +46,8 @@ export function createSignedOutError(): ApiError {
 export function createSession({ send, keyValueStore, secureStore }: SessionDependencies): Session {
   const publicApi = createApiClient(send);
   const store = createStore<SessionState>(() => ({ isRestored: false, user: null }));
+  // A response that arrives during a sign-out must not store the user again.
+  const storageMutex = new Mutex();
   let accessToken: string | null = null;
   let pendingRefresh: Promise<string> | null = null;
 
@@ -73,12 +76,15 @@ export function createSession({ send, keyValueStore, secureStore }: SessionDepen
       const refreshToken = await secureStore.getItem(REFRESH_TOKEN_KEY);
       if (userId === undefined || refreshToken === null) throw createSignedOutError();
       const signIn = await publicApi.post('/auth/refresh', { body: { refreshToken } });
-      if (!isSameUser()) throw createSignedOutError();
-      await storeSignIn(signIn);
+      await storageMutex.runExclusive(async () => {
+        if (!isSameUser()) throw createSignedOutError();
+        await storeSignIn(signIn);
+      });
       return signIn.accessToken;
     } catch (error) {
       // Only the server's refusal ends a session. Any time without signal does not.
-      if (hasErrorStatus(error, 401) && userId !== undefined && isSameUser()) await clearSignIn();
+      if (hasErrorStatus(error, 401) && userId !== undefined && isSameUser())
+        await storageMutex.runExclusive(clearSignIn);
       throw error;
     }
   }
@@ -127,17 +133,21 @@ export function createSession({ send, keyValueStore, secureStore }: SessionDepen
       await publicApi.post('/auth/code', { body: { email } });
     },
     async verifyCode(email, code) {
-      await storeSignIn(await publicApi.post('/auth/verify', { body: { email, code } }));
+      const signIn = await publicApi.post('/auth/verify', { body: { email, code } });
+      await storageMutex.runExclusive(() => storeSignIn(signIn));
     },
     async signOut() {
-      const refreshToken = await secureStore.getItem(REFRESH_TOKEN_KEY);
-      if (refreshToken !== null) await secureStore.setItem(UNREVOKED_TOKEN_KEY, refreshToken);
-      await clearSignIn();
+      await storageMutex.runExclusive(async () => {
+        const refreshToken = await secureStore.getItem(REFRESH_TOKEN_KEY);
+        if (refreshToken !== null) await secureStore.setItem(UNREVOKED_TOKEN_KEY, refreshToken);
+        await clearSignIn();
+      });
       void revokePendingToken();
     },
-    async setUser(user) {
-      if (user.id === store.getState().user?.id) await storeUser(user);
-    },
+    setUser: (user) =>
+      storageMutex.runExclusive(async () => {
+        if (user.id === store.getState().user?.id) await storeUser(user);
+      }),
     getAccessToken,
     refreshAccessToken,
     send: sendWithToken,

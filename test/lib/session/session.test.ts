@@ -1,4 +1,5 @@
 import { UnreachableError } from '@/lib/api/errors';
+import { USER_KEY } from '@/lib/session/session';
 
 import { VALID_CODE } from '../../fakes/api/accounts';
 import { createApiError } from '../../fakes/api/fakeApi';
@@ -106,4 +107,76 @@ test('account deletion erases the database, files and queue on the phone', async
   expect(services.sqlite.databases.size).toBe(0);
   expect(await services.files.listDirectory('users')).toEqual([]);
   expect((await services.keyValueStore.getAllKeys()).join()).not.toContain('user');
+});
+
+test('account deletion erases the phone even when its response is lost', async () => {
+  const context = await createTestApp();
+  const { app, runtime, services, fakeApi } = context;
+  await app.queue.enqueue(TIP);
+  fakeApi.handle('delete', '/me', () => Promise.reject(new Error('timeout')));
+  await expect(runtime.deleteAccount()).rejects.toThrow(UnreachableError);
+  refuseNextRequests(context, 1);
+  fakeApi.handle('post', '/auth/refresh', () => {
+    throw createApiError(401, 'invalid_refresh_token');
+  });
+
+  await expect(app.api.get('/rvs')).rejects.toMatchObject({ status: 401 });
+  await runtime.applySession();
+
+  expect(services.sqlite.databases.size).toBe(0);
+  expect(await services.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test('a user that arrives during a sign-out is not stored again', async () => {
+  const { runtime, services, account } = await createTestApp();
+  const { removeItem } = services.keyValueStore;
+  jest.spyOn(services.keyValueStore, 'removeItem').mockImplementationOnce(async (key) => {
+    await removeItem(key);
+    void runtime.session.setUser(account.user);
+  });
+
+  await runtime.session.signOut();
+  await runtime.applySession();
+
+  expect(await services.keyValueStore.getItem(USER_KEY)).toBeNull();
+});
+
+test('a slow reload of the user does not undo a newer choice of RV', async () => {
+  const { app, fakeApi, account } = await createTestApp();
+  fakeApi.handle('get', '/me', async () => {
+    const userAtRequest = account.user;
+    account.user = { ...account.user, activeRvId: 'rv-2' };
+    await app.session.setUser(account.user);
+    return userAtRequest;
+  });
+
+  await app.reloadUser();
+
+  expect(app.getUser().activeRvId).toBe('rv-2');
+});
+
+test('a failed read of the stored sign-in can be retried', async () => {
+  const { runtime, services } = await createTestRuntime();
+  const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  const getItem = jest.spyOn(services.keyValueStore, 'getItem');
+  getItem.mockRejectedValue(new Error('disk I/O error'));
+
+  await runtime.start();
+  expect(runtime.store.getState().status).toBe('storageFailed');
+  expect(logError).toHaveBeenCalledTimes(1);
+
+  getItem.mockRestore();
+  await runtime.start();
+  expect(runtime.store.getState().status).toBe('signedOut');
+});
+
+test('a Retry-After date is ignored', async () => {
+  const { app, fakeApi } = await createTestApp();
+  const headers = {
+    'content-type': 'application/json',
+    'retry-after': 'Fri, 31 Dec 2027 23:59:59 GMT',
+  };
+  fakeApi.handleRaw('get', '/rvs', () => ({ status: 503, data: {}, headers }));
+
+  await expect(app.api.get('/rvs')).rejects.toMatchObject({ retryAfterS: null });
 });
