@@ -31,5 +31,5 @@ export function runManagementCommand(command: string, output: 'inherit' | 'pipe'
 /** The shell command that starts the API from the server directory. */
 export function getApiCommand(host: string, port: number): string {
   const options = `--host ${host} --port ${port} --no-access-log --no-proxy-headers --log-level warning`;
-  return `DJANGO_SETTINGS_MODULE=dev.settings .venv/bin/python -m uvicorn config.asgi:application ${options} --timeout-graceful-shutdown 1`;
+  return `DJANGO_SETTINGS_MODULE=dev.settings .venv/bin/python -m uvicorn config.asgi:application ${options} --ws-max-size 65536 --timeout-graceful-shutdown 1`;
 }
