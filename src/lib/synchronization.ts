@@ -1,6 +1,12 @@
 import type { App } from './app';
 import { trackVoiceRateWrites } from './guidance/voiceRate';
+import { storeMaintenanceResult } from './maintenance/maintenanceRepository';
 import { watchContributions } from './reviews/watchContributions';
+import { storeTicketResult } from './support/tickets';
+import { storeRvResult } from './vehicles/rvRepository';
+
+/** Each keeps an accepted write visible if the signal drops before its list is fetched again. */
+const RESULT_HANDLERS = [storeRvResult, storeMaintenanceResult, storeTicketResult];
 
 /** Keeps the queue, the user and the visible queries in step with the server. */
 export function startSynchronization(app: App): void {
@@ -24,6 +30,8 @@ export function startSynchronization(app: App): void {
       ),
     ),
   );
+  for (const storeResult of RESULT_HANDLERS)
+    queue.onSent((write, response) => storeResult(app, write, response));
   watchContributions(app);
   trackVoiceRateWrites(app);
   app.live.subscribe({

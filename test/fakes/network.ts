@@ -2,7 +2,7 @@ import type { LiveEvent } from '@/lib/live/liveClient';
 import type { NetworkService } from '@/lib/services/network';
 
 /** Plays the server's side of the `/live` protocol. */
-export class FakeSocket {
+class FakeSocket {
   onopen: (() => void) | null = null;
   onmessage: ((message: { data: string }) => void) | null = null;
   onclose: ((event: { code: number }) => void) | null = null;

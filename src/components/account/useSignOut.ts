@@ -34,6 +34,7 @@ export function useSignOut(): () => Promise<void> {
       for (const { id } of [...getWrites()].reverse()) await queue.discard(id);
     }
     if (choice === 'sync') {
+      toast.show({ message: t('syncing') });
       await queue.flush();
       if (getWrites().length > 0) toast.show({ message: t('syncFailed'), tone: 'error' });
     }

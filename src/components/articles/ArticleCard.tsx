@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, createStyles, Icon, Text } from '@/components/ui';
+import { Card, createStyles, Icon, Text, useIsTextCrowded } from '@/components/ui';
 import type { ArticleSummary } from '@/lib/articles/articles';
 import { radii, spacing } from '@/lib/theme';
 
@@ -16,14 +16,16 @@ export function ArticleCard({ article, isFeatured }: ArticleCardProps) {
   const { t } = useTranslation('articles');
   const styles = useStyles();
   const topic = t(`topics.${article.topic}`);
+  const isTextCrowded = useIsTextCrowded();
+  const hasWideCover = isFeatured || isTextCrowded;
   return (
     <Card
       isPadded={false}
       accessibilityLabel={`${article.title}, ${topic}`}
       onPress={() => router.push(`/articles/${article.id}`)}
-      style={!isFeatured && styles.row}
+      style={!hasWideCover && styles.row}
     >
-      <View style={[styles.cover, isFeatured ? styles.wideCover : styles.squareCover]}>
+      <View style={[styles.cover, hasWideCover ? styles.wideCover : styles.squareCover]}>
         {article.coverUrl ? (
           <Image
             source={article.coverUrl}
@@ -35,7 +37,7 @@ export function ArticleCard({ article, isFeatured }: ArticleCardProps) {
           <Icon name="book-outline" size={32} color="accentText" />
         )}
       </View>
-      <View style={isFeatured ? styles.featuredText : styles.rowText}>
+      <View style={hasWideCover ? styles.stackedText : styles.rowText}>
         <Text variant="meta" color="accentText">
           {t('eyebrow', { topic, minutes: article.readingMinutes })}
         </Text>
@@ -58,6 +60,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   wideCover: { aspectRatio: 9 / 5 },
   squareCover: { width: 92, height: 92, borderRadius: radii.md },
-  featuredText: { gap: spacing.xs, padding: spacing.lg },
+  stackedText: { gap: spacing.xs, padding: spacing.lg },
   rowText: { flex: 1, gap: spacing.xxs },
 }));

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -6,14 +5,13 @@ import { ScrollView, View } from 'react-native';
 import {
   Chip,
   createStyles,
-  ListGap,
+  QueryStatus,
   Screen,
+  ScreenList,
   SearchField,
   SkeletonList,
   StatusView,
-  useListContentStyle,
 } from '@/components/ui';
-import { UnreachableError } from '@/lib/api/errors';
 import { ARTICLE_TOPICS, type ArticleTopic } from '@/lib/articles/articles';
 import { spacing } from '@/lib/theme';
 
@@ -23,9 +21,8 @@ import { useArticles } from './useArticles';
 const MAX_SEARCH_LENGTH = 100;
 
 export function ArticleListScreen() {
-  const { t } = useTranslation(['articles', 'ui']);
+  const { t } = useTranslation('articles');
   const styles = useStyles();
-  const listContentStyle = useListContentStyle();
   const [topic, setTopic] = useState<ArticleTopic | null>(null);
   const [search, setSearch] = useState('');
   const { library, articles, isSearching } = useArticles(topic, search);
@@ -37,15 +34,8 @@ export function ArticleListScreen() {
   }
 
   function renderEmptyState() {
-    if (library.isPending || isSearching) return <SkeletonList />;
-    if (library.isError) {
-      return (
-        <StatusView
-          kind={library.error instanceof UnreachableError ? 'offline' : 'error'}
-          action={{ label: t('ui:retry'), onPress: () => library.refetch() }}
-        />
-      );
-    }
+    if (!library.data) return <QueryStatus query={library} />;
+    if (isSearching) return <SkeletonList />;
     if (library.data.length === 0) {
       return (
         <StatusView icon="book-outline" title={t('empty.title')} message={t('empty.message')} />
@@ -61,8 +51,22 @@ export function ArticleListScreen() {
     );
   }
 
+  const list = (
+    <ScreenList
+      key={topic}
+      data={articles}
+      keyExtractor={({ id }) => id}
+      getItemType={(_, index) => (isFeatured(index) ? 'featured' : 'row')}
+      renderItem={({ item, index }) => (
+        <ArticleCard article={item} isFeatured={isFeatured(index)} />
+      )}
+      ListEmptyComponent={renderEmptyState()}
+      keyboardDismissMode="on-drag"
+    />
+  );
+
   return (
-    <Screen variant="tab" title={t('title')} isScrollable={false}>
+    <Screen variant="tab" title={t('title')} list={list}>
       <View style={styles.search}>
         <SearchField
           label={t('search')}
@@ -89,21 +93,6 @@ export function ArticleListScreen() {
           ))}
         </ScrollView>
       </View>
-      <FlashList
-        key={topic}
-        data={articles}
-        keyExtractor={({ id }) => id}
-        getItemType={(_, index) => (isFeatured(index) ? 'featured' : 'row')}
-        renderItem={({ item, index }) => (
-          <ArticleCard article={item} isFeatured={isFeatured(index)} />
-        )}
-        ItemSeparatorComponent={ListGap}
-        ListEmptyComponent={renderEmptyState()}
-        contentContainerStyle={listContentStyle}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
     </Screen>
   );
 }

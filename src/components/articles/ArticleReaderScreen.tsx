@@ -1,21 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useApp } from '@/components/app/runtimeContext';
 import { useCachedQuery } from '@/components/app/useCachedQuery';
-import {
-  createStyles,
-  Screen,
-  Skeleton,
-  SkeletonGroup,
-  StatusView,
-  useTheme,
-} from '@/components/ui';
+import { Screen, Skeleton, SkeletonGroup, StatusView, useTheme } from '@/components/ui';
 import { hasErrorStatus, UnreachableError } from '@/lib/api/errors';
 import { buildArticleDocument } from '@/lib/articles/articleDocument';
 import type { Article } from '@/lib/articles/articles';
-import { radii, spacing } from '@/lib/theme';
+import { radii } from '@/lib/theme';
 
 const SKELETON_LINE_WIDTHS = ['100%', '96%', '100%', '60%'] as const;
 
@@ -32,15 +25,13 @@ function ArticleBody({ article }: { article: Article }) {
 
 function ArticleSkeleton() {
   return (
-    <View style={useStyles().skeleton}>
-      <SkeletonGroup>
-        <Skeleton height={194} radius={radii.lg} />
-        <Skeleton height={32} width="80%" />
-        {SKELETON_LINE_WIDTHS.map((width, index) => (
-          <Skeleton key={index} height={16} width={width} />
-        ))}
-      </SkeletonGroup>
-    </View>
+    <SkeletonGroup>
+      <Skeleton height={194} radius={radii.lg} />
+      <Skeleton height={32} width="80%" />
+      {SKELETON_LINE_WIDTHS.map((width, index) => (
+        <Skeleton key={index} height={16} width={width} />
+      ))}
+    </SkeletonGroup>
   );
 }
 
@@ -57,9 +48,8 @@ export function ArticleReaderScreen() {
     queryFn: (signal) => api.get('/articles/{id}', { path: { id }, signal }),
   });
 
-  function renderContent() {
+  function renderStatus() {
     const action = { label: t('ui:retry'), onPress: () => refetch() };
-    if (article) return <ArticleBody article={article} />;
     if (error === null) return <ArticleSkeleton />;
     if (error instanceof UnreachableError) {
       return (
@@ -80,10 +70,8 @@ export function ArticleReaderScreen() {
   }
 
   return (
-    <Screen title={t('readerTitle')} isScrollable={false}>
-      {renderContent()}
+    <Screen title={t('readerTitle')} list={article && <ArticleBody article={article} />}>
+      {!article && renderStatus()}
     </Screen>
   );
 }
-
-const useStyles = createStyles(() => ({ skeleton: { paddingHorizontal: spacing.sheetGutter } }));

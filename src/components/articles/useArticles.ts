@@ -12,10 +12,13 @@ export function useArticles(topic: ArticleTopic | null, searchText: string) {
   const isOnline = useIsOnline();
   const search = searchText.trim();
   const [serverSearch] = useDebounce(search, SEARCH_DELAY_MS);
-  const library = useCachedQuery({ queryKey: ['articles'], queryFn: () => fetchArticles(api) });
+  const library = useCachedQuery({
+    queryKey: ['articles'],
+    queryFn: (signal) => fetchArticles(api, signal),
+  });
   const serverMatches = useQuery({
     queryKey: ['articleSearch', serverSearch],
-    queryFn: () => fetchArticles(api, serverSearch),
+    queryFn: ({ signal }) => fetchArticles(api, signal, serverSearch),
     enabled: isOnline && serverSearch !== '',
   });
 

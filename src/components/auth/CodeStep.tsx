@@ -9,7 +9,7 @@ import { isRetryable } from '@/lib/auth/signInErrors';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { SignInErrorBanner } from './SignInErrorBanner';
-import { useRequest } from './useRequest';
+import { useSignInMutation } from './useSignInMutation';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -36,33 +36,27 @@ function useCountdown(durationMs: number) {
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
   const { t } = useTranslation(['auth', 'ui']);
   const { session } = useRuntime();
-  const verification = useRequest();
-  const resending = useRequest();
   const countdown = useCountdown(RESEND_DELAY_MS);
   const [code, setCode] = useState('');
-  const [wasResent, setWasResent] = useState(false);
+  const verification = useSignInMutation({
+    mutationFn: (enteredCode: string) => session.verifyCode(email, enteredCode),
+  });
+  const resending = useSignInMutation({
+    mutationFn: () => session.sendCode(email),
+    onMutate: () => verification.reset(),
+    onSuccess: () => {
+      setCode('');
+      countdown.restart();
+    },
+  });
   const error = verification.error ?? resending.error;
-
-  const verifyCode = (enteredCode: string) =>
-    verification.run(() => session.verifyCode(email, enteredCode));
 
   function changeCode(enteredCode: string) {
     if (enteredCode === code || verification.isPending) return;
     setCode(enteredCode);
-    setWasResent(false);
-    verification.clearError();
-    resending.clearError();
-    if (enteredCode.length === CODE_LENGTH) void verifyCode(enteredCode);
-  }
-
-  function resendCode() {
-    verification.clearError();
-    void resending.run(async () => {
-      await session.sendCode(email);
-      setCode('');
-      setWasResent(true);
-      countdown.restart();
-    });
+    verification.reset();
+    resending.reset();
+    if (enteredCode.length === CODE_LENGTH) verification.mutate(enteredCode);
   }
 
   return (
@@ -81,13 +75,13 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
         onChange={changeCode}
       />
       {error && <SignInErrorBanner error={error} />}
-      {!error && wasResent && <Banner tone="success" message={t('resent')} />}
+      {!error && resending.isSuccess && <Banner tone="success" message={t('resent')} />}
       <Button
         label={isRetryable(verification.error) ? t('ui:retry') : t('signIn')}
         size="large"
         disabled={code.length < CODE_LENGTH}
         isLoading={verification.isPending}
-        onPress={() => verifyCode(code)}
+        onPress={() => verification.mutate(code)}
       />
       <View style={styles.links}>
         <Button label={t('changeEmail')} variant="plain" size="small" onPress={onChangeEmail} />
@@ -101,7 +95,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
           size="small"
           disabled={countdown.remainingS > 0}
           isLoading={resending.isPending}
-          onPress={resendCode}
+          onPress={() => resending.mutate()}
         />
       </View>
     </>

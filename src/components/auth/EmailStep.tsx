@@ -9,7 +9,7 @@ import { hasErrorStatus } from '@/lib/api/errors';
 import { isRetryable } from '@/lib/auth/signInErrors';
 
 import { SignInErrorBanner } from './SignInErrorBanner';
-import { useRequest } from './useRequest';
+import { useSignInMutation } from './useSignInMutation';
 
 interface EmailStepProps {
   initialEmail: string;
@@ -19,7 +19,6 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation(['auth', 'ui']);
   const { session } = useRuntime();
-  const request = useRequest();
   const schema = z.object({
     email: z
       .string()
@@ -31,17 +30,15 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     defaultValues: { email: initialEmail },
   });
 
-  const submit = handleSubmit(({ email }) =>
-    request.run(async () => {
-      try {
-        await session.sendCode(email);
-        onCodeSent(email);
-      } catch (error) {
-        if (!hasErrorStatus(error, 400)) throw error;
-        setError('email', { message: t('errors.invalidEmail') });
-      }
-    }),
-  );
+  const request = useSignInMutation({
+    mutationFn: session.sendCode,
+    onSuccess: (_, email) => onCodeSent(email),
+    onError: (error) => {
+      if (hasErrorStatus(error, 400)) setError('email', { message: t('errors.invalidEmail') });
+    },
+  });
+  const submit = handleSubmit(({ email }) => request.mutate(email));
+  const requestError = hasErrorStatus(request.error, 400) ? null : request.error;
 
   return (
     <>
@@ -62,9 +59,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         returnKeyType="send"
         onSubmitEditing={() => !request.isPending && submit()}
       />
-      {request.error && <SignInErrorBanner error={request.error} />}
+      {requestError && <SignInErrorBanner error={requestError} />}
       <Button
-        label={isRetryable(request.error) ? t('ui:retry') : t('sendCode')}
+        label={isRetryable(requestError) ? t('ui:retry') : t('sendCode')}
         size="large"
         isLoading={request.isPending}
         onPress={submit}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +10,13 @@ import {
   Card,
   Chip,
   ChipGroup,
-  ListGap,
   ListRow,
   QueryStatus,
   Screen,
+  ScreenList,
   Section,
   SectionHeader,
   StatusView,
-  useListContentStyle,
 } from '@/components/ui';
 import { RvCard } from '@/components/vehicles/RvCard';
 import { useActiveRvId } from '@/components/vehicles/useActiveRv';
@@ -118,7 +116,6 @@ export function GarageScreen({ selectedRvId }: { selectedRvId?: string }) {
   const { t } = useTranslation(['vehicles', 'maintenance']);
   const garage = useGarage();
   const activeRvId = useActiveRvId();
-  const contentStyle = useListContentStyle();
   const refresh = useMutation({ mutationFn: garage.refetch });
   const rvs = garage.rvs ?? [];
   const rv =
@@ -152,7 +149,6 @@ export function GarageScreen({ selectedRvId }: { selectedRvId?: string }) {
     <Screen
       variant="tab"
       title={t('garage')}
-      isScrollable={false}
       headerRight={
         <Button
           label={t('addRv')}
@@ -162,28 +158,24 @@ export function GarageScreen({ selectedRvId }: { selectedRvId?: string }) {
           onPress={() => router.push('/rv/setup')}
         />
       }
-    >
-      <FlashList
-        data={maintenance?.tasks}
-        keyExtractor={({ task }) => task.id}
-        renderItem={({ item }) => <TaskCard progress={item} />}
-        ItemSeparatorComponent={ListGap}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          maintenance ? (
-            <TaskListFooter {...maintenance} />
-          ) : (
-            <QueryStatus query={garage} skeletonRowCount={3} />
-          )
-        }
-        contentContainerStyle={contentStyle}
-        // The odometer sheet is a descendant: its first tap must not only dismiss the keyboard.
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={refresh.isPending}
-        onRefresh={() => refresh.mutate()}
-      />
-    </Screen>
+      list={
+        <ScreenList
+          data={maintenance?.tasks}
+          keyExtractor={({ task }) => task.id}
+          renderItem={({ item }) => <TaskCard progress={item} />}
+          ListHeaderComponent={header}
+          ListFooterComponent={
+            maintenance ? (
+              <TaskListFooter {...maintenance} />
+            ) : (
+              <QueryStatus query={garage} skeletonRowCount={3} />
+            )
+          }
+          refreshing={refresh.isPending}
+          onRefresh={() => refresh.mutate()}
+        />
+      }
+    />
   );
 }
 

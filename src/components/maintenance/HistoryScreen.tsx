@@ -46,7 +46,6 @@ function History({ rv, logs }: RvMaintenance) {
     <Screen
       title={t('title')}
       subtitle={rv.name}
-      isScrollable={false}
       footer={
         <SubmitButton
           label={t('export')}
@@ -57,17 +56,18 @@ function History({ rv, logs }: RvMaintenance) {
           onPress={csvExport.mutate}
         />
       }
-    >
-      <ServiceLogList
-        logs={logs}
-        showsTaskName
-        header={
-          <Card tone="accent">
-            <StatRow items={totals} />
-          </Card>
-        }
-      />
-    </Screen>
+      list={
+        <ServiceLogList
+          logs={logs}
+          showsTaskName
+          header={
+            <Card tone="accent">
+              <StatRow items={totals} />
+            </Card>
+          }
+        />
+      }
+    />
   );
 }
 

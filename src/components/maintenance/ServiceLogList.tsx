@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,9 +6,9 @@ import { useApp } from '@/components/app/runtimeContext';
 import {
   Card,
   IconButton,
-  ListGap,
+  ScreenList,
   Text,
-  useListContentStyle,
+  useConfirmedDeletion,
   useUnitSystem,
 } from '@/components/ui';
 import { formatCost } from '@/lib/maintenance/describeTask';
@@ -18,8 +17,6 @@ import { deleteLog } from '@/lib/maintenance/maintenanceRepository';
 import type { ServiceLog } from '@/lib/maintenance/types';
 import { spacing } from '@/lib/theme';
 import { formatDate, formatOdometer } from '@/lib/units';
-
-import { useConfirmedDeletion } from './useConfirmedDeletion';
 
 function ServiceLogCard({ log, showsTaskName }: { log: ServiceLog; showsTaskName: boolean }) {
   const { t } = useTranslation('maintenance', { keyPrefix: 'log' });
@@ -77,16 +74,14 @@ interface ServiceLogListProps {
 }
 
 export function ServiceLogList({ logs, showsTaskName, header }: ServiceLogListProps) {
+  const sortedLogs = useMemo(() => sortLogsNewestFirst(logs), [logs]);
   return (
-    <FlashList
-      data={sortLogsNewestFirst(logs)}
+    <ScreenList
+      data={sortedLogs}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ServiceLogCard log={item} showsTaskName={showsTaskName} />}
-      ItemSeparatorComponent={ListGap}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={useListContentStyle()}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -41,13 +41,15 @@ function TaskForm({ title, rv, progress, failedWriteId }: TaskFormProps) {
   const today = useToday();
   const unitSystem = useUnitSystem();
   const { task, lastService } = progress ?? {};
+  // A service that was logged in a time zone further east can be dated tomorrow.
+  const latestDate = lastService && lastService.doneAt > today ? lastService.doneAt : today;
   const [newTaskId] = useState(() => app.services.createUuid());
   const {
     control,
     handleSubmit,
     formState: { isDirty, dirtyFields },
   } = useForm({
-    resolver: zodResolver(createTaskSchema({ today, unitSystem })),
+    resolver: zodResolver(createTaskSchema({ today: latestDate, unitSystem })),
     defaultValues: {
       name: task?.name ?? '',
       ...toIntervalInputs(task ?? { intervalDays: null, intervalKm: null }, unitSystem),

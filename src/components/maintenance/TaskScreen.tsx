@@ -11,6 +11,7 @@ import {
   Section,
   SectionHeader,
   Text,
+  useConfirmedDeletion,
   useGoBack,
   useUnitSystem,
 } from '@/components/ui';
@@ -21,7 +22,6 @@ import { formatDate, formatOdometer } from '@/lib/units';
 import { TaskLoader } from './MaintenanceLoader';
 import { ServiceLogList } from './ServiceLogList';
 import { TaskSummary } from './TaskCard';
-import { useConfirmedDeletion } from './useConfirmedDeletion';
 import type { RvMaintenance } from './useGarage';
 
 function TaskDetails({
@@ -81,7 +81,6 @@ function TaskDetails({
     <Screen
       title={t('task.title')}
       subtitle={maintenance.rv.name}
-      isScrollable={false}
       headerRight={
         <>
           <IconButton
@@ -100,9 +99,8 @@ function TaskDetails({
           onPress={() => router.push(`/maintenance/${task.id}/log`)}
         />
       }
-    >
-      <ServiceLogList logs={logs} showsTaskName={false} header={header} />
-    </Screen>
+      list={<ServiceLogList logs={logs} showsTaskName={false} header={header} />}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useApp } from '@/components/app/runtimeContext';
 import { useCachedQuery } from '@/components/app/useCachedQuery';
@@ -11,9 +11,12 @@ import {
   fetchTasks,
   LOGS_QUERY_KEY,
   TASKS_QUERY_KEY,
-  trackMaintenanceWrites,
 } from '@/lib/maintenance/maintenanceRepository';
-import { applyLogWrite, applyOdometerWrite, applyTaskWrite } from '@/lib/maintenance/pendingWrites';
+import {
+  applyLogWrites,
+  applyOdometerWrite,
+  applyTaskWrite,
+} from '@/lib/maintenance/pendingWrites';
 import type { ServiceLog } from '@/lib/maintenance/types';
 import type { RvProfile } from '@/lib/vehicles/rvProfile';
 import { applyRvWrite } from '@/lib/vehicles/rvRepository';
@@ -51,8 +54,6 @@ export function useGarage(failedWriteId?: string) {
   });
   const queuedWrites = useQueuedWrites();
 
-  useEffect(() => void trackMaintenanceWrites(app), [app]);
-
   const writes = useMemo(
     () => queuedWrites.filter(({ id, failure }) => !failure || id === failedWriteId),
     [queuedWrites, failedWriteId],
@@ -69,7 +70,7 @@ export function useGarage(failedWriteId?: string) {
   const maintenance = useMemo(() => {
     if (!tasksQuery.data || !logsQuery.data) return undefined;
     const allTasks = writes.reduce(applyTaskWrite, tasksQuery.data);
-    const allLogs = writes.reduce(applyLogWrite, logsQuery.data);
+    const allLogs = applyLogWrites(logsQuery.data, writes);
     return rvs?.map((rv): RvMaintenance => {
       const logs = allLogs.filter(({ rvId }) => rvId === rv.id);
       const tasks = allTasks.filter(({ rvId }) => rvId === rv.id);

@@ -1,16 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   createStyles,
-  ListGap,
   QueryStatus,
   Screen,
+  ScreenList,
   StatusView,
   Text,
-  useListContentStyle,
 } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
@@ -20,9 +18,7 @@ import { useTickets } from './useTickets';
 export function TicketListScreen() {
   const { t } = useTranslation('support');
   const styles = useStyles();
-  const contentStyle = useListContentStyle();
   const { tickets, query } = useTickets();
-  const hasTickets = tickets.length > 0;
   const footer = (
     <Button
       label={t('newTicket')}
@@ -32,16 +28,30 @@ export function TicketListScreen() {
     />
   );
 
+  if (tickets.length === 0) {
+    return (
+      <Screen title={t('title')} footer={footer}>
+        {query.data ? (
+          <StatusView
+            icon="help-buoy-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        ) : (
+          <QueryStatus query={query} skeletonRowCount={3} />
+        )}
+      </Screen>
+    );
+  }
   return (
-    <Screen title={t('title')} footer={footer} isScrollable={!hasTickets}>
-      {hasTickets && (
-        <FlashList
+    <Screen
+      title={t('title')}
+      footer={footer}
+      list={
+        <ScreenList
           data={tickets}
           keyExtractor={(ticket) => ticket.id}
           renderItem={({ item }) => <TicketCard ticket={item} />}
-          ItemSeparatorComponent={ListGap}
-          contentContainerStyle={contentStyle}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={
             query.error && !query.data ? (
               <Text variant="support" color="textMuted" align="center" style={styles.note}>
@@ -50,16 +60,8 @@ export function TicketListScreen() {
             ) : null
           }
         />
-      )}
-      {!hasTickets && !query.data && <QueryStatus query={query} skeletonRowCount={3} />}
-      {!hasTickets && query.data && (
-        <StatusView
-          icon="help-buoy-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
-      )}
-    </Screen>
+      }
+    />
   );
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/app/runtimeContext';
-import { Badge, Button, Card, createStyles, Text, useDialog } from '@/components/ui';
+import { Badge, Button, Card, createStyles, Text, useConfirmedDeletion } from '@/components/ui';
 import type { QueuedWrite, WriteFailure } from '@/lib/queue/types';
 import { spacing } from '@/lib/theme';
 
@@ -19,19 +19,15 @@ function getFailureKey({ status, code }: WriteFailure) {
 export function QueuedWriteCard({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation('sync');
   const styles = useStyles();
-  const dialog = useDialog();
+  const confirmDeletion = useConfirmedDeletion();
   const { queue } = useApp();
   const { failure, editHref } = write;
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await dialog.confirm({
-      title: t('discardDialog.title'),
-      message: t('discardDialog.message', { title: write.title }),
-      confirmLabel: t('discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await queue.discard(write.id);
-  }
+  const discardPrompt = {
+    title: t('discardDialog.title'),
+    message: t('discardDialog.message', { title: write.title }),
+    confirmLabel: t('discard'),
+  };
 
   return (
     <Card accessibilityLabel={write.title}>
@@ -70,7 +66,12 @@ export function QueuedWriteCard({ write }: { write: QueuedWrite }) {
             onPress={() => queue.retry(write.id)}
           />
         )}
-        <Button label={t('discard')} variant="secondary" size="small" onPress={confirmDiscard} />
+        <Button
+          label={t('discard')}
+          variant="secondary"
+          size="small"
+          onPress={() => confirmDeletion(discardPrompt, () => queue.discard(write.id))}
+        />
       </View>
     </Card>
   );

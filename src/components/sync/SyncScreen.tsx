@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/components/app/runtimeContext';
 import { useQueuedWrites } from '@/components/app/useQueuedWrites';
-import { Button, ListGap, Screen, StatusView, useListContentStyle } from '@/components/ui';
+import { Button, Screen, ScreenList, StatusView } from '@/components/ui';
 
 import { QueuedWriteCard } from './QueuedWriteCard';
 
@@ -12,7 +11,6 @@ export function SyncScreen() {
   const { t } = useTranslation('sync');
   const { queue } = useApp();
   const writes = useQueuedWrites();
-  const listContentStyle = useListContentStyle();
   const flush = useMutation({ mutationFn: queue.flush });
 
   if (writes.length === 0) {
@@ -31,20 +29,18 @@ export function SyncScreen() {
     <Screen
       title={t('title')}
       subtitle={t('subtitle', { count: writes.length })}
-      isScrollable={false}
       footer={
         hasPendingWrites && (
           <Button label={t('sendNow')} onPress={() => flush.mutate()} isLoading={flush.isPending} />
         )
       }
-    >
-      <FlashList
-        data={writes}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <QueuedWriteCard write={item} />}
-        ItemSeparatorComponent={ListGap}
-        contentContainerStyle={listContentStyle}
-      />
-    </Screen>
+      list={
+        <ScreenList
+          data={writes}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <QueuedWriteCard write={item} />}
+        />
+      }
+    />
   );
 }

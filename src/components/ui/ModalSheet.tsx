@@ -12,6 +12,7 @@ import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { ToastOutlet } from './ToastHost';
+import { useIsTablet } from './useIsTablet';
 import { useConfirmDiscard } from './useUnsavedChangesGuard';
 
 interface ModalSheetProps {
@@ -24,6 +25,7 @@ interface ModalSheetProps {
   children: ReactNode;
 }
 
+/** A sheet at the bottom of a phone, and a card in the centre of a tablet. */
 export function ModalSheet({
   isVisible,
   title,
@@ -35,6 +37,7 @@ export function ModalSheet({
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const confirmDiscard = useConfirmDiscard();
   if (!isVisible) return null;
 
@@ -44,7 +47,7 @@ export function ModalSheet({
 
   return (
     <ModalLayer label={title} placement="bottom" onClose={requestClose}>
-      <View style={[styles.sheet, { marginTop: insets.top + spacing.xl }]}>
+      <View style={[styles.sheet, isTablet ? styles.card : { marginTop: insets.top + spacing.xl }]}>
         <View style={styles.header}>
           <Text variant="sheet" role="heading" style={styles.title}>
             {title}
@@ -55,12 +58,12 @@ export function ModalSheet({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
-            { paddingBottom: spacing.sheetGutter + (footer ? 0 : insets.bottom) },
+            { paddingBottom: spacing.sheetGutter + (footer || isTablet ? 0 : insets.bottom) },
           ]}
         >
           {children}
         </ScrollView>
-        {footer ? <ActionBar>{footer}</ActionBar> : null}
+        {footer ? <ActionBar hasBottomInset={!isTablet}>{footer}</ActionBar> : null}
       </View>
       <DialogHost />
       <ToastOutlet />
@@ -76,6 +79,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+  },
+  card: {
+    maxWidth: 520,
+    maxHeight: '85%',
+    marginVertical: 'auto',
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
   },
   header: {
     flexDirection: 'row',

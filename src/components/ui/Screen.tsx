@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode, type Ref } from 'react';
+import { type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,10 +21,12 @@ interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
-export interface ScreenProps extends ScreenHeaderProps {
-  children: ReactNode;
+interface ScreenProps extends ScreenHeaderProps {
+  children?: ReactNode;
+  /** Content that scrolls itself and spans the window, such as a `ScreenList`. `children` stay above it. */
+  list?: ReactNode;
   footer?: ReactNode;
-  /** Pass false when the content is a list that scrolls itself. */
+  /** Pass false when `children` fill the screen, as a map does. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   showsOfflineBanner?: boolean;
@@ -70,6 +72,7 @@ function ScreenHeader({ title, subtitle, headerRight, variant, onBack }: ScreenH
 
 export function Screen({
   children,
+  list,
   footer,
   variant = 'stack',
   isScrollable = true,
@@ -97,7 +100,7 @@ export function Screen({
           <ScreenHeader variant={variant} {...headerProps} />
         </View>
         {showsOfflineBanner && <OfflineBanner />}
-        {isScrollable ? (
+        {isScrollable && !list ? (
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
@@ -116,30 +119,13 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
+          <View style={[styles.column, !list && styles.fill]}>{children}</View>
         )}
+        {list}
       </View>
       {footer ? <ActionBar hasBottomInset={hasBottomInset}>{footer}</ActionBar> : null}
     </KeyboardAvoidingView>
   );
-}
-
-/** Returns the `contentContainerStyle` of a list that fills a `Screen`. */
-export function useListContentStyle() {
-  const { bottom } = useSafeAreaInsets();
-  return useMemo(
-    () => ({
-      paddingHorizontal: spacing.gutter,
-      paddingTop: spacing.md,
-      paddingBottom: spacing.xl + bottom,
-    }),
-    [bottom],
-  );
-}
-
-/** The `ItemSeparatorComponent` of a list of cards. */
-export function ListGap() {
-  return <View style={useStyles().listGap} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -164,5 +150,4 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
   },
-  listGap: { height: spacing.md },
 }));

@@ -73,7 +73,7 @@ export function Sheet({
 
   return (
     <View style={styles.overlay}>
-      <View style={styles.sheetArea}>
+      <View style={[styles.column, styles.sheetArea]}>
         <BottomSheet
           index={initialIndex}
           snapPoints={snapPoints}
@@ -90,7 +90,11 @@ export function Sheet({
           {children}
         </BottomSheet>
       </View>
-      {footer ? <ActionBar>{footer}</ActionBar> : null}
+      {footer ? (
+        <View style={styles.column}>
+          <ActionBar>{footer}</ActionBar>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -129,13 +133,8 @@ export function SheetList<Item>(
 
 const useStyles = createStyles(({ colors }) => ({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  sheetArea: {
-    flex: 1,
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    alignSelf: 'center',
-    pointerEvents: 'box-none',
-  },
+  column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  sheetArea: { flex: 1, pointerEvents: 'box-none' },
   background: {
     ...StyleSheet.absoluteFill,
     borderTopLeftRadius: radii.sheet,

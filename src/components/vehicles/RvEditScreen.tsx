@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useApp } from '@/components/app/runtimeContext';
 import {
   Button,
-  describeRequestError,
   QueryStatus,
   Screen,
   SubmitButton,
-  useDialog,
+  useConfirmedDeletion,
   useToast,
 } from '@/components/ui';
 import type { RvDetails } from '@/lib/vehicles/rvForm';
@@ -24,7 +23,7 @@ import { useRvProfiles } from './useRvProfiles';
 function RvEditForm({ rv }: { rv: RvProfile }) {
   const { t } = useTranslation('vehicles');
   const app = useApp();
-  const dialog = useDialog();
+  const confirmDeletion = useConfirmedDeletion();
   const toast = useToast();
   const { form, context, leaveScreen } = useRvForm(rv);
 
@@ -43,18 +42,13 @@ function RvEditForm({ rv }: { rv: RvProfile }) {
       toast.show({ message: t('deletion.done', { name: rv.name }) });
       if (app.getUser().activeRvId !== null) leaveScreen();
     },
-    onError: (error) => toast.show({ message: describeRequestError(error), tone: 'error' }),
+    onError: () => form.reset(form.getValues(), { keepDefaultValues: true }),
   });
-
-  async function confirmDeletion() {
-    const isConfirmed = await dialog.confirm({
-      title: t('deletion.title', { name: rv.name }),
-      message: t('deletion.message'),
-      confirmLabel: t('deletion.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate();
-  }
+  const deletionPrompt = {
+    title: t('deletion.title', { name: rv.name }),
+    message: t('deletion.message'),
+    confirmLabel: t('deletion.confirm'),
+  };
 
   return (
     <Screen
@@ -73,7 +67,7 @@ function RvEditForm({ rv }: { rv: RvProfile }) {
         icon="trash-outline"
         variant="destructive"
         isLoading={deletion.isPending}
-        onPress={confirmDeletion}
+        onPress={() => confirmDeletion(deletionPrompt, deletion.mutateAsync)}
       />
     </Screen>
   );

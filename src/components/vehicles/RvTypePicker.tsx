@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { createStyles, Field, Icon, Text } from '@/components/ui';
+import { createStyles, Field, Icon, Text, useIsTablet } from '@/components/ui';
 import { radii, spacing } from '@/lib/theme';
 import { RV_TYPES, type RvType } from '@/lib/vehicles/rvProfile';
 
@@ -16,6 +16,7 @@ export function RvTypePicker({
 }) {
   const { t } = useTranslation('vehicles');
   const styles = useStyles();
+  const isTablet = useIsTablet();
   return (
     <Field label={t('form.type')}>
       <View role="radiogroup" aria-label={t('form.type')} style={styles.grid}>
@@ -30,11 +31,12 @@ export function RvTypePicker({
               onPress={() => onChange(type)}
               style={({ pressed }) => [
                 styles.card,
+                isTablet && styles.tabletCard,
                 isSelected && styles.selected,
                 pressed && styles.pressed,
               ]}
             >
-              <RvSilhouette type={type} width={74} />
+              <RvSilhouette type={type} width={isTablet ? 96 : 74} />
               <View style={styles.caption}>
                 {isSelected && <Icon name="checkmark-circle" size={15} color="accentText" />}
                 <Text
@@ -69,6 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  tabletCard: { minWidth: '18%' },
   selected: { borderColor: colors.accentText, backgroundColor: colors.accentTint },
   pressed: { backgroundColor: colors.surfacePressed },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },

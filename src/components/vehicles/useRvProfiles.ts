@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useApp } from '@/components/app/runtimeContext';
 import { useCachedQuery } from '@/components/app/useCachedQuery';
@@ -8,7 +8,6 @@ import {
   fetchRvs,
   RV_WRITE_PREFIX,
   RVS_QUERY_KEY,
-  trackRvWrites,
 } from '@/lib/vehicles/rvRepository';
 
 const STALE_TIME_MS = 60_000;
@@ -16,7 +15,6 @@ const STALE_TIME_MS = 60_000;
 /** The user's RVs as the server last sent them, without pending changes. */
 export function useStoredRvs() {
   const app = useApp();
-  useEffect(() => void trackRvWrites(app), [app]);
   return useCachedQuery({
     queryKey: RVS_QUERY_KEY,
     queryFn: (signal) => fetchRvs(app, signal),

@@ -7,8 +7,12 @@ export type ArticleTopic = Schemas['ArticleTopic'];
 
 export const ARTICLE_TOPICS: ArticleTopic[] = ['destinations', 'diy', 'tips', 'reviews'];
 
-export function fetchArticles(api: ApiClient, search?: string): Promise<ArticleSummary[]> {
-  return fetchAllPages((cursor) => api.get('/articles', { query: { search, cursor } }));
+export function fetchArticles(
+  api: ApiClient,
+  signal: AbortSignal,
+  search?: string,
+): Promise<ArticleSummary[]> {
+  return fetchAllPages((cursor) => api.get('/articles', { query: { search, cursor }, signal }));
 }
 
 /** Searches titles and summaries. The server, when it is reachable, searches bodies too. */

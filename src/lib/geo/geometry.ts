@@ -6,7 +6,7 @@ export interface LatLng {
 /** West, south, east and north, in degrees. */
 export type BoundingBox = [number, number, number, number];
 
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

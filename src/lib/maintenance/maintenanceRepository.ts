@@ -1,13 +1,13 @@
 import { fetchAllPages } from '@/lib/api/client';
-import { defineAppResource, type App } from '@/lib/app';
+import type { App } from '@/lib/app';
 import { i18n } from '@/lib/i18n';
-import type { NewWrite } from '@/lib/queue/types';
-import { updateCachedList } from '@/lib/vehicles/cachedLists';
+import type { NewWrite, QueuedWrite } from '@/lib/queue/types';
+import { updateCachedList } from '@/lib/storage/cachedLists';
 import type { RvProfile } from '@/lib/vehicles/rvProfile';
 import { RVS_QUERY_KEY } from '@/lib/vehicles/rvRepository';
 
 import {
-  applyLogWrite,
+  applyLogWrites,
   applyOdometerWrite,
   applyTaskWrite,
   MAINTENANCE_WRITE_PREFIX,
@@ -116,14 +116,12 @@ export function deleteLog(app: App, log: ServiceLog): Promise<void> {
   });
 }
 
-/** Stores the effect of each accepted maintenance write. Calls after the first have no effect. */
-export const trackMaintenanceWrites = defineAppResource((app) =>
-  app.queue.onSent(async (write) => {
-    if (!write.kind.startsWith(MAINTENANCE_WRITE_PREFIX)) return;
-    await updateCachedList<MaintenanceTask>(app, TASKS_QUERY_KEY, (tasks) =>
-      applyTaskWrite(tasks, write),
-    );
-    await updateCachedList<ServiceLog>(app, LOGS_QUERY_KEY, (logs) => applyLogWrite(logs, write));
-    await updateCachedList<RvProfile>(app, RVS_QUERY_KEY, (rvs) => applyOdometerWrite(rvs, write));
-  }),
-);
+/** Stores the effect of an accepted maintenance write. */
+export async function storeMaintenanceResult(app: App, write: QueuedWrite): Promise<void> {
+  if (!write.kind.startsWith(MAINTENANCE_WRITE_PREFIX)) return;
+  await updateCachedList<MaintenanceTask>(app, TASKS_QUERY_KEY, (tasks) =>
+    applyTaskWrite(tasks, write),
+  );
+  await updateCachedList<ServiceLog>(app, LOGS_QUERY_KEY, (logs) => applyLogWrites(logs, [write]));
+  await updateCachedList<RvProfile>(app, RVS_QUERY_KEY, (rvs) => applyOdometerWrite(rvs, write));
+}

@@ -1,5 +1,5 @@
 import type { QueuedWrite } from '@/lib/queue/types';
-import { getUrlRecordId, upsertItem } from '@/lib/vehicles/cachedLists';
+import { getUrlRecordId, upsertItem } from '@/lib/storage/cachedLists';
 import type { RvProfile } from '@/lib/vehicles/rvProfile';
 
 import type { MaintenanceTask, NewServiceLog, NewTask, ServiceLog, TaskDetails } from './types';
@@ -53,24 +53,32 @@ export function applyTaskWrite(
   }
 }
 
-export function applyLogWrite(logs: ServiceLog[], { kind, url, body }: QueuedWrite): ServiceLog[] {
-  const recordId = getUrlRecordId(url);
-  const changeTaskLogs = (changes: Partial<ServiceLog>) =>
-    logs.map((log) => (log.taskId === recordId ? { ...log, ...changes } : log));
-  switch (kind) {
-    case WRITE_KINDS.createLog:
-      return upsertItem<ServiceLog>(logs, body as NewServiceLog);
-    case WRITE_KINDS.deleteLog:
-      return logs.filter(({ id }) => id !== recordId);
-    case WRITE_KINDS.deleteTask:
-      return changeTaskLogs({ taskId: null });
-    case WRITE_KINDS.updateTask: {
-      const { name } = body as Partial<TaskDetails>;
-      return name === undefined ? logs : changeTaskLogs({ taskName: name });
+/** Takes all the writes at once: a history and a backlog can both be long. */
+export function applyLogWrites(logs: ServiceLog[], writes: QueuedWrite[]): ServiceLog[] {
+  const logWrites = writes.filter(
+    ({ kind }) => kind.startsWith(MAINTENANCE_WRITE_PREFIX) && kind !== WRITE_KINDS.createTask,
+  );
+  if (logWrites.length === 0) return logs;
+  const logsById = new Map(logs.map((log) => [log.id, log]));
+
+  function changeTaskLogs(taskId: string, changes: Partial<ServiceLog>): void {
+    for (const log of logsById.values()) {
+      if (log.taskId === taskId) logsById.set(log.id, { ...log, ...changes });
     }
-    default:
-      return logs;
   }
+
+  for (const { kind, url, body } of logWrites) {
+    const recordId = getUrlRecordId(url);
+    if (kind === WRITE_KINDS.createLog)
+      logsById.set((body as NewServiceLog).id, body as NewServiceLog);
+    if (kind === WRITE_KINDS.deleteLog) logsById.delete(recordId);
+    if (kind === WRITE_KINDS.deleteTask) changeTaskLogs(recordId, { taskId: null });
+    if (kind === WRITE_KINDS.updateTask) {
+      const { name } = body as Partial<TaskDetails>;
+      if (name !== undefined) changeTaskLogs(recordId, { taskName: name });
+    }
+  }
+  return [...logsById.values()];
 }
 
 /** A reading in a task or a log raises the RV's odometer and never lowers it. */

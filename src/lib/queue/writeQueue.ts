@@ -19,6 +19,8 @@ export interface WriteQueue {
   discard(id: string): Promise<void>;
   /** Sends what can be sent, and resolves when the queue is empty, blocked or backing off. */
   flush(): Promise<void>;
+  /** Resolves when no write is being sent. Unlike `flush`, it sends nothing itself. */
+  waitUntilIdle(): Promise<void>;
   /** `listener` runs before the accepted write leaves the queue, so its overlay never flickers. */
   onSent(listener: SentListener): () => void;
   stop(): void;
@@ -133,6 +135,7 @@ export async function openWriteQueue(
       void flush();
     },
     flush,
+    waitUntilIdle: () => flushMutex.waitForUnlock(),
     onSent(listener) {
       sentListeners.add(listener);
       return () => sentListeners.delete(listener);

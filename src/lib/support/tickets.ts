@@ -5,10 +5,11 @@ import type { Schemas } from '../api/types';
 import type { App } from '../app';
 import { i18n } from '../i18n';
 import type { QueuedWrite } from '../queue/types';
+import { updateCachedList } from '../storage/cachedLists';
 
 export const TICKETS_QUERY_KEY = ['tickets'];
 export const TICKET_WRITE_KIND = 'ticket';
-export const MAX_SUBJECT_LENGTH = 120;
+const MAX_SUBJECT_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 4000;
 
 /** `queued` and `failed` describe a ticket that is still in the write queue. */
@@ -45,8 +46,20 @@ export function submitTicket(app: App, body: Schemas['TicketRequest']): Promise<
     url: '/tickets',
     body,
     editHref: `/support/new?id=${body.id}`,
-    invalidatedKeys: [TICKETS_QUERY_KEY],
   });
+}
+
+/** Stores an accepted ticket as the newest of the list. */
+export async function storeTicketResult(
+  app: App,
+  { id, kind }: QueuedWrite,
+  response: unknown,
+): Promise<void> {
+  if (kind !== TICKET_WRITE_KIND) return;
+  await updateCachedList<Ticket>(app, TICKETS_QUERY_KEY, (tickets) => [
+    response as Ticket,
+    ...tickets.filter((ticket) => ticket.id !== id),
+  ]);
 }
 
 export function toQueuedTicket({ body, failure, createdAt }: QueuedWrite): Ticket {

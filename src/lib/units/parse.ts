@@ -25,7 +25,7 @@ export type ParseError =
 
 export type ParseResult = { ok: true; value: number } | { ok: false; error: ParseError };
 
-/** The text of a dimension field. `amount` is feet or metres; `inches` is empty in metric. */
+/** The text of a dimension field. `amount` is feet or metres; `inches` is ignored in metric. */
 export interface DimensionInput {
   amount: string;
   inches: string;
@@ -135,7 +135,8 @@ function parseUnroundedDimension(
   { amount, inches }: DimensionInput,
   unitSystem: UnitSystem,
 ): ParseResult {
-  const hasInches = inches.trim() !== '';
+  // A metric field hides `inches`, which may still hold text from before the units changed.
+  const hasInches = unitSystem === 'imperial' && inches.trim() !== '';
   const [, feetText, inlineInchesText] = FEET_AND_INCHES_PATTERN.exec(amount.trim()) ?? [];
   if (feetText && inlineInchesText) {
     return hasInches ? fail('inchesGivenTwice') : parseFeetAndInches(feetText, inlineInchesText);

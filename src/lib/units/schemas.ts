@@ -6,7 +6,7 @@ import type { UnitSystem } from './conversions';
 import { parseDimension, parseNumber, parseOdometer, parseWeight, type ParseResult } from './parse';
 
 /** Returns the parsed value, null for an empty field, or reports the parse error to zod. */
-export function unwrapParseResult(result: ParseResult, context: z.RefinementCtx): number | null {
+function unwrapParseResult(result: ParseResult, context: z.RefinementCtx): number | null {
   if (result.ok) return result.value;
   if (result.error === 'empty') return null;
   context.addIssue({ code: 'custom', message: i18n.t(`units:parseErrors.${result.error}`) });

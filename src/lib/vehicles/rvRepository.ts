@@ -1,11 +1,11 @@
 import { fetchAllPages } from '@/lib/api/client';
 import { hasErrorStatus } from '@/lib/api/errors';
 import type { User } from '@/lib/api/types';
-import { defineAppResource, type App } from '@/lib/app';
+import type { App } from '@/lib/app';
 import { i18n } from '@/lib/i18n';
 import type { QueuedWrite } from '@/lib/queue/types';
+import { getUrlRecordId, updateCachedList, upsertItem } from '@/lib/storage/cachedLists';
 
-import { getUrlRecordId, updateCachedList, upsertItem } from './cachedLists';
 import type { RvDetails } from './rvForm';
 import type { RvProfile } from './rvProfile';
 
@@ -57,8 +57,9 @@ export async function deleteRv(app: App, rvId: string): Promise<void> {
 }
 
 /** Queued, so that a changed height applies to offline routing at once. */
-export function updateRv(app: App, rv: RvProfile, changes: RvChanges): Promise<void> {
-  return app.queue.enqueue({
+export async function updateRv(app: App, rv: RvProfile, changes: RvChanges): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
+  await app.queue.enqueue({
     id: app.services.createUuid(),
     kind: UPDATE_KIND,
     title: i18n.t('vehicles:writes.update', { name: rv.name }),
@@ -97,14 +98,16 @@ export function getActiveRvId(user: User, writes: QueuedWrite[]): string | null 
   return activation ? (activation.body as { id: string }).id : user.activeRvId;
 }
 
-/** Stores the result of each accepted RV write. Calls after the first have no effect. */
-export const trackRvWrites = defineAppResource((app) =>
-  app.queue.onSent(async ({ kind }, response) => {
-    if (kind === ACTIVATE_KIND) await app.session.setUser(response as User);
-    if (kind === UPDATE_KIND) {
-      await updateCachedList<RvProfile>(app, RVS_QUERY_KEY, (rvs) =>
-        upsertItem(rvs, response as RvProfile),
-      );
-    }
-  }),
-);
+/** Stores the result of an accepted RV write. */
+export async function storeRvResult(
+  app: App,
+  { kind }: QueuedWrite,
+  response: unknown,
+): Promise<void> {
+  if (kind === ACTIVATE_KIND) await app.session.setUser(response as User);
+  if (kind === UPDATE_KIND) {
+    await updateCachedList<RvProfile>(app, RVS_QUERY_KEY, (rvs) =>
+      upsertItem(rvs, response as RvProfile),
+    );
+  }
+}

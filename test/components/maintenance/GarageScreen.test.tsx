@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
 
 import type { Schemas } from '@/lib/api/types';
+import { toCalendarDate } from '@/lib/units';
 
 import { createApiError } from '../../fakes/api/fakeApi';
 import { addMaintenanceEndpoints, buildLog, buildTask } from '../../fakes/api/maintenance';
@@ -91,6 +93,18 @@ test('an edit sends only the changed fields', async () => {
       intervalDays: 120,
     }),
   );
+});
+
+test('a task can be edited after a service was logged in a later time zone', async () => {
+  const tomorrow = toCalendarDate(addDays(new Date(), 1));
+  const { server } = await renderGarage([buildTask()], [buildLog({ doneAt: tomorrow })]);
+  fireEvent.press(screen.getByText('Inspect roof seals'));
+  await pressButton('Edit task');
+  await fillField('Time interval', '120');
+
+  await pressButton('Save task');
+
+  await waitFor(() => expect(server.tasks[0].intervalDays).toBe(120));
 });
 
 test('a refused write is shown in the Garage', async () => {

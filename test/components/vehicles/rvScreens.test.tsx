@@ -73,3 +73,17 @@ test('an edit without signal shows in the Garage', async () => {
   await screen.findByText('Big Sky saved');
   expect(await screen.findByText('13′6″')).toBeOnTheScreen();
 });
+
+test('after a failed deletion, going back from an edited form still asks first', async () => {
+  const { fakeApi } = await renderGarage();
+  await pressButton('Edit Big Sky');
+  await fillField('Height, feet', '13');
+  fakeApi.isReachable = false;
+  await pressButton('Delete this RV');
+  await pressButton('Delete RV');
+  await screen.findByText(/This needs a connection/);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

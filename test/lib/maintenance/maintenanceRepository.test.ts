@@ -1,9 +1,11 @@
+import { QueryObserver } from '@tanstack/react-query';
+
 import {
   createTask,
+  fetchLogs,
   logService,
   LOGS_QUERY_KEY,
   TASKS_QUERY_KEY,
-  trackMaintenanceWrites,
   updateTask,
 } from '@/lib/maintenance/maintenanceRepository';
 import type { NewServiceLog, NewTask } from '@/lib/maintenance/types';
@@ -12,6 +14,7 @@ import { RVS_QUERY_KEY } from '@/lib/vehicles/rvRepository';
 import { buildRv } from '../../fakes/api/accounts';
 import { createApiError } from '../../fakes/api/fakeApi';
 import { addMaintenanceEndpoints, buildLog, buildTask } from '../../fakes/api/maintenance';
+import { addCleanup } from '../../support/cleanup';
 import { createTestApp } from '../../support/testApp';
 
 const newTask: NewTask = {
@@ -28,7 +31,6 @@ const newLog: NewServiceLog = { ...buildLog({ odometerKm: 5000 }), taskId: 'task
 
 async function createMaintenanceApp() {
   const context = await createTestApp();
-  trackMaintenanceWrites(context.app);
   addMaintenanceEndpoints(context.fakeApi);
   return context;
 }
@@ -64,4 +66,25 @@ test('correcting a refused task sends it, then the log that waited for it', asyn
     tasks: [{ name: 'Roof', lastDoneAt: '2024-01-09' }],
     logs: [{ id: newLog.id }],
   });
+});
+
+test('a backlog of writes refetches its list once', async () => {
+  const { app, fakeApi } = await createMaintenanceApp();
+  const queryFn = jest.fn(() => fetchLogs(app));
+  const observer = new QueryObserver(app.queryClient, {
+    queryKey: LOGS_QUERY_KEY,
+    queryFn,
+    initialData: [],
+    staleTime: Infinity,
+  });
+  addCleanup(observer.subscribe(() => undefined));
+  fakeApi.handle('post', '/service-logs', () => Promise.reject(createApiError(503, 'unavailable')));
+  for (const id of ['log-1', 'log-2', 'log-3']) await logService(app, { ...newLog, id });
+  await app.queue.waitUntilIdle();
+  addMaintenanceEndpoints(fakeApi);
+
+  await app.queue.flush();
+  await new Promise(setImmediate);
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,11 @@
-import { overlayTickets, submitTicket, ticketSchema } from '@/lib/support/tickets';
+import {
+  overlayTickets,
+  submitTicket,
+  TICKETS_QUERY_KEY,
+  ticketSchema,
+} from '@/lib/support/tickets';
 
-import { buildTicket } from '../../fakes/api/support';
+import { addSupportEndpoints, buildTicket } from '../../fakes/api/support';
 import { createTestApp } from '../../support/testApp';
 
 async function queueTickets(...ids: string[]) {
@@ -34,4 +39,18 @@ test.each([
   [{ subject: 'Text', message: '' }, 'Enter a message.'],
 ])('invalid input names its field: %#', (values, expectedMessage) => {
   expect(ticketSchema.safeParse(values).error?.issues[0].message).toBe(expectedMessage);
+});
+
+test('an accepted ticket is stored, so it outlasts a signal that drops before the refetch', async () => {
+  const { app, fakeApi } = await createTestApp();
+  addSupportEndpoints(fakeApi, []);
+  await app.cache.write(TICKETS_QUERY_KEY, [buildTicket({ id: 'older' })]);
+
+  await submitTicket(app, { id: 'newer', subject: 'Subject', message: 'Message' });
+  await app.queue.flush();
+
+  expect(await app.cache.read(TICKETS_QUERY_KEY)).toMatchObject([
+    { id: 'newer', state: 'open' },
+    { id: 'older' },
+  ]);
 });

@@ -72,6 +72,10 @@ describe('parseDimension', () => {
     expect(getValue(parseDimension({ amount, inches: '' }, 'metric'))).toBe(3.8);
   });
 
+  test('ignores inches that a change to metric left hidden', () => {
+    expect(getValue(parseDimension({ amount: '11', inches: '6' }, 'metric'))).toBe(11);
+  });
+
   test.each([
     ['12.10', '', 'fractionalFeet'],
     ['12', '14', 'inchesOutOfRange'],

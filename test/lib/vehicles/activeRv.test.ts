@@ -4,6 +4,7 @@ import {
   createRv,
   getActiveRvId,
   applyPendingRvWrites,
+  RVS_QUERY_KEY,
   updateRv,
 } from '@/lib/vehicles/rvRepository';
 
@@ -53,4 +54,23 @@ test('a height corrected after a lost response replaces the first attempt’s', 
   const rv = await createRv(app, firstAttempt.id, { ...firstAttempt, heightM: 4.1 });
 
   expect(rv.heightM).toBe(4.1);
+});
+
+test('a height that is sent before any screen opens is stored for offline routing', async () => {
+  const { app } = await createTestApp();
+  await app.cache.write(RVS_QUERY_KEY, [buildRv()]);
+
+  await updateRv(app, buildRv(), { heightM: 4.1 });
+  await app.queue.flush();
+
+  expect(await app.cache.read(RVS_QUERY_KEY)).toMatchObject([{ heightM: 4.1 }]);
+});
+
+test('saving an unchanged RV queues nothing', async () => {
+  const { app, setOnline } = await createTestApp();
+  setOnline(false);
+
+  await updateRv(app, buildRv(), {});
+
+  expect(app.queue.store.getState().writes).toEqual([]);
 });

@@ -1,4 +1,6 @@
-import { describeRequestError, useDialog, useToast } from '@/components/ui';
+import { describeRequestError } from './describeRequestError';
+import { useToast } from './ToastHost';
+import { useDialog } from './useDialog';
 
 interface DeletionPrompt {
   title: string;

@@ -11,14 +11,18 @@ export async function updateCachedList<Item>(
   queryKey: QueryKey,
   update: (items: Item[]) => Item[],
 ): Promise<void> {
-  const { cache, queryClient } = app;
-  const storedItems = (await cache.read<Item[]>(queryKey)) ?? [];
+  const { cache, queryClient, queue } = app;
+  const storedItems =
+    queryClient.getQueryData<Item[]>(queryKey) ?? (await cache.read<Item[]>(queryKey)) ?? [];
   const items = update(storedItems);
   if (items === storedItems) return;
   await queryClient.cancelQueries({ queryKey });
   await cache.write(queryKey, items);
   queryClient.setQueryData(queryKey, items);
-  void queryClient.invalidateQueries({ queryKey });
+  // A backlog of writes shares one refetch.
+  void queue
+    .waitUntilIdle()
+    .then(() => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }));
 }
 
 /** Replaces the item that has the same id, or appends `item`. */
