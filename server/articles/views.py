@@ -2,12 +2,13 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django.utils.decorators import method_decorator
 from drf_spectacular.utils import extend_schema
-from rest_framework.generics import ListAPIView, RetrieveAPIView
+from rest_framework.generics import RetrieveAPIView
 from rest_framework.permissions import IsAuthenticated
 
 from articles.models import Article
 from articles.serializers import ArticleQuerySerializer, ArticleSerializer, ArticleSummarySerializer
 from core.compression import compress_response
+from core.list_views import ColumnListView
 from core.pagination import ResultsPagination
 from core.validation import validate_input
 
@@ -22,15 +23,14 @@ def get_published_articles() -> QuerySet[Article]:
 
 
 @extend_schema(parameters=[ArticleQuerySerializer])
-@method_decorator(compress_response, name="dispatch")
-class ArticleListView(ListAPIView[Article]):
+class ArticleListView(ColumnListView[Article]):
     permission_classes = [IsAuthenticated]
     serializer_class = ArticleSummarySerializer
     pagination_class = ArticlePagination
 
     def get_queryset(self) -> QuerySet[Article]:
         query = validate_input(ArticleQuerySerializer, self.request.query_params)
-        articles = get_published_articles().defer("body", "body_html")
+        articles = get_published_articles()
         if "topic" in query:
             articles = articles.filter(topic=query["topic"])
         for word in query.get("search", "").split():

@@ -2,13 +2,13 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
-from rest_framework.generics import ListAPIView
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
+from core.list_views import ColumnListView
 from core.pagination import ResultsPagination
 from core.validation import validate_input
 from maintenance import services
@@ -30,7 +30,7 @@ class MaintenancePagination(ResultsPagination):
     ordering = "created_at"
 
 
-class TaskListView(ListAPIView[MaintenanceTask]):
+class TaskListView(ColumnListView[MaintenanceTask]):
     permission_classes = [IsAuthenticated]
     serializer_class = MaintenanceTaskSerializer
     pagination_class = MaintenancePagination
@@ -63,7 +63,7 @@ class TaskDetailView(APIView):
         return Response(status=204)
 
 
-class ServiceLogListView(ListAPIView[ServiceLog]):
+class ServiceLogListView(ColumnListView[ServiceLog]):
     permission_classes = [IsAuthenticated]
     serializer_class = ServiceLogSerializer
     pagination_class = MaintenancePagination

@@ -104,6 +104,14 @@ def test_topic_filters_the_list(client, tmp_path):
     assert (list_titles(client, topic="diy"), list_titles(client, topic="tips")) == (["Tires"], [])
 
 
+def test_list_item_has_the_values_of_the_article(client, tmp_path):
+    article = import_text(tmp_path, f"{FRONT_MATTER}Text")
+    detail = client.get(f"/articles/{article.id}").json()
+    del detail["body"], detail["bodyHtml"]
+
+    assert client.get("/articles").json()["results"] == [detail]
+
+
 def test_list_of_1000_articles_takes_two_queries(client, django_assert_num_queries):
     values = {"topic": "diy", "reading_minutes": 1, "published_at": "2020-01-01T00:00:00Z"}
     Article.objects.bulk_create(Article(slug=str(index), **values) for index in range(1000))
