@@ -2,7 +2,7 @@ from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.conf import settings
 from django.db import DatabaseError, connection
-from django.http import HttpRequest, HttpResponseBase, JsonResponse
+from django.http import FileResponse, HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
 from django.views.static import serve
 from redis import RedisError
 
@@ -43,7 +43,13 @@ def is_channel_layer_reachable() -> bool:
 
 def serve_planner(request: HttpRequest, path: str = "") -> HttpResponseBase:
     """Serve the planner's build. Vite puts a content hash in every name under `assets/`."""
-    response = serve(request, path or "index.html", document_root=str(settings.PLANNER_DIRECTORY))
+    response: HttpResponseBase = serve(
+        request, path or "index.html", str(settings.PLANNER_DIRECTORY)
+    )
+    if isinstance(response, FileResponse):
+        # Under ASGI, Django warns about a file response and then reads it whole anyway.
+        with response.file_to_stream as file:  # type: ignore[union-attr]
+            response = HttpResponse(file.read(), headers=response.headers)
     is_hashed = path.startswith("assets/")
     response["Cache-Control"] = "public, max-age=31536000, immutable" if is_hashed else "no-cache"
     return response
