@@ -1,7 +1,10 @@
 from typing import Any
 
-from django.conf import settings
 from django.http import JsonResponse
+
+# Parsed JSON can take 80 times its size in memory. The largest valid body is under 100 KiB.
+MAX_JSON_BODY_BYTES = 256 * 1024
+MAX_UPLOAD_BODY_BYTES = 16 * 1024 * 1024
 
 
 class BodyLimitMiddleware:
@@ -23,11 +26,12 @@ class BodyLimitMiddleware:
 
 
 def find_refusal(headers: dict[bytes, bytes]) -> JsonResponse | None:
-    limit = settings.MAX_REQUEST_BODY_BYTES
+    is_upload = headers.get(b"content-type", b"").startswith(b"multipart/form-data")
+    limit = MAX_UPLOAD_BODY_BYTES if is_upload else MAX_JSON_BODY_BYTES
     if b"transfer-encoding" in headers:
         detail = "A request body needs a Content-Length header."
         return JsonResponse({"code": "length_required", "detail": detail}, status=411)
     if int(headers.get(b"content-length", 0)) > limit:
-        detail = f"A request body may have {limit} bytes at most."
+        detail = f"This request's body may have {limit} bytes at most."
         return JsonResponse({"code": "body_too_large", "detail": detail}, status=413)
     return None

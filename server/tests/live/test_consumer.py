@@ -79,6 +79,20 @@ async def test_another_users_topic_is_refused(signed_in_socket):
     assert reply["code"] == 4400
 
 
+async def test_200_topics_are_accepted(signed_in_socket):
+    topics = [f"traffic.{index}" for index in range(200)]
+
+    reply = await exchange_message(signed_in_socket, {"topics": topics})
+
+    assert json.loads(reply["text"]) == {"type": "subscribed"}
+
+
+async def test_201_topics_are_refused(signed_in_socket):
+    topics = [f"traffic.{index}" for index in range(201)]
+
+    assert (await exchange_message(signed_in_socket, {"topics": topics}))["code"] == 4400
+
+
 async def test_invalid_token_closes_the_socket(socket):
     await connect_socket(socket)
 
