@@ -36,4 +36,4 @@ else:
 
 # Development starts no Celery worker.
 CELERY_TASK_ALWAYS_EAGER = True
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"

@@ -14,7 +14,7 @@ import boto3
 import psycopg
 from aiosmtpd.controller import Controller
 
-from benchmarks.support.api_server import find_free_port
+from benchmarks.support.api_server import UVICORN_OPTIONS, find_free_port
 from stress.processes import ServerProcess, wait_until
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -113,7 +113,7 @@ class Deployment:
 
     def start_api(self, name):
         port = find_free_port()
-        options = f"--port {port} --no-access-log --no-proxy-headers --log-level warning"
+        options = f"--port {port} {UVICORN_OPTIONS}"
         self.start_python(name, f"uvicorn config.asgi:application {options}", port)
         return port
 
