@@ -2,18 +2,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 
 // A first render loads its modules, which takes longer than the default second on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 
-// Query results and FlashList's animation frames update components from timers that no test awaits.
-notifyManager.setNotifyFunction((notify) => act(() => void notify()));
-beforeAll(() => {
-  const requestFrame = globalThis.requestAnimationFrame;
-  globalThis.requestAnimationFrame = (callback) =>
-    requestFrame((timeMs) => act(() => void callback(timeMs)));
-});
+// By default, query results reach components from a timer, which can fire after the awaited `act`.
+notifyManager.setScheduler(queueMicrotask);
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
