@@ -8,6 +8,7 @@ from django.utils.crypto import constant_time_compare, salted_hmac
 
 from accounts.models import SignInCode, User
 from accounts.tokens import SignIn, create_device_session
+from core.database import release_connection
 from core.errors import ApiError
 from core.rate_limits import RateLimit, delete_expired_counters, enforce_rate_limit
 
@@ -47,6 +48,8 @@ def send_sign_in_code(email: str, client_address: str) -> None:
         f"Your Rigway sign-in code is {code}.\n\n"
         "It works once, for 10 minutes. If you did not ask for it, you can ignore this message."
     )
+    # A slow SMTP server must not exhaust the pool that every other request needs.
+    release_connection()
     try:
         send_mail(f"{code} is your Rigway code", body, None, [email])
     except OSError as error:

@@ -3,9 +3,11 @@ from datetime import timedelta
 
 import pytest
 from aiosmtpd.controller import Controller
+from django.db import connection
 from django.utils import timezone
 from rest_framework.test import APIClient
 
+from accounts import services
 from accounts.models import SignInCode, User
 from benchmarks.support.api_server import find_free_port
 from tests.factories import create_user, run_concurrently
@@ -146,3 +148,15 @@ def test_forwarded_header_does_not_reset_the_client_limit(anonymous_client):
     ]
 
     assert statuses == [204] * 30 + [429]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_sending_a_code_holds_no_database_connection(monkeypatch):
+    held_connections = []
+    monkeypatch.setattr(
+        services, "send_mail", lambda *arguments: held_connections.append(connection.connection)
+    )
+
+    APIClient().post("/auth/code", {"email": EMAIL})
+
+    assert held_connections == [None]
