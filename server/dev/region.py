@@ -1,11 +1,12 @@
 """The development region: the extract named by REGION_FILE, or the generated demo region."""
 
 import os
-from importlib import import_module
 from pathlib import Path
 
 from django.conf import settings
 from django.core.management import call_command
+
+from dev.demo_region import write_demo_region
 
 
 def uses_demo_region() -> bool:
@@ -18,7 +19,7 @@ def get_region_file() -> Path:
     demo_path = settings.DATA_DIRECTORY / "demo-region.osm.pbf"
     if not demo_path.exists():
         demo_path.parent.mkdir(parents=True, exist_ok=True)
-        import_module("dev.demo_region").write_demo_region(demo_path)
+        write_demo_region(demo_path)
     return demo_path
 
 

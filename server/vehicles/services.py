@@ -15,6 +15,8 @@ def create_rv(user: User, values: dict[str, Any]) -> RvProfile:
     rv_id = values.get("id") or uuid.uuid4()
 
     def create_row() -> RvProfile:
+        # The lock makes concurrent requests count one after the other.
+        User.objects.select_for_update(no_key=True).get(id=user.id)
         if user.rvs.count() >= MAX_RVS_PER_USER:
             raise ApiError(409, "too_many_rvs", f"An account holds {MAX_RVS_PER_USER} RVs at most.")
         rv = RvProfile.objects.create(**{**values, "id": rv_id, "user": user})

@@ -17,7 +17,7 @@ from vehicles.models import RvProfile
 from vehicles.serializers import RvProfileSerializer
 
 
-class OldestFirstPagination(ResultsPagination):
+class RvPagination(ResultsPagination):
     ordering = "created_at"
 
 
@@ -32,7 +32,7 @@ class OwnedRvView(GenericAPIView[RvProfile]):
 
 
 class RvListView(OwnedRvView, ListCreateAPIView[RvProfile]):
-    pagination_class = OldestFirstPagination
+    pagination_class = RvPagination
 
     def perform_create(self, serializer: BaseSerializer[RvProfile]) -> None:
         user = get_request_user(self.request)

@@ -13,6 +13,7 @@ from benchmarks.api_workload.operations import OPERATIONS
 from core.models import RateLimitCounter
 from reviews.models import Review
 from tests.api.rate_limits import STATED_RATE_LIMITS
+from tests.api.records import DIMENSIONS
 from tests.api.schema_operations import load_schema, normalize_operation
 from tests.factories import create_client
 
@@ -64,6 +65,21 @@ def test_texts_and_lists_past_their_length_are_refused(send_operation, subtests)
             errors = send_operation(operation, **{name: value}).json()["fieldErrors"]
 
             assert f"no more than {limit} " in " ".join(errors[name])
+
+
+@pytest.mark.parametrize(
+    ("path", "query", "field"),
+    [
+        ("/articles", {"search": "x" * 101}, "search"),
+        ("/campgrounds", {"q": "x" * 101}, "q"),
+        ("/campgrounds", {"limit": 5001}, "limit"),
+        ("/campgrounds/changes", {"limit": 5001}, "limit"),
+        ("/places", {"query": "x" * 101}, "query"),
+        ("/restrictions", {"bbox": "0,0,2.1,1", **DIMENSIONS}, "bbox"),
+    ],
+)
+def test_query_parameter_past_its_limit_is_refused(client, path, query, field):
+    assert list(client.get(path, query).json()["fieldErrors"]) == [field]
 
 
 def test_stated_rate_limits_hold(send_operation, subtests):

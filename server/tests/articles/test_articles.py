@@ -78,6 +78,20 @@ def test_image_outside_the_directory_is_refused(tmp_path, source):
         import_text(tmp_path, FRONT_MATTER + f"![Tire]({source})")
 
 
+def test_image_over_500_kb_is_refused(tmp_path):
+    (tmp_path / "tire.png").write_bytes(bytes(500_001))
+
+    with pytest.raises(CommandError, match="exceeds 500000 bytes"):
+        import_text(tmp_path, f"{FRONT_MATTER}![Tire](tire.png)")
+
+
+def test_cover_over_8_kb_is_refused(tmp_path):
+    (tmp_path / "tire.png").write_bytes(bytes(8001))
+
+    with pytest.raises(CommandError, match="exceeds 8000 bytes"):
+        import_text(tmp_path, FRONT_MATTER.replace("topic:", "cover: tire.png\ntopic:") + "Text")
+
+
 def test_invalid_file_is_named_and_nothing_is_published(tmp_path):
     (tmp_path / "a-valid.md").write_text(FRONT_MATTER + "Text")
 

@@ -5,7 +5,7 @@ from threading import Event
 import pytest
 from django.db import transaction
 
-from tests.factories import create_rv, create_user, run_concurrently
+from tests.factories import create_client, create_rv, create_user, run_concurrently
 
 RV = {"name": "Big Sky", "type": "classA", "heightM": 3.8, "lengthM": 11, "weightKg": 9000}
 TOW_FIGURES = {"towLengthM": 6.4, "towWeightKg": 3600}
@@ -101,3 +101,13 @@ def test_deleting_the_active_rv_activates_another(client):
 
 def test_another_users_rv_is_not_found(client):
     assert client.get(f"/rvs/{create_rv(create_user()).id}").status_code == 404
+
+
+@pytest.mark.django_db(transaction=True)
+def test_account_holds_20_rvs_even_when_they_are_added_concurrently(user):
+    for _ in range(19):
+        create_rv(user)
+
+    statuses = run_concurrently(lambda index: post_rv(create_client(user)).status_code, 6)
+
+    assert sorted(statuses) == [201] + [409] * 5

@@ -30,7 +30,6 @@ class Command(BaseCommand):
     @transaction.atomic
     def run_seeds(self) -> None:
         names = {module.name for module in pkgutil.iter_modules(seeds.__path__)}
-        first_names = [name for name in FIRST_SEEDS if name in names]
-        for name in [*first_names, *sorted(names.difference(FIRST_SEEDS))]:
+        for name in [*FIRST_SEEDS, *sorted(names.difference(FIRST_SEEDS))]:
             self.stdout.write(f"Seeding {name}")
             import_module(f"dev.seeds.{name}").seed()
