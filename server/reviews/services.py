@@ -2,7 +2,6 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
-from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
 from accounts.models import User
@@ -73,7 +72,8 @@ def refresh_review_summary(campground_id: UUID) -> None:
     """Recompute every campground field that derives from reviews, and tell open screens."""
     with lock_directory():
         _mark_superseded_reviews(campground_id)
-        reviews = list(select_counted_reviews().filter(campground_id=campground_id))
+        counted_reviews = select_counted_reviews().filter(campground_id=campground_id)
+        reviews = list(counted_reviews.only("overall", "down_mbps"))
         cover_photo = select_visible_photos().filter(review__campground_id=campground_id).first()
         campground = Campground.objects.get(id=campground_id)
         campground.avg_rating = ratings.summarize_scores(reviews, "overall").average
@@ -85,12 +85,8 @@ def refresh_review_summary(campground_id: UUID) -> None:
 
 
 def _mark_superseded_reviews(campground_id: UUID) -> None:
-    reviews = Review.objects.filter(campground_id=campground_id)
-    has_newer_review = Exists(
-        reviews.filter(
-            series_id=OuterRef("series_id"),
-            status=ContentStatus.VISIBLE,
-            created_at__gt=OuterRef("created_at"),
-        )
-    )
-    reviews.exclude(is_superseded=has_newer_review).update(is_superseded=has_newer_review)
+    """Mark every visible review of the park except the newest of each series."""
+    visible = Review.objects.filter(campground_id=campground_id, status=ContentStatus.VISIBLE)
+    newest_ids = visible.order_by("series_id", "-created_at").distinct("series_id").values("id")
+    visible.filter(is_superseded=False).exclude(id__in=newest_ids).update(is_superseded=True)
+    visible.filter(is_superseded=True, id__in=newest_ids).update(is_superseded=False)

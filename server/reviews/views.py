@@ -41,6 +41,7 @@ class CampgroundDetailView(APIView):
         return Response({**details[0], "nextReviewAllowedAt": allowed_at})
 
 
+@method_decorator(compress_response, name="dispatch")
 class CampgroundReviewListView(ListAPIView[Review]):
     permission_classes = [IsAuthenticated]
     serializer_class = serializers.ReviewSerializer
@@ -51,6 +52,7 @@ class CampgroundReviewListView(ListAPIView[Review]):
         return selectors.select_visible_reviews().filter(campground=campground)
 
 
+@method_decorator(compress_response, name="dispatch")
 class CampgroundTipListView(ListAPIView[Tip]):
     permission_classes = [IsAuthenticated]
     serializer_class = serializers.TipSerializer
