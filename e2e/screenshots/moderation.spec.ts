@@ -10,6 +10,7 @@ import {
   flagContent,
   openAsModerator,
   openQueue,
+  postTicket,
   reportLowBridge,
 } from '../moderation/moderationDriver';
 import { createAccount, openSignedIn } from '../support/accounts';
@@ -152,6 +153,19 @@ test('traffic alerts and closed parks', async ({ page }) => {
   await pressMapAt(page, locations.lowBridge);
   await locateButton(page, 'Continue').click();
   await captureScreenshot(page, 'moderation/alert-form');
+});
+
+test('long text', async ({ page }) => {
+  const displayName = 'Wilhelmina Featherstonehaugh-Whitfield';
+  const sender = await createAccount('free', { displayName });
+  const subject = 'The planned route over the pass and the one on my phone are not the same';
+  const { id } = await postTicket(sender, subject, `${subject}. `.repeat(12));
+  const { api } = await openAsModerator(page, '/moderation/tickets');
+  await api.post('/moderation/tickets/{id}/close', { path: { id } });
+
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  await page.getByRole('group', { name: subject }).first().waitFor();
+  await captureScreenshot(page, 'moderation/long-text');
 });
 
 test('queue states', async ({ page }) => {

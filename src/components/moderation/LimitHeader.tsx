@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Text, useUnitSystem, type IconName } from '@/components/ui';
 import { joinDetails } from '@/lib/campgrounds/describeCampground';
-import { describeLimit } from '@/lib/moderation/describeItems';
 import type { OverrideKind, RestrictionOverride, RestrictionReport } from '@/lib/moderation/types';
+import { formatLimit } from '@/lib/routes/describeRoute';
 
 import { CardHeader } from './CardParts';
 
@@ -23,7 +23,7 @@ interface LimitHeaderProps {
 
 export function LimitHeader({ limit, detail }: LimitHeaderProps) {
   const { t } = useTranslation('moderation');
-  const figure = describeLimit(limit, useUnitSystem());
+  const figure = formatLimit(limit, useUnitSystem());
   return (
     <CardHeader
       icon={KIND_ICONS[limit.kind]}

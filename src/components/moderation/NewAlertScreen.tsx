@@ -7,6 +7,7 @@ import { useApp, useServices } from '@/components/app/runtimeContext';
 import { Chip, ChipGroup, FormTextField, SubmitButton, Text, useGoBack } from '@/components/ui';
 import type { LatLng } from '@/lib/geo/geometry';
 import { alertSchema, type AlertValues } from '@/lib/moderation/alertForm';
+import { TRAFFIC_KINDS } from '@/lib/traffic/trafficAlert';
 
 import { FormSheet } from './FormSheet';
 import { PlacementScreen } from './PlacementScreen';
@@ -46,7 +47,7 @@ function AlertSheet({ position, onClose }: { position: LatLng; onClose(): void }
       }
     >
       <ChipGroup label={t('alerts.form.kind')} role="radiogroup">
-        {alertSchema.shape.kind.options.map((option) => (
+        {TRAFFIC_KINDS.map((option) => (
           <Chip
             key={option}
             role="radio"

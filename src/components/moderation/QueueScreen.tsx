@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   type Action,
@@ -63,6 +62,7 @@ export function QueueScreen<Item extends { id: string }, State extends string>({
     />
   );
 
+  const filter = stateFilter && <SegmentedControl label={t('stateFilter')} {...stateFilter} />;
   const hasItems = items !== undefined && items.length > 0;
 
   return (
@@ -74,11 +74,7 @@ export function QueueScreen<Item extends { id: string }, State extends string>({
       onRefresh={refreshQueue}
       isRefreshing={isRefreshing}
     >
-      {stateFilter && (
-        <View style={hasItems && styles.filter}>
-          <SegmentedControl label={t('stateFilter')} {...stateFilter} />
-        </View>
-      )}
+      {!hasItems && filter}
       {items === undefined && <QueueStatus query={queue} />}
       {items?.length === 0 && (
         <StatusView icon="checkmark-done-outline" title={emptyTitle} message={emptyMessage} />
@@ -90,6 +86,8 @@ export function QueueScreen<Item extends { id: string }, State extends string>({
           // The key keeps a recycled cell from inheriting another item's pending decision.
           renderItem={({ item }) => <Fragment key={item.id}>{renderItem(item)}</Fragment>}
           ItemSeparatorComponent={ListGap}
+          ListHeaderComponent={filter}
+          ListHeaderComponentStyle={filter && styles.filter}
           ListFooterComponent={queue.hasNextPage ? loadMoreButton : null}
           contentContainerStyle={contentStyle}
           maintainVisibleContentPosition={{ disabled: true }}
@@ -102,6 +100,6 @@ export function QueueScreen<Item extends { id: string }, State extends string>({
 }
 
 const useStyles = createStyles(() => ({
-  filter: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  filter: { paddingBottom: spacing.lg },
   loadMore: { marginTop: spacing.md },
 }));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/components/app/runtimeContext';
-import { Screen, StatusView, Text, useDialog, useGoBack } from '@/components/ui';
+import { Screen, StatusView, Text, useDialog, useGoBack, useIsTextCrowded } from '@/components/ui';
 import type { RestrictionReport } from '@/lib/moderation/types';
 import { formatDate } from '@/lib/units';
 
@@ -18,6 +18,7 @@ function ReportReview({ report }: { report: RestrictionReport }) {
   const { t } = useTranslation('moderation', { keyPrefix: 'reports' });
   const { api } = useApp();
   const dialog = useDialog();
+  const isTextCrowded = useIsTextCrowded();
   const [position, setPosition] = useState({ lat: report.lat, lng: report.lng });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dismissal = useModerationAction({
@@ -41,8 +42,9 @@ function ReportReview({ report }: { report: RestrictionReport }) {
 
   const footer = (
     <>
-      <LimitHeader limit={report} detail={formatDate(report.createdAt)} />
-      {report.note !== '' && (
+      {/* Large text leaves the room to the map. The queue's card has these details. */}
+      {!isTextCrowded && <LimitHeader limit={report} detail={formatDate(report.createdAt)} />}
+      {!isTextCrowded && report.note !== '' && (
         <Text variant="support" numberOfLines={3}>
           {report.note}
         </Text>

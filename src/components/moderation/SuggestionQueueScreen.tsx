@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/app/runtimeContext';
-import { Banner, Card, createStyles, Text, useUnitSystem } from '@/components/ui';
+import { Banner, Card, createStyles, Text, useIsTextCrowded, useUnitSystem } from '@/components/ui';
 import type { Schemas } from '@/lib/api/types';
 import { joinDetails } from '@/lib/campgrounds/describeCampground';
 import { listSuggestedFacts } from '@/lib/moderation/describeItems';
@@ -24,6 +24,7 @@ function SubjectButton({ campground, name, lat, lng }: PendingSuggestion) {
 function SuggestionCard({ suggestion }: { suggestion: PendingSuggestion }) {
   const { t } = useTranslation('moderation', { keyPrefix: 'suggestions' });
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   const { api } = useApp();
   const { id, campground, sender, note, nearbyParkName } = suggestion;
   const name = campground?.name ?? suggestion.name;
@@ -51,7 +52,11 @@ function SuggestionCard({ suggestion }: { suggestion: PendingSuggestion }) {
         <CardInset>
           {facts.map(({ label, value }) => (
             <View key={label} style={styles.fact}>
-              <Text variant="support" color="textSecondary" style={styles.label}>
+              <Text
+                variant="support"
+                color="textSecondary"
+                style={isTextCrowded ? styles.stackedLabel : styles.label}
+              >
                 {label}
               </Text>
               <Text variant="support" selectable style={styles.value}>
@@ -84,7 +89,13 @@ export function SuggestionQueueScreen() {
 }
 
 const useStyles = createStyles(() => ({
-  fact: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xxs },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xxs,
+  },
   label: { flex: 1 },
+  stackedLabel: { flexBasis: '100%' },
   value: { flex: 2, minWidth: 0, fontWeight: '600' },
 }));

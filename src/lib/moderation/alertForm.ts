@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { i18n } from '../i18n';
-import type { TrafficKind } from '../traffic/trafficAlert';
+import { TRAFFIC_KINDS } from '../traffic/trafficAlert';
 
 const MAX_ROAD_NAME_LENGTH = 200;
 
 export const alertSchema = z.object({
-  kind: z.enum(['closure', 'incident', 'jam'] satisfies TrafficKind[]),
+  kind: z.enum(TRAFFIC_KINDS),
   roadName: z
     .string()
     .trim()

@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
-import { formatDimensionLimit, formatWeightLimit, type UnitSystem } from '../units';
-import type { PendingSuggestion, RestrictionOverride } from './types';
+import { formatDimensionLimit, type UnitSystem } from '../units';
+import type { PendingSuggestion } from './types';
 
 const t = i18n.getFixedT(null, 'moderation');
 
@@ -10,14 +10,6 @@ export function groupReasons(reasons: string[]): string[] {
     const count = reasons.filter((other) => other === reason).length;
     return count > 1 ? t('cases.repeatedReason', { reason, count }) : reason;
   });
-}
-
-export function describeLimit(
-  { limitM, limitKg }: Pick<RestrictionOverride, 'limitM' | 'limitKg'>,
-  unitSystem: UnitSystem,
-): string | null {
-  if (limitM !== null) return formatDimensionLimit(limitM, unitSystem);
-  return limitKg === null ? null : formatWeightLimit(limitKg, unitSystem);
 }
 
 /** Returns a labelled line for each fact that the suggestion states. */
