@@ -162,6 +162,7 @@ test('a moderator works through every queue', async ({ page, otherPage }) => {
     await pressMapAt(page, position);
     await captureScreenshot(page, 'day/alert-position');
     await locateButton(page, 'Continue').click();
+    await page.getByRole('radio', { name: 'Road closed' }).click();
     await page.getByRole('textbox', { name: /^Road name/ }).fill('Route 66');
     await locateButton(page, 'Send alert').click();
     await expect(page.getByRole('group', { name: 'Route 66', exact: true })).toBeVisible();

@@ -36,5 +36,5 @@ def get_listed_campground(campground_id: UUID) -> Campground:
     return get_object_or_404(select_listed_campgrounds(), id=campground_id)
 
 
-def count_weeks_since(moment: datetime, now: datetime) -> int:
-    return max((now - moment).days // 7, 0)
+def count_weeks_since(timestamp: datetime, now: datetime) -> int:
+    return max((now - timestamp).days // 7, 0)

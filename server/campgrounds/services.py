@@ -40,9 +40,9 @@ def save_campgrounds(campgrounds: Sequence[Campground]) -> None:
     with lock_directory():
         now = timezone.now()
         latest = Campground.objects.aggregate(latest=Max("updated_at"))["latest"]
-        first_stamp = max(now, latest + MICROSECOND) if latest else now
+        first_timestamp = max(now, latest + MICROSECOND) if latest else now
         for index, campground in enumerate(campgrounds):
-            campground.updated_at = first_stamp + index * MICROSECOND
+            campground.updated_at = first_timestamp + index * MICROSECOND
         fields = [field.name for field in Campground._meta.concrete_fields if not field.primary_key]
         Campground.objects.bulk_create(
             campgrounds,

@@ -16,7 +16,7 @@ from maps.places import SETTLEMENT_KINDS, Place, PlaceKind
 # Smaller towns come from the ZIP codes and the region; the next GeoNames file is twice as large.
 MIN_GEONAMES_POPULATION = 5000
 MIN_CITY_POPULATION = 50_000
-KILOMETRES_PER_DEGREE = 111.2
+KILOMETERS_PER_DEGREE = 111.2
 SAME_SETTLEMENT_RADIUS_KM = 40
 NEARBY_TOWN_RADIUS_KM = 15
 SAME_STATE_RADIUS_KM = 150
@@ -121,4 +121,4 @@ def _is_same_settlement(first: Place, second: Place) -> bool:
 
 def _measure_distance_km(first: Place, second: Place) -> float:
     lng_offset = (first.lng - second.lng) * math.cos(math.radians(first.lat))
-    return math.hypot(first.lat - second.lat, lng_offset) * KILOMETRES_PER_DEGREE
+    return math.hypot(first.lat - second.lat, lng_offset) * KILOMETERS_PER_DEGREE

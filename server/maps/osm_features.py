@@ -33,11 +33,11 @@ class OsmFeatureReader:
             for osm_object in processor:
                 if isinstance(osm_object, Node | Way | Area):
                     try:
-                        yield from self._convert(osm_object)
+                        yield from self._convert_object(osm_object)
                     except (RuntimeError, osmium.InvalidLocationError):
                         self.invalid_geometry_count += 1
 
-    def _convert(self, osm_object: Node | Way | Area) -> list[ClassifiedGeometry]:
+    def _convert_object(self, osm_object: Node | Way | Area) -> list[ClassifiedGeometry]:
         tags = dict(osm_object.tags)
         if isinstance(osm_object, Area):
             return self._convert_area(osm_object, tags)

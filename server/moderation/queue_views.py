@@ -76,8 +76,8 @@ class CaseDecisionView(APIView):
 
     @extend_schema(request=serializers.CaseVerdictSerializer, responses={204: None})
     def post(self, request: Request, pk: UUID) -> Response:
-        verdict = validate_input(serializers.CaseVerdictSerializer, request.data)
-        flags.decide_case(pk, verdict["decision"])
+        values = validate_input(serializers.CaseVerdictSerializer, request.data)
+        flags.decide_case(pk, values["decision"])
         return Response(status=204)
 
 
@@ -95,8 +95,8 @@ class VerificationDecisionView(APIView):
 
     @extend_schema(request=serializers.SubmissionVerdictSerializer, responses={204: None})
     def post(self, request: Request, pk: UUID) -> Response:
-        verdict = validate_input(serializers.SubmissionVerdictSerializer, request.data)
-        submissions.decide_verification(pk, verdict["decision"])
+        values = validate_input(serializers.SubmissionVerdictSerializer, request.data)
+        submissions.decide_verification(pk, values["decision"])
         return Response(status=204)
 
 
@@ -112,8 +112,8 @@ class SuggestionDecisionView(APIView):
 
     @extend_schema(request=serializers.SubmissionVerdictSerializer, responses={204: None})
     def post(self, request: Request, pk: UUID) -> Response:
-        verdict = validate_input(serializers.SubmissionVerdictSerializer, request.data)
-        submissions.decide_suggestion(pk, verdict["decision"])
+        values = validate_input(serializers.SubmissionVerdictSerializer, request.data)
+        submissions.decide_suggestion(pk, values["decision"])
         return Response(status=204)
 
 

@@ -18,12 +18,12 @@ def post_correction(client, campground, **values):
     return post_record(client, "/corrections", campgroundId=str(campground.id), **values)
 
 
-def decide(moderator_client, queue, submission, decision):
+def post_decision(moderator_client, queue, submission, decision):
     path = f"/moderation/{queue}/{submission.json()['id']}/decision"
     return moderator_client.post(path, {"decision": decision})
 
 
-def get_standing(client):
+def get_verification_state(client):
     user = client.get("/me").json()
     return user["verified"], user["verificationRequested"]
 
@@ -41,21 +41,21 @@ def test_repeated_verification_request_is_queued_once(client, moderator_client):
     request_verification(client)
     request_verification(client)
 
-    assert get_standing(client) == (False, True)
+    assert get_verification_state(client) == (False, True)
     assert moderator_client.get("/moderation/counts").json()["verifications"] == 1
 
 
 @pytest.mark.django_db(transaction=True)
 def test_approval_verifies_and_notifies_the_user(user, client, moderator_client, live_events):
-    decide(moderator_client, "verifications", request_verification(client), "approve")
+    post_decision(moderator_client, "verifications", request_verification(client), "approve")
 
-    assert get_standing(client) == (True, False)
+    assert get_verification_state(client) == (True, False)
     assert live_events == [(f"user.{user.id}", {"type": "user.changed"})]
 
 
 def test_declined_user_may_ask_again(client, moderator_client):
-    decide(moderator_client, "verifications", request_verification(client), "decline")
-    assert get_standing(client) == (False, False)
+    post_decision(moderator_client, "verifications", request_verification(client), "decline")
+    assert get_verification_state(client) == (False, False)
 
     request_verification(client)
 
@@ -65,11 +65,11 @@ def test_declined_user_may_ask_again(client, moderator_client):
 
 def test_contradicting_decision_is_refused(client, moderator_client):
     request = request_verification(client)
-    decide(moderator_client, "verifications", request, "decline")
+    post_decision(moderator_client, "verifications", request, "decline")
 
-    response = decide(moderator_client, "verifications", request, "approve")
+    response = post_decision(moderator_client, "verifications", request, "approve")
 
-    assert (response.status_code, get_standing(client)) == (409, (False, False))
+    assert (response.status_code, get_verification_state(client)) == (409, (False, False))
 
 
 def test_unverified_user_may_not_suggest(client):
@@ -80,8 +80,8 @@ def test_suggested_park_is_listed_once_after_approval(verified_client, moderator
     suggestion = post_record(verified_client, "/suggestions", **NEW_PARK, discounts=["aaa"])
     assert not Campground.objects.exists()
 
-    decide(moderator_client, "suggestions", suggestion, "approve")
-    decide(moderator_client, "suggestions", suggestion, "approve")
+    post_decision(moderator_client, "suggestions", suggestion, "approve")
+    post_decision(moderator_client, "suggestions", suggestion, "approve")
 
     [park] = verified_client.get("/campgrounds").json()["results"]
     assert (park["name"], park["discounts"]) == ("Willow RV Park", ["aaa"])
@@ -110,7 +110,7 @@ def test_overlapping_corrections_both_apply(verified_client, moderator_client, c
     ]
 
     for correction in corrections:
-        decide(moderator_client, "suggestions", correction, "approve")
+        post_decision(moderator_client, "suggestions", correction, "approve")
 
     assert get_detail(verified_client, campground)["amenities"] == ["wifi", "pool"]
 
@@ -118,7 +118,7 @@ def test_overlapping_corrections_both_apply(verified_client, moderator_client, c
 def test_declined_correction_changes_nothing(verified_client, moderator_client, campground):
     correction = post_correction(verified_client, campground, isClosed=True)
 
-    decide(moderator_client, "suggestions", correction, "decline")
+    post_decision(moderator_client, "suggestions", correction, "decline")
 
     assert Campground.objects.get().is_listed
 

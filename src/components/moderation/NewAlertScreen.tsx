@@ -20,7 +20,7 @@ function AlertSheet({ position, onClose }: { position: LatLng; onClose(): void }
   const [id] = useState(useServices().createUuid);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(alertSchema),
-    defaultValues: { kind: 'closure' as const, roadName: '' },
+    defaultValues: { kind: 'jam' as const, roadName: '' },
   });
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
   const mutation = useModerationAction({
