@@ -15,7 +15,7 @@ export async function openAsModerator(page: Page, path: string): Promise<Account
 
 export async function openQueue(page: Page, title: string): Promise<void> {
   await locateButton(page, new RegExp(`^${title}`)).click();
-  await page.getByRole('heading', { name: title }).waitFor();
+  await page.getByRole('heading', { name: title, exact: true }).waitFor();
 }
 
 /** Presses a button on the queue's card with the accessible name `cardName`. */

@@ -13,6 +13,8 @@ export function useModerationQueue<Item>(
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
+    // A reopened queue must not show its old items, or claim to be empty, while it loads.
+    gcTime: 0,
     select: ({ pages }) => pages.flatMap((page) => page.results),
   });
 }

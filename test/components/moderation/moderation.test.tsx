@@ -10,6 +10,7 @@ import {
   SENDER,
 } from '../../fakes/api/moderationBuilders';
 import { buildTicket } from '../../fakes/api/support';
+import { pressLabel } from '../../support/pressLabel';
 import { renderApp } from '../../support/renderApp';
 import { createTestApp } from '../../support/testApp';
 
@@ -67,6 +68,20 @@ test('the next page is added to the queue', async () => {
   await pressButton('Load more');
 
   expect(await screen.findByText('Second page')).toBeTruthy();
+});
+
+test('a reopened queue does not claim to be empty while it loads', async () => {
+  const context = await createModeratorApp();
+  context.fakeApi.handle('get', '/moderation/cases', () => ({ results: [], next: null }));
+  renderApp(context, '/moderation/cases');
+  await screen.findByText('No flagged content');
+  await pressLabel('Hidden');
+  await screen.findByText('Nothing is hidden');
+  context.fakeApi.handle('get', '/moderation/cases', () => new Promise<never>(() => {}));
+
+  await pressLabel('Needs review');
+
+  expect(screen.queryByText('No flagged content')).toBeNull();
 });
 
 test('a request that another moderator decided says so', async () => {
