@@ -4,26 +4,38 @@ import { expect, test } from '../support/fixtures';
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-test.beforeEach(async ({ page }) => {
-  const account = await createAccount();
-  const { results } = await account.api.get('/articles', { query: { search: 'house batteries' } });
-  const article = results.find(({ title }) => title.includes('house batteries'))!;
-  await openSignedIn(page, account, `/articles/${article.id}`);
-  await page.frameLocator('iframe').getByRole('table').waitFor();
-});
+/** Runs in the page. Returns the words of `table` that are drawn on more than one line. */
+function findSplitWords(table: HTMLElement): string[] {
+  const splitWords: string[] = [];
+  const walker = document.createTreeWalker(table, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    for (const { 0: word, index } of node.textContent!.matchAll(/\w+/g)) {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (range.getClientRects().length > 1) splitWords.push(word);
+    }
+  }
+  return splitWords;
+}
 
-test('a four-column table splits no word on a narrow phone', async ({ page }) => {
-  const cell = page.frameLocator('iframe').getByRole('cell', { name: 'Thousands' });
+for (const titlePart of ['house batteries', 'Surge protector']) {
+  test.describe(titlePart, () => {
+    test.beforeEach(async ({ page }) => {
+      await openSignedIn(page, await createAccount(), '/articles');
+      await page.getByLabel('Search articles').fill(titlePart);
+      await page.getByRole('button', { name: titlePart }).click();
+      await page.frameLocator('iframe').getByRole('table').waitFor();
+    });
 
-  const lineCount = await cell.evaluate((element) => {
-    const range = document.createRange();
-    range.selectNodeContents(element);
-    return range.getClientRects().length;
+    test('its table splits no word on a narrow phone', async ({ page }) => {
+      const table = page.frameLocator('iframe').getByRole('table');
+
+      expect(await table.evaluate(findSplitWords)).toEqual([]);
+    });
+
+    test('it has no serious accessibility violation', async ({ page }) => {
+      expect(await findSeriousViolations(page)).toEqual([]);
+    });
   });
-
-  expect(lineCount).toBe(1);
-});
-
-test('an article has no serious accessibility violation', async ({ page }) => {
-  expect(await findSeriousViolations(page)).toEqual([]);
-});
+}

@@ -11,6 +11,7 @@ import {
   SearchField,
   SkeletonList,
   StatusView,
+  type IconName,
 } from '@/components/ui';
 import { ARTICLE_TOPICS, type ArticleTopic } from '@/lib/articles/articles';
 import { spacing } from '@/lib/theme';
@@ -19,6 +20,13 @@ import { ArticleCard } from './ArticleCard';
 import { useArticles } from './useArticles';
 
 const MAX_SEARCH_LENGTH = 100;
+
+const TOPIC_ICONS: Record<ArticleTopic, IconName> = {
+  destinations: 'compass-outline',
+  diy: 'construct-outline',
+  tips: 'bulb-outline',
+  reviews: 'star-outline',
+};
 
 export function ArticleListScreen() {
   const { t } = useTranslation('articles');
@@ -86,6 +94,7 @@ export function ArticleListScreen() {
             <Chip
               key={option ?? 'all'}
               role="radio"
+              icon={option ? TOPIC_ICONS[option] : undefined}
               label={t(`topics.${option ?? 'all'}`)}
               isSelected={option === topic}
               onPress={() => setTopic(option)}

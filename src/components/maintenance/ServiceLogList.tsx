@@ -6,9 +6,11 @@ import { useApp } from '@/components/app/runtimeContext';
 import {
   Card,
   IconButton,
+  IconTile,
   ScreenList,
   Text,
   useConfirmedDeletion,
+  useIsTextCrowded,
   useUnitSystem,
 } from '@/components/ui';
 import { formatCost } from '@/lib/maintenance/describeTask';
@@ -18,11 +20,14 @@ import type { ServiceLog } from '@/lib/maintenance/types';
 import { spacing } from '@/lib/theme';
 import { formatDate, formatOdometer } from '@/lib/units';
 
+import { getTaskIcon } from './taskIcons';
+
 function ServiceLogCard({ log, showsTaskName }: { log: ServiceLog; showsTaskName: boolean }) {
   const { t } = useTranslation('maintenance', { keyPrefix: 'log' });
   const app = useApp();
   const unitSystem = useUnitSystem();
   const confirmDeletion = useConfirmedDeletion();
+  const isTextCrowded = useIsTextCrowded();
   const names = { name: log.taskName, date: formatDate(log.doneAt) };
   const details = [
     showsTaskName && names.date,
@@ -38,6 +43,13 @@ function ServiceLogCard({ log, showsTaskName }: { log: ServiceLog; showsTaskName
 
   return (
     <Card testID="service-log" style={styles.card}>
+      {!isTextCrowded && (
+        <IconTile
+          icon={showsTaskName ? getTaskIcon(log.taskName) : 'checkmark-done'}
+          tone="accent"
+          size={36}
+        />
+      )}
       <View style={styles.body}>
         <View style={styles.heading}>
           <Text variant="card" style={styles.title}>
@@ -88,9 +100,9 @@ export function ServiceLogList({ logs, showsTaskName, header }: ServiceLogListPr
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  card: { flexDirection: 'row', gap: spacing.xs },
+  card: { flexDirection: 'row', gap: spacing.md },
   body: { flex: 1, gap: spacing.xxs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  deleteButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  deleteButton: { margin: -spacing.md, marginLeft: -spacing.sm },
 });

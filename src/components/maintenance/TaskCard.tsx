@@ -9,8 +9,10 @@ import {
   Card,
   createStyles,
   Divider,
+  IconTile,
   ProgressBar,
   Text,
+  useIsTextCrowded,
   useUnitSystem,
   type IconName,
 } from '@/components/ui';
@@ -18,6 +20,8 @@ import { describeInterval, describeRemaining } from '@/lib/maintenance/describeT
 import type { DueStatus, TaskProgress } from '@/lib/maintenance/dueStatus';
 import { MAINTENANCE_WRITE_PREFIX } from '@/lib/maintenance/pendingWrites';
 import { spacing } from '@/lib/theme';
+
+import { getTaskIcon } from './taskIcons';
 
 const STATUS_APPEARANCES = {
   due: { tone: 'error', icon: 'alert-circle' },
@@ -30,6 +34,7 @@ export function TaskSummary({ progress }: { progress: TaskProgress }) {
   const { t } = useTranslation('maintenance');
   const styles = useStyles();
   const unitSystem = useUnitSystem();
+  const isTextCrowded = useIsTextCrowded();
   const { task, status, fraction } = progress;
   const appearance = STATUS_APPEARANCES[status];
   const isPending = useQueuedWrites(MAINTENANCE_WRITE_PREFIX).some(
@@ -38,26 +43,27 @@ export function TaskSummary({ progress }: { progress: TaskProgress }) {
 
   return (
     <View style={styles.summary}>
-      <View style={styles.line}>
-        <Text variant="card" style={styles.name}>
-          {task.name}
-        </Text>
-        {isPending && <Badge label={t('pending')} icon="cloud-upload-outline" />}
-        <Badge label={t(`status.${status}`)} {...appearance} />
+      <View style={styles.heading}>
+        {!isTextCrowded && (
+          <IconTile icon={getTaskIcon(task.name)} tone={appearance.tone} size={44} />
+        )}
+        <View style={styles.titles}>
+          <View style={styles.line}>
+            <Text variant="card" style={styles.name}>
+              {task.name}
+            </Text>
+            {isPending && <Badge label={t('pending')} icon="cloud-upload-outline" />}
+            <Badge label={t(`status.${status}`)} {...appearance} />
+          </View>
+          <Text variant="support" color="textMuted">
+            {describeInterval(task, unitSystem)}
+          </Text>
+        </View>
       </View>
       <ProgressBar label={t('progress')} value={fraction} tone={appearance.tone} />
-      <View style={styles.line}>
-        <Text
-          variant="label"
-          color={status === 'ok' ? 'text' : `${appearance.tone}Text`}
-          style={styles.name}
-        >
-          {describeRemaining(progress, unitSystem)}
-        </Text>
-        <Text variant="meta" color="textMuted" style={styles.interval}>
-          {describeInterval(task, unitSystem)}
-        </Text>
-      </View>
+      <Text variant="label" color={status === 'ok' ? 'text' : `${appearance.tone}Text`}>
+        {describeRemaining(progress, unitSystem)}
+      </Text>
     </View>
   );
 }
@@ -97,6 +103,8 @@ const useStyles = createStyles(({ colors }) => ({
   content: { padding: spacing.lg },
   pressed: { backgroundColor: colors.surfacePressed },
   summary: { gap: 10 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -105,6 +113,5 @@ const useStyles = createStyles(({ colors }) => ({
     rowGap: spacing.xs,
   },
   name: { flexGrow: 1, flexShrink: 1 },
-  interval: { flexShrink: 1 },
   logButton: { borderRadius: 0 },
 }));
