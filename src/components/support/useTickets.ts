@@ -4,6 +4,7 @@ import { useApp } from '@/components/app/runtimeContext';
 import { useCachedQuery } from '@/components/app/useCachedQuery';
 import { useLiveEvents } from '@/components/app/useLiveEvents';
 import { useQueuedWrites } from '@/components/app/useQueuedWrites';
+import { refreshQuery } from '@/lib/live/refreshQuery';
 import {
   fetchTickets,
   overlayTickets,
@@ -19,9 +20,10 @@ export function useTickets() {
     queryKey: TICKETS_QUERY_KEY,
     queryFn: (signal) => fetchTickets(app, signal),
   });
+  const refreshTickets = () => refreshQuery(app.queryClient, TICKETS_QUERY_KEY);
   useLiveEvents({
-    onEvent: (event) => event.type === 'ticket.changed' && query.refetch(),
-    onSubscribed: query.refetch,
+    onEvent: (event) => event.type === 'ticket.changed' && refreshTickets(),
+    onSubscribed: refreshTickets,
   });
   const tickets = useMemo(() => overlayTickets(query.data ?? [], writes), [query.data, writes]);
   return { tickets, query };
