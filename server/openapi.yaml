@@ -5032,6 +5032,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RoadType'
+          maxItems: 3
         excludedPoints:
           type: array
           items:

@@ -81,7 +81,9 @@ class RouteRequestSerializer(VehicleSerializer):
     )
     headingDeg = create_heading_field()
     avoidRoadTypes = serializers.ListField(
-        child=serializers.ChoiceField(list_values(RoadType)), required=False
+        child=serializers.ChoiceField(list_values(RoadType)),
+        max_length=len(RoadType),
+        required=False,
     )
     excludedPoints = serializers.ListField(
         child=ExcludedPointSerializer(), max_length=MAX_EXCLUDED_POINT_COUNT, required=False
