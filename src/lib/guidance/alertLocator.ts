@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import { getBoundingBox, type LatLng } from '@/lib/geo/geometry';
 import { decodePolyline } from '@/lib/geo/polyline';
 import { canBeSameRoad } from '@/lib/traffic/roadNames';
-import type { TrafficAlert } from '@/lib/traffic/trafficAlert';
+import { getTrafficLabel, type TrafficAlert } from '@/lib/traffic/trafficAlert';
 
 import { createHazardKey, type TrafficHazard } from './hazards';
 import { getRoadNamesAt, type RoutePlan, type Span } from './routePlan';
@@ -99,14 +99,27 @@ export function createAlertLocator(plan: RoutePlan, fromM: number, toM: number) 
       );
   }
 
+  function createHazard(alert: TrafficAlert, { startM, endM }: Span): TrafficHazard {
+    // A work zone is keyed by its end: feeds repeat it under several ids, and reroutes move its start.
+    const key =
+      alert.source === 'workZone'
+        ? createHazardKey({ kind: getTrafficLabel(alert), ...getPositionAt(track, endM) })
+        : alert.id;
+    return {
+      type: 'traffic',
+      key,
+      alert,
+      startM,
+      endM: Math.max(endM, startM + MIN_ALERT_LENGTH_M),
+    };
+  }
+
   function locatePoint(alert: TrafficAlert): TrafficHazard[] {
     const headingsDeg = alert.headingDeg === null ? null : [alert.headingDeg];
     const [nearest] = matchSample({ position: alert, headingsDeg }, alert.roadName).sort(
       (first, second) => first.offsetM - second.offsetM,
     );
-    if (!nearest) return [];
-    const startM = nearest.alongM;
-    return [{ type: 'traffic', key: alert.id, alert, startM, endM: startM + MIN_ALERT_LENGTH_M }];
+    return nearest ? [createHazard(alert, { startM: nearest.alongM, endM: nearest.alongM })] : [];
   }
 
   function locateLine(alert: TrafficAlert): TrafficHazard[] {
@@ -126,14 +139,7 @@ export function createAlertLocator(plan: RoutePlan, fromM: number, toM: number) 
       matches.map(({ alongM }) => alongM),
       maxGapM,
     );
-    return spans.map(({ startM, endM }) => ({
-      type: 'traffic',
-      // Keyed by its end, because a reroute that begins inside the zone moves its start.
-      key: createHazardKey({ kind: alert.id, ...getPositionAt(track, endM) }),
-      alert,
-      startM,
-      endM: Math.max(endM, startM + MIN_ALERT_LENGTH_M),
-    }));
+    return spans.map((span) => createHazard(alert, span));
   }
 
   return {

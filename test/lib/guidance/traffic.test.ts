@@ -53,6 +53,17 @@ test('announces a work zone once to a driver who starts inside it', async () => 
   expect(isBannerShown()).toBe(true);
 });
 
+test('announces a work zone once when its feed lists it twice', async () => {
+  const workZone = buildWorkZone([
+    [0, 1000],
+    [0, 1500],
+  ]);
+
+  const { getSpokenTexts } = await driveWithAlerts(workZone, { ...workZone, id: 'second-shift' });
+
+  expect(getSpokenTexts().filter((text) => text.includes('work'))).toHaveLength(1);
+});
+
 test('a work zone that the driver is in does not hide an alert ahead', async () => {
   const jam = buildAlert([0, 1200]);
 
