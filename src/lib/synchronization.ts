@@ -3,10 +3,16 @@ import { trackVoiceRateWrites } from './guidance/voiceRate';
 import { storeMaintenanceResult } from './maintenance/maintenanceRepository';
 import { watchContributions } from './reviews/watchContributions';
 import { storeTicketResult } from './support/tickets';
+import { storeReportResult } from './traffic/restrictionReports';
 import { storeRvResult } from './vehicles/rvRepository';
 
 /** Each keeps an accepted write visible if the signal drops before its list is fetched again. */
-const RESULT_HANDLERS = [storeRvResult, storeMaintenanceResult, storeTicketResult];
+const RESULT_HANDLERS = [
+  storeRvResult,
+  storeMaintenanceResult,
+  storeTicketResult,
+  storeReportResult,
+];
 
 /** Keeps the queue, the user and the visible queries in step with the server. */
 export function startSynchronization(app: App): void {

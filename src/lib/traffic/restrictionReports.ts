@@ -3,6 +3,7 @@ import type { Schemas } from '@/lib/api/types';
 import type { App } from '@/lib/app';
 import { i18n } from '@/lib/i18n';
 import type { QueuedWrite } from '@/lib/queue/types';
+import { updateCachedList, upsertItem } from '@/lib/storage/cachedLists';
 
 export const REPORTS_QUERY_KEY = ['restrictionReports'];
 export const REPORT_WRITE_PREFIX = 'restrictionReport.';
@@ -25,7 +26,7 @@ export function fetchRestrictionReports({ api }: App, signal: AbortSignal) {
 }
 
 function describeWrite(id: string) {
-  return { resourceKey: id, editHref: `/reports/${id}`, invalidatedKeys: [REPORTS_QUERY_KEY] };
+  return { resourceKey: id, editHref: `/reports/${id}` };
 }
 
 export function queueRestrictionReport({ queue }: App, report: NewReport): Promise<void> {
@@ -55,6 +56,14 @@ export function queueReportDetails({ queue }: App, id: string, details: ReportDe
     url: `/restriction-reports/${id}`,
     body: details,
   });
+}
+
+/** Stores an accepted report or its details in the list. */
+export async function storeReportResult(app: App, { kind }: QueuedWrite, response: unknown) {
+  if (!kind.startsWith(REPORT_WRITE_PREFIX)) return;
+  await updateCachedList<StoredReport>(app, REPORTS_QUERY_KEY, (reports) =>
+    upsertItem(reports, response as StoredReport),
+  );
 }
 
 function convertStoredReport(report: StoredReport): RestrictionReport {
