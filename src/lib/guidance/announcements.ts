@@ -58,7 +58,10 @@ function announceRouteHazard({ plan, hazards }: GuidanceContext, state: Guidance
   return { state, announcements: [] };
 }
 
-function announceNearbyHazard({ nearbyHazards }: GuidanceContext, state: GuidanceState): Announced {
+export function announceNearbyHazard(
+  { nearbyHazards }: GuidanceContext,
+  state: GuidanceState,
+): Announced {
   const { fix, headingDeg, offsetM } = state;
   const hasDiverged = fix !== null && offsetM > Math.max(DIVERGENCE_DISTANCE_M, getAccuracyM(fix));
   if (!hasDiverged || headingDeg === null) {

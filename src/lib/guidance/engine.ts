@@ -1,7 +1,7 @@
 import { getDistanceM } from '@/lib/geo/geometry';
 import type { LocationEvent } from '@/lib/services/location';
 
-import { collectAnnouncements } from './announcements';
+import { announceNearbyHazard, collectAnnouncements } from './announcements';
 import {
   type Announcement,
   createGuidanceState,
@@ -81,10 +81,12 @@ export function continueToNextStop(plan: RoutePlan, state: GuidanceState): Guida
   });
 }
 
-function waitAtStop(plan: RoutePlan, state: GuidanceState): Transition {
+/** There are no prompts at a stop, but a driver may leave it towards a low bridge. */
+function waitAtStop(context: GuidanceContext, state: GuidanceState): Transition {
+  const { plan } = context;
   const hasLeft = measureDistanceFromStop(plan, state) > AUTO_CONTINUE_DISTANCE_M;
   const nextState = hasLeft ? continueToNextStop(plan, state) : state;
-  return { state: nextState, announcements: [], needsReroute: false };
+  return { ...announceNearbyHazard(context, nextState), needsReroute: false };
 }
 
 function arriveAtStop(plan: RoutePlan, state: GuidanceState): Transition {
@@ -119,7 +121,7 @@ export function advanceGuidance(
       ),
   );
 
-  if (located.status === 'atStop') return waitAtStop(plan, located);
+  if (located.status === 'atStop') return waitAtStop(context, located);
   if (matched && hasReachedStop(plan, located)) return arriveAtStop(plan, located);
 
   const { state, announcements } = collectAnnouncements(context, located);

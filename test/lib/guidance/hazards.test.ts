@@ -7,6 +7,7 @@ import {
   drawHighwayRoute,
   drawRoute,
   drawTownRoute,
+  drawTripRoute,
   type Point,
 } from '../../fakes/api/drawnRoutes';
 import { buildRestriction, buildWarning } from '../../fakes/api/routes';
@@ -121,4 +122,15 @@ describe('a low bridge 400 m straight on from a turn', () => {
   ])('does not warn a driver who %s', (_name, path) => {
     expect(countWarnings(driveThrough(path))).toBe(0);
   });
+});
+
+test('warns a driver who leaves a stop towards a low bridge, without pressing Continue', () => {
+  const approachPolylines = [encodePolyline([convertPoint([0, 2000]), convertPoint([300, 2000])])];
+  const nearbyRestrictions = [{ ...buildRestriction({ limitM: 3.353 }), approachPolylines }];
+  const { gps, getTexts } = createEngineDriver({ ...drawTripRoute(2), nearbyRestrictions });
+  gps.driveTo([0, 2000]);
+
+  gps.driveTo([100, 2000], 7);
+
+  expect(getTexts().at(-1)).toMatch(/^Warning\. Low clearance, 11′/);
 });
