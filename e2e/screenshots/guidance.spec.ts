@@ -218,7 +218,7 @@ test('route for another RV, with location turned off', async ({ page }) => {
   await updateSimulator(page, { isLocationEnabled: false });
   await pressButton(page, 'Start and reroute');
   await acceptFirstDriveNotice(page);
-  await expect(page.getByText('Location is turned off')).toBeVisible();
+  await expect(page.getByText('Location is off')).toBeVisible();
   await captureDrive(page, 'location-off');
 });
 

@@ -10,7 +10,7 @@ import { formatDistance, type UnitSystem } from '@/lib/units';
 import { DriveBanner } from './DriveBanner';
 import { RestrictionBanner, TrafficBanner, WarningBanner } from './HazardBanners';
 import { useBackgroundPermission } from './useBackgroundPermission';
-import { useGuidance, useSession } from './useGuidance';
+import { useSession } from './useGuidance';
 
 const SCREEN_NOTICE_MS = 15_000;
 const ICON_SIZE = 52;
@@ -28,7 +28,8 @@ function selectBanner(session: GuidanceSession, unitSystem: UnitSystem) {
     const distance = formatDistance(hazard.startM - state.progressM, unitSystem);
     return { type: 'restriction', restriction: hazard.restriction, distance } as const;
   }
-  if (locationMode === 'unavailable') return { type: 'unavailable' } as const;
+  // The instruction panel says that location is off.
+  if (locationMode === 'unavailable') return null;
   if (state.signal === 'lost') return { type: 'signalLost' } as const;
   // Off route, the instruction panel itself says that there is no safe exit.
   if (rerouteFailure?.kind === 'noSafeExit' && !isOnRoute(state)) return null;
@@ -41,7 +42,6 @@ function selectBanner(session: GuidanceSession, unitSystem: UnitSystem) {
 
 export function BannerSlot() {
   const { t } = useTranslation('guidance');
-  const { startLocationUpdates } = useGuidance();
   const requestBackgroundPermission = useBackgroundPermission();
   const unitSystem = useUnitSystem();
   const banner = useSession((session) => selectBanner(session, unitSystem));
@@ -73,17 +73,13 @@ export function BannerSlot() {
       );
     }
     case 'signalLost':
-    case 'unavailable': {
-      const retryAction = { label: t('status.retry'), onPress: () => void startLocationUpdates() };
       return (
         <DriveBanner
           leading={<IconTile icon="mci:crosshairs-off" tone="warning" size={ICON_SIZE} />}
-          title={t(`status.${banner.type}`)}
-          detail={t(`status.${banner.type}Detail`)}
-          actions={banner.type === 'unavailable' ? [retryAction] : []}
+          title={t('status.signalLost')}
+          detail={t('status.signalLostDetail')}
         />
       );
-    }
     case 'screenOn':
       return (
         <DriveBanner

@@ -51,6 +51,7 @@ function StopRow({ legIndex, onSkip }: StopRowProps) {
             label={t('options.skip')}
             accessibilityLabel={t('options.skipLabel', { name: label })}
             variant="secondary"
+            size="large"
             onPress={onSkip}
           />
         )

@@ -25,6 +25,8 @@ const FOLLOW_PITCH_DEG = 55;
 /** While following, the vehicle stays this far above the window's bottom edge. */
 const VEHICLE_BOTTOM_OFFSET = 140;
 const OVERVIEW_MARGIN = 48;
+/** The map controls, which the route overview stays above where the window has room. */
+const CONTROLS_HEIGHT = 190;
 const ARROW_SIZE = 72;
 const ARROW_COLOR = '#0A7AD6';
 
@@ -36,14 +38,14 @@ function getFollowPadding({ left, right, bottom, height }: MapWindow): Required<
 function createOverviewTarget(session: GuidanceSession, mapWindow: MapWindow): CameraTarget {
   const { track } = session.context.plan;
   const remaining = track.vertices.slice(findSegmentIndex(track, session.state.progressM));
-  const { top, right, bottom, left } = mapWindow;
+  const { top, right, bottom, left, height } = mapWindow;
   return {
     bounds: getBoundingBox([...remaining, getVehiclePosition(session) ?? remaining[0]]),
     maxZoom: 16,
     padding: {
       top: top + OVERVIEW_MARGIN,
-      right: right + OVERVIEW_MARGIN * 2,
-      bottom: bottom + OVERVIEW_MARGIN * 2,
+      right: right + OVERVIEW_MARGIN,
+      bottom: bottom + Math.min(CONTROLS_HEIGHT, (height - top - bottom) / 2),
       left: left + OVERVIEW_MARGIN,
     },
   };

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -43,6 +43,14 @@ function ActiveDrive() {
     }
   }, [guidance, permission]);
 
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      const isUnavailable = guidance.store.getState().session?.locationMode === 'unavailable';
+      if (status === 'active' && isUnavailable) void guidance.startLocationUpdates();
+    });
+    return () => subscription.remove();
+  }, [guidance]);
+
   if (isButtonHidden) return null;
   return (
     <View style={[styles.container, { bottom: insets.bottom + BUTTON_BOTTOM_OFFSET }]}>
@@ -67,8 +75,8 @@ function DriveResumer() {
 
 /**
  * Mounted beside the navigator. It resumes a drive after a restart and, whichever screen is open,
- * keeps the display awake, follows the active RV and the permission,
- * and offers the way back to the driving screen.
+ * keeps the display awake, follows the active RV and the location settings, and offers the
+ * way back to the driving screen.
  */
 export function GuidanceHost() {
   const app = useStore(useRuntime().store, (state) => state.app);

@@ -1,43 +1,20 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { createStyles, Icon, Text, ThemeContext, themes, useUnitSystem } from '@/components/ui';
+import { Button, Icon, useUnitSystem } from '@/components/ui';
 import { getTurnAngleDeg } from '@/lib/geo/geometry';
 import { measureWayBack } from '@/lib/guidance/driveFigures';
 import { isOnRoute } from '@/lib/guidance/guidanceState';
 import type { GuidanceSession } from '@/lib/guidance/session';
-import { floatingShadow, palettes, radii, spacing } from '@/lib/theme';
+import { palettes, spacing } from '@/lib/theme';
 import { formatDistance } from '@/lib/units';
 
 import { ManeuverCard } from './ManeuverCard';
-import { useSession } from './useGuidance';
+import { DarkPanel, StatusCard } from './StatusCard';
+import { useGuidance, useSession } from './useGuidance';
 
 const COMPASS_POINTS_DEG = [0, 45, 90, 135, 180, 225, 270, 315] as const;
 const ARROW_STEP_DEG = 10;
-const { dark } = palettes;
-
-interface StatusCardProps {
-  icon: ReactNode;
-  title: string;
-  detail?: string;
-  isDanger?: boolean;
-}
-
-function StatusCard({ icon, title, detail, isDanger = false }: StatusCardProps) {
-  const styles = useStyles();
-  return (
-    <View role={isDanger ? 'alert' : 'status'} style={[styles.status, isDanger && styles.danger]}>
-      <View style={styles.statusIcon}>{icon}</View>
-      <View style={styles.statusText}>
-        <Text variant="hero" role="heading" style={styles.statusTitle}>
-          {title}
-        </Text>
-        {detail && <Text color={isDanger ? 'text' : 'textSecondary'}>{detail}</Text>}
-      </View>
-    </View>
-  );
-}
 
 /** Points to the route, relative to the direction of travel. No line is drawn: it is not a road. */
 function WayBackCard() {
@@ -65,7 +42,28 @@ function WayBackCard() {
   );
 }
 
-function selectMode({ state, rerouteFailure }: GuidanceSession) {
+function LocationOffCard() {
+  const { t } = useTranslation('guidance', { keyPrefix: 'status' });
+  const { startLocationUpdates } = useGuidance();
+  return (
+    <>
+      <StatusCard
+        icon={<Icon name="mci:crosshairs-off" size={52} color="warningText" />}
+        title={t('unavailable')}
+        detail={t('unavailableDetail')}
+      />
+      <Button
+        label={t('retry')}
+        size="large"
+        style={styles.retry}
+        onPress={() => void startLocationUpdates()}
+      />
+    </>
+  );
+}
+
+function selectMode({ state, rerouteFailure, locationMode }: GuidanceSession) {
+  if (locationMode === 'unavailable') return 'locationOff';
   if (state.fix === null) return 'searching';
   if (isOnRoute(state)) return 'maneuver';
   if (rerouteFailure?.kind === 'noSafeExit') return 'noSafeExit';
@@ -79,6 +77,8 @@ function PanelContent() {
   switch (mode) {
     case 'maneuver':
       return <ManeuverCard />;
+    case 'locationOff':
+      return <LocationOffCard />;
     case 'wayBack':
       return <WayBackCard />;
     case 'noSafeExit':
@@ -93,7 +93,7 @@ function PanelContent() {
     default:
       return (
         <StatusCard
-          icon={<ActivityIndicator aria-hidden size="large" color={dark.text} />}
+          icon={<ActivityIndicator aria-hidden size="large" color={palettes.dark.text} />}
           title={t(`status.${mode}`)}
           detail={t(`status.${mode}Detail`)}
         />
@@ -101,37 +101,15 @@ function PanelContent() {
   }
 }
 
-/** The card at the top of the driving screen. It is dark by day too, against glare. */
+/** The card at the top of the driving screen. */
 export function InstructionPanel() {
-  const styles = useStyles();
   return (
-    <ThemeContext value={themes.dark}>
-      <View style={styles.panel}>
-        <PanelContent />
-      </View>
-    </ThemeContext>
+    <DarkPanel>
+      <PanelContent />
+    </DarkPanel>
   );
 }
 
-const useStyles = createStyles(() => ({
-  panel: {
-    overflow: 'hidden',
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: dark.borderStrong,
-    backgroundColor: dark.background,
-    boxShadow: floatingShadow,
-  },
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 104,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  danger: { backgroundColor: dark.errorFill },
-  statusIcon: { width: 68, alignItems: 'center' },
-  statusText: { flex: 1 },
-  statusTitle: { fontSize: 32, lineHeight: 37 },
-}));
+const styles = StyleSheet.create({
+  retry: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+});

@@ -41,6 +41,11 @@ function ReportButton({ kind, isSelected, onPress }: ReportButtonProps) {
         size={24}
         color={color}
       />
+      {!isSelected && !isUnavailable && (
+        <View style={styles.plus}>
+          <Icon name="mci:plus-circle" size={14} color="accentText" />
+        </View>
+      )}
       <Text variant="meta" color={color} allowFontScaling={false} style={styles.caption}>
         {t(`captions.${kind}`)}
       </Text>
@@ -86,5 +91,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.surfacePressed },
   selected: { backgroundColor: colors.accent },
+  plus: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
   caption: { fontWeight: '700' },
 }));

@@ -55,7 +55,7 @@ export function useStartGuidance(): (options: StartOptions) => Promise<void> {
     const violations = findRouteViolations(route, vehicle);
     if (violations.length === 0) return true;
     const names = [...new Set(violations.map((each) => describeRestriction(each, unitSystem)))];
-    const lines = names.slice(0, MAX_LISTED_VIOLATION_COUNT);
+    const lines = names.slice(0, MAX_LISTED_VIOLATION_COUNT).map((name) => `• ${name}`);
     if (names.length > lines.length) {
       lines.push(t('violation.more', { count: names.length - lines.length }));
     }

@@ -122,7 +122,21 @@ test('the voice goes on after the screen crashes', async () => {
   errorLog.mockRestore();
 
   expect(screen.getByText('Spoken directions are still running.')).toBeOnTheScreen();
+  expect(screen.getByText('Turn right onto Oak Road.')).toBeOnTheScreen();
   expect(getSpokenTexts().at(-1)).toBe('Turn right onto Oak Road.');
+});
+
+test('a drive whose location updates failed goes on after "Try again"', async () => {
+  const { guidance, services } = await renderDrive(drawTownRoute());
+  const warningLog = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(services.location, 'startGuidanceUpdates').mockRejectedValueOnce(new Error('Off'));
+  await act(guidance.startLocationUpdates);
+  warningLog.mockRestore();
+  expect(screen.getByText('Location is off')).toBeOnTheScreen();
+
+  await pressButton('Try again');
+
+  expect(screen.getByTestId('maneuver-card')).toBeOnTheScreen();
 });
 
 test('the voice speed is saved, and the sample is spoken at it', async () => {
