@@ -118,6 +118,13 @@ SPECTACULAR_SETTINGS = {
     ],
 }
 
+# Redis hands a job to another worker this long after it was taken, which is how the job of a
+# killed worker is recovered. A retry's delay must be shorter, or the retry runs twice.
+JOB_REDELIVERY_S = env.int("JOB_REDELIVERY_S", default=300)
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "visibility_timeout": JOB_REDELIVERY_S,
+    "unacked_restore_throttle": 1,
+}
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True

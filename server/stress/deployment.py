@@ -12,6 +12,7 @@ from pathlib import Path
 
 import boto3
 import psycopg
+import redis
 from aiosmtpd.controller import Controller
 
 from benchmarks.support.api_server import UVICORN_OPTIONS, find_free_port
@@ -37,11 +38,12 @@ class Deployment:
             "SECRET_KEY": secrets.token_urlsafe(50),
             "ALLOWED_HOSTS": "127.0.0.1",
             "PROXY_COUNT": "1",
+            "JOB_REDELIVERY_S": "30",
             "DATA_DIRECTORY": str(directory / "data"),
         }
         self.postgres = self.start_postgres()
         self.redis = self.start_redis()
-        self.start_s3()
+        self.s3 = self.start_s3()
         self.start_smtp()
         self.run_command("migrate")
         self.worker = self.start_python("worker", "celery -A config worker --concurrency 1")
@@ -52,10 +54,10 @@ class Deployment:
         self.stack.callback(process.stop)
         return process
 
-    def start_python(self, name, module_arguments, port=None):
+    def start_python(self, name, module_arguments, port=None, **variables):
         command = [sys.executable, "-m", *module_arguments.split()]
         return self.start_process(
-            name, command, port=port, env=self.environment, cwd=SERVER_DIRECTORY
+            name, command, port=port, env=self.environment | variables, cwd=SERVER_DIRECTORY
         )
 
     def start_postgres(self):
@@ -83,17 +85,21 @@ class Deployment:
 
     def start_s3(self):
         port = find_free_port()
-        self.start_python("s3", f"moto.server --host 127.0.0.1 --port {port}", port)
-        endpoint_url = f"http://127.0.0.1:{port}"
-        client = boto3.client("s3", "us-east-1", endpoint_url=endpoint_url, **S3_CREDENTIALS)
-        client.create_bucket(Bucket=BUCKET)
+        process = self.start_python("s3", f"moto.server --host 127.0.0.1 --port {port}", port)
         self.environment |= {name.upper(): value for name, value in S3_CREDENTIALS.items()}
         self.environment |= {
             "S3_BUCKET": BUCKET,
-            "S3_ENDPOINT_URL": endpoint_url,
+            "S3_ENDPOINT_URL": f"http://127.0.0.1:{port}",
             "AWS_DEFAULT_REGION": "us-east-1",
             "AWS_EC2_METADATA_DISABLED": "true",
         }
+        self.create_bucket(BUCKET)
+        return process
+
+    def create_bucket(self, name):
+        endpoint_url = self.environment["S3_ENDPOINT_URL"]
+        client = boto3.client("s3", "us-east-1", endpoint_url=endpoint_url, **S3_CREDENTIALS)
+        client.create_bucket(Bucket=name)
 
     def start_smtp(self):
         controller = Controller(self, hostname="127.0.0.1", port=find_free_port())
@@ -111,10 +117,10 @@ class Deployment:
             self.codes_by_email[envelope.rcpt_tos[0]] = match.group(1).decode()
         return "250 OK"
 
-    def start_api(self, name):
+    def start_api(self, name, **variables):
         port = find_free_port()
         options = f"--port {port} {UVICORN_OPTIONS}"
-        self.start_python(name, f"uvicorn config.asgi:application {options}", port)
+        self.start_python(name, f"uvicorn config.asgi:application {options}", port, **variables)
         return port
 
     def run_command(self, *arguments):
@@ -127,13 +133,17 @@ class Deployment:
 
     def execute_sql(self, statement):
         wait_until(self.is_database_ready, "PostgreSQL accepting connections")
-        with psycopg.connect(self.environment["DATABASE_URL"]) as connection:
+        with psycopg.connect(self.environment["DATABASE_URL"], autocommit=True) as connection:
             cursor = connection.execute(statement)
             return cursor.fetchall() if cursor.description else []
 
     def is_database_ready(self):
         command = ["pg_isready", "--quiet", "--dbname", self.environment["DATABASE_URL"]]
         return subprocess.run(command).returncode == 0
+
+    def count_running_jobs(self):
+        with redis.from_url(self.environment["REDIS_URL"]) as client:
+            return client.hlen("unacked")
 
     def read_application_logs(self):
         paths = [self.worker.log_path, *self.directory.glob("api-*.log")]

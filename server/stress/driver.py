@@ -1,11 +1,17 @@
 """One simulated phone, as a TLS-terminating proxy would present it to an API process."""
 
+import asyncio
+import hashlib
 import json
+import uuid
 
 import httpx
 from websockets.asyncio.client import connect
 
+from tests.api.records import RV, TEXT, build_photo_file, build_trip
 from traffic.events import get_cell_topic
+
+POLL_COUNT = 240
 
 
 class Driver:
@@ -40,3 +46,38 @@ class Driver:
             await socket.send(json.dumps(message))
             await socket.recv()
         return socket
+
+    async def poll_until(self, url, is_done):
+        for _ in range(POLL_COUNT):
+            body = (await self.http.get(url)).json()
+            if is_done(body):
+                return body
+            await asyncio.sleep(0.5)
+        raise TimeoutError(f"{url} did not reach the expected state: {body}")
+
+    async def request_pack(self):
+        """Save an RV and a trip, and return the id of the trip's queued pack."""
+        await self.http.post("/rvs", json=RV)
+        trip = (await self.http.put(f"/trips/{uuid.uuid4()}", json=build_trip(0))).json()
+        return (await self.http.post("/packs", json={"tripId": trip["id"]})).json()["id"]
+
+    async def wait_for_pack(self, pack_id):
+        return await self.poll_until(f"/packs/{pack_id}", lambda pack: pack["state"] != "queued")
+
+    async def is_first_chunk_intact(self, pack):
+        section = pack["manifest"]["sections"][0]
+        chunk_end = section["offset"] + min(section["length"], pack["manifest"]["chunkSizeBytes"])
+        redirect = await self.http.get(f"/packs/{pack['id']}/file")
+        headers = {"Range": f"bytes={section['offset']}-{chunk_end - 1}"}
+        chunk = httpx.get(redirect.headers["Location"], headers=headers, trust_env=False)
+        return hashlib.sha256(chunk.content).hexdigest() == section["chunkHashes"][0]
+
+    async def publish_photo(self):
+        """Post a review with a photo, and return the photo's path once it is processed."""
+        park_id = (await self.http.get("/campgrounds")).json()["results"][0]["id"]
+        review = {"id": str(uuid.uuid4()), "campgroundId": park_id, "overall": 4, "text": TEXT}
+        await self.http.post("/reviews", json=review)
+        files, data = {"file": build_photo_file()}, {"id": str(uuid.uuid4())}
+        await self.http.post(f"/reviews/{review['id']}/photos", data=data, files=files)
+        park = await self.poll_until(f"/campgrounds/{park_id}", lambda body: body["photos"])
+        return park["photos"][0]["path"]

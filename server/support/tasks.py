@@ -1,6 +1,7 @@
 import textwrap
 
 from celery import shared_task
+from django.conf import settings
 from django.core.mail import send_mail
 from django.db import OperationalError
 
@@ -10,8 +11,8 @@ from support.models import SupportTicket
 @shared_task(
     autoretry_for=(OSError, OperationalError),
     retry_backoff=30,
-    retry_backoff_max=3600,
-    max_retries=10,
+    retry_backoff_max=settings.JOB_REDELIVERY_S // 2,
+    max_retries=200,
 )
 def send_reply_email(ticket_id: str) -> None:
     ticket = SupportTicket.objects.select_related("user").filter(id=ticket_id).first()
