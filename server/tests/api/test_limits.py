@@ -21,7 +21,6 @@ from tests.factories import create_client
 @pytest.fixture
 def send_operation(record_ids, owner):
     Review.objects.update(created_at=timezone.now() - timedelta(days=31))
-    User.objects.filter(id=owner.id).update(role=Role.MODERATOR)
     client = create_client(owner)
     values = {
         **record_ids,
@@ -57,7 +56,9 @@ def list_length_limits():
                     yield operations[normalize_operation(method, path)], name, field
 
 
-def test_texts_and_lists_past_their_length_are_refused(send_operation, subtests):
+def test_texts_and_lists_past_their_length_are_refused(send_operation, owner, subtests):
+    User.objects.filter(id=owner.id).update(role=Role.MODERATOR)
+
     for operation, name, field in list_length_limits():
         limit = field.get("maxLength") or field["maxItems"]
         value = "x" * (limit + 1) if "maxLength" in field else [None] * (limit + 1)

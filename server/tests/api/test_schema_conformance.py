@@ -86,6 +86,8 @@ def check_operation(operation, mode, record_ids, headers):
     send_case()
 
 
+# The pack download streams for ASGI, and Schemathesis calls the application through WSGI.
+@pytest.mark.filterwarnings("ignore:StreamingHttpResponse must consume asynchronous")
 @pytest.mark.parametrize("mode", list(schemathesis.GenerationMode))
 def test_operations_conform(schema, mode, owner, record_ids, subtests):
     User.objects.filter(id=owner.id).update(role=Role.MODERATOR)
