@@ -5,7 +5,16 @@ import { View } from 'react-native';
 
 import { useIsPro, useUser } from '@/components/app/runtimeContext';
 import { useGarage } from '@/components/maintenance/useGarage';
-import { Badge, Card, createStyles, Divider, IconButton, StatRow, Text } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  createStyles,
+  Divider,
+  IconButton,
+  StatRow,
+  Text,
+  useIsTextCrowded,
+} from '@/components/ui';
 import { radii, spacing } from '@/lib/theme';
 import { formatNumber } from '@/lib/units';
 
@@ -25,6 +34,7 @@ function getInitials(name: string): string {
 export function ProfileCard() {
   const { t } = useTranslation('account');
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   const user = useUser();
   const isPro = useIsPro();
   const isModerator = user.role === 'moderator';
@@ -39,11 +49,13 @@ export function ProfileCard() {
   return (
     <Card>
       <View style={styles.identity}>
-        <View aria-hidden style={styles.avatar}>
-          <Text variant="sheet" color="onAccent" allowFontScaling={false}>
-            {getInitials(user.displayName)}
-          </Text>
-        </View>
+        {!isTextCrowded && (
+          <View aria-hidden style={styles.avatar}>
+            <Text variant="sheet" color="onAccent" allowFontScaling={false}>
+              {getInitials(user.displayName)}
+            </Text>
+          </View>
+        )}
         <View style={styles.names}>
           <Text variant="section">{user.displayName}</Text>
           <Text variant="support" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">

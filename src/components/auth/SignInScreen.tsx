@@ -22,6 +22,11 @@ export function SignInScreen() {
     setIsCodeSent(true);
   }
 
+  /** The keyboard shrinks the scroll view and an error lengthens it. The form is at its end. */
+  function showForm() {
+    scrollView.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <ThemeContext value={themes.dark}>
       <StatusBar style="light" />
@@ -31,8 +36,8 @@ export function SignInScreen() {
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
-          // The keyboard shrinks the scroll view; its end holds the field and the button.
-          onLayout={() => scrollView.current?.scrollToEnd({ animated: false })}
+          onLayout={showForm}
+          onContentSizeChange={showForm}
         >
           <View
             style={[styles.illustration, { paddingTop: insets.top + spacing.xxxl + spacing.sm }]}

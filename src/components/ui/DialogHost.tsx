@@ -27,12 +27,14 @@ export function DialogHost() {
   const cancel = () => request.resolve(null);
   return (
     <ModalLayer label={request.title} placement="center" onClose={cancel}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <View style={styles.dialog}>
         <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
-          <Text variant="sheet" role="heading">
-            {request.title}
-          </Text>
-          {request.message !== undefined && <Text color="textSecondary">{request.message}</Text>}
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <Text variant="sheet" role="heading">
+              {request.title}
+            </Text>
+            {request.message !== undefined && <Text color="textSecondary">{request.message}</Text>}
+          </ScrollView>
           <View style={styles.actions}>
             {request.actions.map((action, index) => (
               <Button
@@ -45,20 +47,19 @@ export function DialogHost() {
             <Button label={request.cancelLabel ?? t('cancel')} variant="plain" onPress={cancel} />
           </View>
         </MaxFontScaleContext>
-      </ScrollView>
+      </View>
     </ModalLayer>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 380,
     maxHeight: '85%',
     borderRadius: radii.xl,
     backgroundColor: colors.surfaceRaised,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 }));

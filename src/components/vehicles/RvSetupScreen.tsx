@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/components/account/useSignOut';
 import { useApp, useUser } from '@/components/app/runtimeContext';
-import { Button, describeRequestError, Screen, SubmitButton, useToast } from '@/components/ui';
+import {
+  Button,
+  describeRequestError,
+  Screen,
+  SubmitButton,
+  Text,
+  useToast,
+} from '@/components/ui';
 import { ApiError } from '@/lib/api/errors';
 import { NEW_RV_DRAFT, type RvDetails } from '@/lib/vehicles/rvForm';
 import { createRv } from '@/lib/vehicles/rvRepository';
@@ -46,7 +53,6 @@ export function RvSetupScreen() {
     <Screen
       variant={isFirstRv ? 'root' : 'stack'}
       title={t(isFirstRv ? 'form.firstTitle' : 'addRv')}
-      subtitle={isFirstRv ? t('form.firstSubtitle') : undefined}
       footer={
         <SubmitButton
           label={t('form.save')}
@@ -56,6 +62,7 @@ export function RvSetupScreen() {
         />
       }
     >
+      {isFirstRv && <Text color="textSecondary">{t('form.firstSubtitle')}</Text>}
       <RvFormFields form={form} context={context} hasOdometerField />
       {isFirstRv && (
         <Button
