@@ -1,4 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
+import './coveredScreens.css';
 
 import { Asset } from 'expo-asset';
 import type { Feature } from 'geojson';
@@ -25,6 +26,7 @@ import { getSlotLayerId } from '@/lib/map/style';
 import type { MapRegion, MapService, MapSourceProps, MapViewProps } from '@/lib/services/map';
 
 import archiveModule from '../../assets/map/generated/map-assets.zip';
+import { loadCachedTile, routeTileRequest, TILE_CACHE_PROTOCOL } from './tileCache';
 import { useLongPress } from './useLongPress';
 
 /** Half of the phone's 44 dp hit box. */
@@ -91,6 +93,7 @@ function MapView({ ref, mapStyle, initialCamera, children, ...handlers }: MapVie
           pitch,
           padding,
         }}
+        transformRequest={routeTileRequest}
         trackResize={false}
         maxZoom={19}
         attributionControl={false}
@@ -173,5 +176,6 @@ function MapSource({ id, data, layers, slot, cluster, onPress, onClusterPress }:
 
 export function createBrowserMapService(): MapService {
   maplibregl.addProtocol(ASSET_PROTOCOL, createAssetProtocol(Asset.fromModule(archiveModule).uri));
+  maplibregl.addProtocol(TILE_CACHE_PROTOCOL, loadCachedTile);
   return { MapView, MapSource, loadAssets: () => Promise.resolve(ASSET_PROTOCOL_URL) };
 }

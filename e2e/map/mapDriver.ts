@@ -40,6 +40,16 @@ export function getRenderedLabels(page: Page): Promise<string[]> {
   );
 }
 
+export function countRenderedRoads(page: Page): Promise<number> {
+  return locateMap(page).evaluate(
+    ({ glMap }: MapContainer) =>
+      glMap
+        .queryRenderedFeatures()
+        .filter(({ layer, sourceLayer }) => layer.type === 'line' && sourceLayer === 'roads')
+        .length,
+  );
+}
+
 export async function jumpMapTo(page: Page, center: LatLng, zoom: number): Promise<void> {
   await waitForMapIdle(page);
   await locateMap(page).evaluate(({ glMap }: MapContainer, camera) => void glMap.jumpTo(camera), {

@@ -7,6 +7,7 @@ import {
   Layer,
   Map as NativeMap,
   type MapRef,
+  OfflineManager,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
 import { useImperativeHandle, useMemo, useRef } from 'react';
@@ -23,6 +24,9 @@ import type {
 } from '@/lib/services/map';
 
 import { unpackMapAssets } from './mapAssets';
+
+/** MapLibre's default of 50 MB keeps only a few days of driving. */
+const TILE_CACHE_SIZE_BYTES = 250 * 1024 * 1024;
 
 function convertToViewState({ center, zoom, bearing, pitch, padding }: CameraMove) {
   return { center: convertToLngLat(center), zoom, bearing, pitch, padding };
@@ -122,13 +126,20 @@ function MapSource({ id, data, layers, slot, cluster, onPress, onClusterPress }:
   );
 }
 
+/** The cache limit is not stored, and the first map would evict tiles down to the default. */
+async function prepareMap(): Promise<string> {
+  // A cache that cannot be opened must not keep the map from drawing.
+  await OfflineManager.setMaximumAmbientCacheSize(TILE_CACHE_SIZE_BYTES).catch(console.warn);
+  return unpackMapAssets();
+}
+
 export function createMapService(): MapService {
   let assetsUrl: Promise<string> | undefined;
   return {
     MapView,
     MapSource,
     loadAssets: () =>
-      (assetsUrl ??= unpackMapAssets().catch((error: unknown) => {
+      (assetsUrl ??= prepareMap().catch((error: unknown) => {
         assetsUrl = undefined;
         throw error;
       })),

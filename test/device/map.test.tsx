@@ -1,3 +1,4 @@
+import { OfflineManager } from '@maplibre/maplibre-react-native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
@@ -13,7 +14,7 @@ const mockNativeMethods = {
   getClusterExpansionZoom: jest.fn(async () => 9),
 };
 
-jest.mock('@/device/mapAssets', () => ({}));
+jest.mock('@/device/mapAssets', () => ({ unpackMapAssets: async () => 'file:///assets' }));
 jest.mock('@maplibre/maplibre-react-native', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
   const createComponent = (testID: string) =>
@@ -22,7 +23,10 @@ jest.mock('@maplibre/maplibre-react-native', () => {
       return createElement('View', { testID, ...props });
     };
   const names = ['Map', 'Camera', 'GeoJSONSource', 'Layer'];
-  return Object.fromEntries(names.map((name) => [name, createComponent(name)]));
+  return {
+    ...Object.fromEntries(names.map((name) => [name, createComponent(name)])),
+    OfflineManager: { setMaximumAmbientCacheSize: jest.fn(async () => undefined) },
+  };
 });
 
 const POSITION = { lat: 35, lng: -111 };
@@ -60,6 +64,12 @@ function pressFeature(properties: object) {
   screen.getByTestId('GeoJSONSource').props.onPress(event);
   return { feature, event };
 }
+
+test('the tile cache is enlarged before a map can load its style', async () => {
+  await createMapService().loadAssets();
+
+  expect(OfflineManager.setMaximumAmbientCacheSize).toHaveBeenCalledWith(250 * 1024 * 1024);
+});
 
 test('a camera move is sent longitude first', () => {
   renderMap().ref.current?.moveCamera(MOVE);
