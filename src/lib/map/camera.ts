@@ -8,7 +8,8 @@ export interface ViewportSize {
 
 export const CONTIGUOUS_US_BOUNDS: BoundingBox = [-125, 24.5, -66.9, 49.4];
 
-const WORLD_SIZE_PX = 512;
+/** The width of the world at zoom 0. */
+export const WORLD_SIZE_PX = 512;
 const DEFAULT_DURATION_MS = 500;
 const DEFAULT_MAX_FIT_ZOOM = 15;
 const MIN_FIT_SIZE_PX = 64;

@@ -1,14 +1,23 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 
 import { MAP_FONTS } from './fonts';
 import { matchKinds, type TileLayer } from './groundLayers';
 import { type MapPalette, SIGN_COLORS } from './palette';
 
-/** Fuel, dump stations and rest areas; each feature has `kind` and a `name`, possibly empty. */
-export const SERVICE_POI_LAYER_ID = 'pois-service';
-
 const NAME: ExpressionSpecification = ['get', 'name'];
 export const LARGEST_FIRST: ExpressionSpecification = ['-', 0, ['get', 'population']];
+
+/** Towns are named by the bundled outlines below this zoom, and by the tiles from it. */
+export const TOWN_LABEL_MIN_ZOOM = 8;
+
+/** A town's name moves aside for a pin or the location arrow instead of disappearing. */
+const MOVABLE_PLACEMENT: SymbolLayerSpecification['layout'] = {
+  'text-variable-anchor': ['center', 'bottom', 'top', 'right', 'left', 'top-left', 'top-right'],
+  'text-radial-offset': 2.4,
+};
 
 export function createTextPaint(color: string | ExpressionSpecification, palette: MapPalette) {
   return { 'text-color': color, 'text-halo-color': palette.labelHalo, 'text-halo-width': 1.8 };
@@ -127,7 +136,7 @@ function createRoadsideLayers(palette: MapPalette): TileLayer[] {
       paint: { 'text-color': SIGN_COLORS.white },
     },
     {
-      id: SERVICE_POI_LAYER_ID,
+      id: 'pois-service',
       type: 'symbol',
       'source-layer': 'pois',
       filter: matchKinds('fuel', 'dumpStation', 'restArea'),
@@ -146,7 +155,9 @@ function createRoadsideLayers(palette: MapPalette): TileLayer[] {
   ];
 }
 
-function createPlaceLayers(palette: MapPalette): TileLayer[] {
+function createPlaceLayers(palette: MapPalette, sourceCount: number): TileLayer[] {
+  // With several sources, a second copy of a name would move aside instead of colliding.
+  const placement = sourceCount === 1 ? MOVABLE_PLACEMENT : {};
   return [
     {
       id: 'places-village',
@@ -167,7 +178,7 @@ function createPlaceLayers(palette: MapPalette): TileLayer[] {
       id: 'places-town',
       type: 'symbol',
       'source-layer': 'places',
-      minzoom: 6,
+      minzoom: TOWN_LABEL_MIN_ZOOM,
       maxzoom: 15,
       filter: matchKinds('city', 'town'),
       layout: {
@@ -177,13 +188,11 @@ function createPlaceLayers(palette: MapPalette): TileLayer[] {
         // prettier-ignore
         'text-size': [
           'interpolate', ['linear'], ['zoom'],
-          6, ['case', matchKinds('city'), 14, 12],
+          TOWN_LABEL_MIN_ZOOM, ['case', matchKinds('city'), 15, 13],
           13, ['case', matchKinds('city'), 20, 17],
         ],
         'text-max-width': 7,
-        // A town's name moves aside for a pin instead of disappearing.
-        'text-variable-anchor': ['center', 'bottom', 'top', 'right', 'left'],
-        'text-radial-offset': 1.6,
+        ...placement,
       },
       paint: createTextPaint(palette.label, palette),
     },
@@ -191,7 +200,7 @@ function createPlaceLayers(palette: MapPalette): TileLayer[] {
 }
 
 /** In order of rising priority: a later layer wins a collision. */
-export function createLabelLayers(palette: MapPalette): TileLayer[] {
+export function createLabelLayers(palette: MapPalette, sourceCount: number): TileLayer[] {
   const minorKinds = ['minor_road', 'service', 'track'];
   const majorKinds = ['highway', 'major_road', 'medium_road'];
   return [
@@ -217,6 +226,6 @@ export function createLabelLayers(palette: MapPalette): TileLayer[] {
     createRoadNameLayer('roads-major-name', majorKinds, 12, palette.label, palette),
     createShieldLayer('shields', ['us', 'state'], 7),
     createShieldLayer('shields-interstate', ['interstate'], 6),
-    ...createPlaceLayers(palette),
+    ...createPlaceLayers(palette, sourceCount),
   ];
 }

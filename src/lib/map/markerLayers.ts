@@ -3,6 +3,7 @@ import type { OverlayLayer } from '@/lib/services/map';
 import { MAP_FONTS } from './fonts';
 import { SIGN_COLORS } from './palette';
 
+/** The arrow is always drawn, and labels give way to it. */
 export const LOCATION_LAYERS: OverlayLayer[] = [
   {
     id: 'location',
@@ -14,7 +15,7 @@ export const LOCATION_LAYERS: OverlayLayer[] = [
       'icon-rotation-alignment': 'map',
       'icon-pitch-alignment': 'map',
       'icon-allow-overlap': true,
-      'icon-ignore-placement': true,
+      'icon-padding': 0,
     },
   },
 ];

@@ -2,7 +2,7 @@ import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import { MAP_FONTS } from './fonts';
 import { matchKinds } from './groundLayers';
-import { createTextPaint, LARGEST_FIRST } from './labelLayers';
+import { createTextPaint, LARGEST_FIRST, TOWN_LABEL_MIN_ZOOM } from './labelLayers';
 import type { MapPalette } from './palette';
 
 export const OUTLINE_SOURCE_ID = 'outlines';
@@ -67,7 +67,7 @@ export function createOutlineLabelLayers(palette: MapPalette): LayerSpecificatio
       id: 'outline-cities',
       type: 'symbol',
       source: OUTLINE_SOURCE_ID,
-      maxzoom: FADE_START_ZOOM,
+      maxzoom: TOWN_LABEL_MIN_ZOOM,
       filter: ['all', matchKinds('city'), ['>=', ['zoom'], ['get', 'min_zoom']]],
       layout: {
         'symbol-sort-key': LARGEST_FIRST,
@@ -75,8 +75,7 @@ export function createOutlineLabelLayers(palette: MapPalette): LayerSpecificatio
         'text-font': MAP_FONTS.bold,
         'text-size': ['interpolate', ['linear'], ['zoom'], 4, 12, 8, 14],
         'text-max-width': 7,
-        // Wide enough to collide with the tiles' label of the same city, which then wins.
-        'text-padding': 12,
+        'text-padding': 6,
       },
       paint: createTextPaint(palette.label, palette),
     },

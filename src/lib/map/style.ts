@@ -18,7 +18,7 @@ import {
 import { MAP_PALETTES, type MapColorScheme } from './palette';
 import { createRoadLayers } from './roadLayers';
 
-export const SERVER_TILE_SOURCE_ID = 'server';
+const SERVER_TILE_SOURCE_ID = 'server';
 export const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 const MAX_TILE_ZOOM = 14;
 
@@ -50,10 +50,6 @@ export function createArchiveTileSource(id: string, url: string, bounds: Boundin
   return { id, source: { type: 'vector', url, bounds, maxzoom: MAX_TILE_ZOOM } };
 }
 
-export function getTileLayerId(layerId: string, sourceId = SERVER_TILE_SOURCE_ID): string {
-  return `${layerId}.${sourceId}`;
-}
-
 /** Returns the id of the invisible layer below which a slot's overlays are inserted. */
 export function getSlotLayerId(slot: OverlaySlot): string {
   return `slot-${slot}`;
@@ -72,7 +68,7 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   const palette = MAP_PALETTES[colorScheme];
   const bindToSources = (layers: TileLayer[]): LayerSpecification[] =>
     layers.flatMap((layer) =>
-      tileSources.map(({ id }) => ({ ...layer, id: getTileLayerId(layer.id, id), source: id })),
+      tileSources.map(({ id }) => ({ ...layer, id: `${layer.id}.${id}`, source: id })),
     );
   return {
     version: 8,
@@ -90,7 +86,7 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
       ...bindToSources(createRoadLayers(palette)),
       createSlotLayer('route'),
       ...createOutlineLabelLayers(palette),
-      ...bindToSources(createLabelLayers(palette)),
+      ...bindToSources(createLabelLayers(palette, tileSources.length)),
       createSlotLayer('markers'),
       createSlotLayer('top'),
     ],
