@@ -2,27 +2,19 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import type { App } from '@/lib/app';
 
-/**
- * Applies a change that the server has accepted to the stored list, then refetches in the
- * background. The change stays visible even if the signal drops before the refetch.
- */
-export async function updateCachedList<Item>(
+import { updateCachedValue } from './cachedValue';
+
+/** `updateCachedValue` for a list, which counts as empty until it is stored. */
+export function updateCachedList<Item>(
   app: App,
   queryKey: QueryKey,
   update: (items: Item[]) => Item[],
 ): Promise<void> {
-  const { cache, queryClient, queue } = app;
-  const storedItems =
-    queryClient.getQueryData<Item[]>(queryKey) ?? (await cache.read<Item[]>(queryKey)) ?? [];
-  const items = update(storedItems);
-  if (items === storedItems) return;
-  await queryClient.cancelQueries({ queryKey });
-  await cache.write(queryKey, items);
-  queryClient.setQueryData(queryKey, items);
-  // A backlog of writes shares one refetch.
-  void queue
-    .waitUntilIdle()
-    .then(() => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }));
+  return updateCachedValue<Item[]>(app, queryKey, (storedValue) => {
+    const storedItems = storedValue ?? [];
+    const items = update(storedItems);
+    return items === storedItems ? storedValue : items;
+  });
 }
 
 /** Replaces the item that has the same id, or appends `item`. */
