@@ -84,7 +84,7 @@ export async function applyFilters(page: Page, chipNames: string[]): Promise<voi
 }
 
 export async function pressPin(page: Page, park: LatLng): Promise<void> {
-  await waitForPins(page);
   await jumpMapTo(page, park, PIN_ZOOM);
+  await waitForPins(page);
   await pressMapAt(page, movePoint(park, 0, PIN_HEAD_OFFSET_M));
 }

@@ -1,4 +1,5 @@
 import type { App } from './app';
+import { storeSavedResult } from './campgrounds/savedCampgrounds';
 import { trackVoiceRateWrites } from './guidance/voiceRate';
 import { storeMaintenanceResult } from './maintenance/maintenanceRepository';
 import { watchContributions } from './reviews/watchContributions';
@@ -12,6 +13,7 @@ const RESULT_HANDLERS = [
   storeMaintenanceResult,
   storeTicketResult,
   storeReportResult,
+  storeSavedResult,
 ];
 
 /** Keeps the queue, the user and the visible queries in step with the server. */

@@ -1,4 +1,5 @@
 import type { User } from '@/lib/api/types';
+import { getDirectory } from '@/lib/campgrounds/directory';
 
 import { FakeDirectory } from '../fakes/api/directory';
 import { createTestApp } from './testApp';
@@ -17,4 +18,11 @@ export async function createDirectoryApp(user: Partial<User> = {}) {
     return createTestApp({ services, fakeApi, user: account.user });
   }
   return { ...context, server, park, restartApp };
+}
+
+/** As `createDirectoryApp`, on a phone that has already stored the directory. */
+export async function createSyncedDirectoryApp(user: Partial<User> = {}) {
+  const context = await createDirectoryApp(user);
+  await getDirectory(context.app).synchronize();
+  return context;
 }

@@ -1,12 +1,12 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, Section, SegmentedControl, SwitchRow, useGoBack } from '@/components/ui';
 import { useActiveRv } from '@/components/vehicles/useActiveRv';
 import {
   countActiveFilters,
-  createFilterPredicate,
   EMPTY_FILTERS,
+  filterCampgrounds,
   getMinSiteLengthM,
   type CampgroundFilters,
 } from '@/lib/campgrounds/filters';
@@ -16,7 +16,7 @@ import { AmenityChips, DiscountChips, ParkTypeChips } from './ChoiceChips';
 import { SiteLengthStepper } from './SiteLengthStepper';
 import { TitledGroup } from './TitledGroup';
 import { useBrowseState, useSetBrowseState } from './useBrowseState';
-import { useCampgroundIndex } from './useCampgroundIndex';
+import { useCampgroundIndex } from './useDirectory';
 
 const ANY_RATING = 0;
 
@@ -32,8 +32,11 @@ export function FiltersScreen() {
 
   const filters = editedFilters ?? appliedFilters;
   const activeCount = countActiveFilters(filters);
-  const candidates = region ? index.findInBbox(region.bbox) : index.campgrounds;
-  const matchCount = candidates.filter(createFilterPredicate(filters, rv)).length;
+  const candidates = useMemo(
+    () => (region ? index.findInBbox(region.bbox) : index.campgrounds),
+    [index, region],
+  );
+  const matchCount = filterCampgrounds(candidates, filters, rv).length;
   const ratingOptions = [
     { value: ANY_RATING, label: t('filters.anyRating') },
     ...SCORE_VALUES.map((rating) => ({

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListGap, Screen, StatusView, useListContentStyle } from '@/components/ui';
+import { Screen, ScreenList, StatusView } from '@/components/ui';
 
 import { CampgroundCard, CampgroundCardSkeletons } from './CampgroundCard';
 import { LoadFailure } from './LoadFailure';
 import { useBrowseState } from './useBrowseState';
-import { useDirectory } from './useCampgroundIndex';
+import { useDirectory } from './useDirectory';
 import { useSavedCampgrounds } from './useSavedCampgrounds';
 
 export function SavedParksScreen() {
@@ -15,7 +14,6 @@ export function SavedParksScreen() {
   const { index, status, syncError, synchronize } = useDirectory();
   const { query, savedIds } = useSavedCampgrounds();
   const position = useBrowseState((state) => state.position);
-  const contentStyle = useListContentStyle();
   const campgrounds = savedIds.flatMap((id) => index.getById(id) ?? []);
 
   function renderEmptyState() {
@@ -40,15 +38,13 @@ export function SavedParksScreen() {
     <Screen
       title={t('saved.title')}
       subtitle={t('list.count', { count: campgrounds.length })}
-      isScrollable={false}
-    >
-      <FlashList
-        data={campgrounds}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <CampgroundCard campground={item} origin={position} />}
-        ItemSeparatorComponent={ListGap}
-        contentContainerStyle={contentStyle}
-      />
-    </Screen>
+      list={
+        <ScreenList
+          data={campgrounds}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <CampgroundCard campground={item} origin={position} />}
+        />
+      }
+    />
   );
 }

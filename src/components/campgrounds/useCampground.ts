@@ -5,7 +5,7 @@ import { useCachedQuery } from '@/components/app/useCachedQuery';
 import { hasErrorStatus } from '@/lib/api/errors';
 import { getDetailQueryKey } from '@/lib/campgrounds/detailCache';
 
-import { useDirectory } from './useCampgroundIndex';
+import { useDirectory } from './useDirectory';
 
 /** A campground's stored summary at once, and its detail from the cache or the server. */
 export function useCampground(id: string) {

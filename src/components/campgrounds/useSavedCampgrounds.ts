@@ -11,6 +11,7 @@ import {
   setCampgroundSaved,
 } from '@/lib/campgrounds/savedCampgrounds';
 import type { Campground } from '@/lib/campgrounds/types';
+import { waitForOutcome } from '@/lib/queue/waitForOutcome';
 
 export function useSavedCampgrounds() {
   const { t } = useTranslation('campgrounds');
@@ -28,8 +29,12 @@ export function useSavedCampgrounds() {
   async function toggleSaved(campground: Campground) {
     const isSaved = !savedIds.includes(campground.id);
     try {
-      await setCampgroundSaved(app, campground, isSaved);
-      toast.show({ message: t(isSaved ? 'saved.added' : 'saved.removed'), tone: 'success' });
+      const outcome = await waitForOutcome(app, await setCampgroundSaved(app, campground, isSaved));
+      toast.show(
+        outcome.status === 'refused'
+          ? { message: t('saved.refused'), tone: 'error' }
+          : { message: t(isSaved ? 'saved.added' : 'saved.removed'), tone: 'success' },
+      );
     } catch {
       toast.show({ message: t('saved.failed'), tone: 'error' });
     }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -90,7 +91,7 @@ function QueuedPhotos({ item: review, write }: OverlaidItem<Review>) {
   );
 }
 
-export function ReviewCard({ item: review, write }: OverlaidItem<Review>) {
+export const ReviewCard = memo(function ReviewCard({ item: review, write }: OverlaidItem<Review>) {
   const { t } = useTranslation('reviews');
   const styles = useStyles();
   return (
@@ -110,7 +111,7 @@ export function ReviewCard({ item: review, write }: OverlaidItem<Review>) {
       <QueuedPhotos item={review} write={write} />
     </ContributionCard>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   avatar: {

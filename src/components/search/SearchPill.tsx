@@ -13,9 +13,11 @@ interface SearchPillProps {
   /** Results nearest to this point come first. */
   near?: LatLng | null;
   trailing?: ReactNode;
+  /** Called after the user has cleared the chosen result. */
+  onClear?: () => void;
 }
 
-export function SearchPill({ near, trailing }: SearchPillProps) {
+export function SearchPill({ near, trailing, onClear }: SearchPillProps) {
   const { t } = useTranslation(['search', 'ui']);
   const styles = useStyles();
   const { selection, clearSelection } = useSearchSelection();
@@ -43,7 +45,10 @@ export function SearchPill({ near, trailing }: SearchPillProps) {
           icon="close-circle"
           color="textMuted"
           label={t('ui:clearSearch')}
-          onPress={clearSelection}
+          onPress={() => {
+            clearSelection();
+            onClear?.();
+          }}
         />
       )}
       {trailing}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/components/app/runtimeContext';
-import { useCampgroundIndex } from '@/components/campgrounds/useCampgroundIndex';
 import {
   Banner,
   type IconName,
@@ -11,14 +10,14 @@ import {
   StatusView,
   useUnitSystem,
 } from '@/components/ui';
+import { joinDetails } from '@/lib/campgrounds/describeCampground';
 import { getDistanceM, type LatLng } from '@/lib/geo/geometry';
 import type { Place } from '@/lib/search/placesApi';
 import { convertPlaceToSelection, type SearchSelection } from '@/lib/search/searchStore';
 import { formatDistance } from '@/lib/units';
 
-import { usePlaceResults } from './usePlaceResults';
+import { useSearchResults } from './useSearchResults';
 
-const MAX_PARK_COUNT = 6;
 /** Fewer places are listed above parks, so that both are in view over the keyboard. */
 const MAX_PLACE_COUNT_WITH_PARKS = 3;
 
@@ -46,13 +45,11 @@ export function SearchResults({ query, near, onSelect }: SearchResultsProps) {
   const { t } = useTranslation(['search', 'ui']);
   const unitSystem = useUnitSystem();
   const isOnline = useIsOnline();
-  const { places, isSearching, hasFailed, retry } = usePlaceResults(query, near);
-  const parks = useCampgroundIndex().findByName(query, near, MAX_PARK_COUNT);
+  const { places, parks, isSearching, hasFailed, retry } = useSearchResults(query, near);
   const placeCount = parks.length > 0 ? MAX_PLACE_COUNT_WITH_PARKS : places.length;
   const describeResult = (position: LatLng, ...facts: string[]) =>
-    [...facts, near && formatDistance(getDistanceM(near, position), unitSystem)]
-      .filter(Boolean)
-      .join(' · ') || undefined;
+    joinDetails([...facts, near && formatDistance(getDistanceM(near, position), unitSystem)]) ||
+    undefined;
 
   if (places.length === 0 && parks.length === 0 && !hasFailed) {
     return isSearching ? (

@@ -2,7 +2,7 @@ import { differenceInWeeks } from 'date-fns';
 
 import { i18n } from '../i18n';
 import { formatDimensionLimit, formatNumber, type UnitSystem } from '../units';
-import { getSiteFit, getSiteLimitM, type RvSize } from './filters';
+import { getSiteFit, getSiteLimitM, isTrailerRefused, type RvSize } from './filters';
 import { formatRating } from './ratingColors';
 import { HOOKUPS, PARK_TYPES, type Amenity, type Campground } from './types';
 
@@ -32,6 +32,7 @@ export function describeSiteFit(
 ): string | null {
   const limitM = getSiteLimitM(campground, rv);
   if (limitM === null) return null;
+  if (isTrailerRefused(campground, rv)) return t('fitBadge.noTrailers');
   return t(`fitBadge.${getSiteFit(campground, rv)}`, {
     length: formatDimensionLimit(limitM, unitSystem),
   });

@@ -31,27 +31,23 @@ function createDirectory({ api, database }: App): Directory {
     index: createCampgroundIndex([]),
     status: 'loading',
   }));
-  const campgroundsById = new Map<string, Campground>();
   const mutex = new Mutex();
 
-  function addCampgrounds(campgrounds: Campground[]): void {
-    campgrounds.forEach((campground) => campgroundsById.set(campground.id, campground));
-  }
-
-  function rebuildIndex(): void {
-    store.setState({ index: createCampgroundIndex([...campgroundsById.values()]) });
+  function applyChanges(changed: Campground[], deletedIds: string[] = []): void {
+    if (changed.length + deletedIds.length === 0) return;
+    store.setState(({ index }) => ({ index: index.applyChanges(changed, deletedIds) }));
   }
 
   async function loadSummaries(): Promise<void> {
     await migrateSummaryTable(database);
-    addCampgrounds(await readSummaries(database));
+    const index = createCampgroundIndex(await readSummaries(database));
     const { isComplete } = await readSyncPosition(database);
-    rebuildIndex();
-    store.setState({ status: isComplete ? 'complete' : 'partial' });
+    store.setState({ index, status: isComplete ? 'complete' : 'partial' });
   }
 
   async function pullChanges(): Promise<void> {
-    let changeCount = 0;
+    const changedById = new Map<string, Campground>();
+    const deletedIds = new Set<string>();
     try {
       for (let hasMore = true; hasMore;) {
         const { updatedSince } = await readSyncPosition(database);
@@ -61,16 +57,22 @@ function createDirectory({ api, database }: App): Directory {
           timeoutMs: PAGE_TIMEOUT_MS,
         });
         await writeChanges(database, changes);
-        addCampgrounds(changes.results);
-        changes.deletedIds.forEach((id) => campgroundsById.delete(id));
-        changeCount += changes.results.length + changes.deletedIds.length;
+        // A park can change again between two pages; its later state wins.
+        for (const campground of changes.results) {
+          changedById.set(campground.id, campground);
+          deletedIds.delete(campground.id);
+        }
+        for (const id of changes.deletedIds) {
+          changedById.delete(id);
+          deletedIds.add(id);
+        }
         hasMore = changes.hasMore;
       }
     } finally {
-      // Once per sync, because a new index also sends every pin to the map again.
-      if (changeCount > 0) rebuildIndex();
+      // Once per sync, because each page of a first sync would rebuild the spatial tree.
+      applyChanges([...changedById.values()], [...deletedIds]);
     }
-    store.setState({ status: 'complete' });
+    if (store.getState().status !== 'complete') store.setState({ status: 'complete' });
   }
 
   return {
@@ -82,9 +84,8 @@ function createDirectory({ api, database }: App): Directory {
       }),
     async previewBbox(bbox, signal) {
       const campgrounds = await fetchCampgroundsInBbox(api, bbox, signal);
-      if (store.getState().status !== 'partial') return;
-      addCampgrounds(campgrounds.filter(({ id }) => !campgroundsById.has(id)));
-      if (campgroundsById.size !== store.getState().index.size) rebuildIndex();
+      const { index, status } = store.getState();
+      if (status === 'partial') applyChanges(campgrounds.filter(({ id }) => !index.getById(id)));
     },
   };
 }

@@ -28,10 +28,15 @@ export const EMPTY_FILTERS: CampgroundFilters = {
   minSiteLengthM: null,
 };
 
-/** The longest site for `rv`: a park may give a separate limit for trailers. */
+/** The longest site for `rv`: a park may give a separate limit for trailers, 0 if it takes none. */
 export function getSiteLimitM(campground: Campground, rv: RvSize | null): number | null {
   const trailerLimitM = rv !== null && isTrailer(rv.type) ? campground.maxTrailerLengthM : null;
   return trailerLimitM ?? campground.maxSiteLengthM;
+}
+
+/** Whether `rv` is a trailer at a park that takes none. Its fit is `tooShort`. */
+export function isTrailerRefused(campground: Campground, rv: RvSize | null): boolean {
+  return getSiteLimitM(campground, rv) === 0;
 }
 
 function compareSiteLength(limitM: number | null, lengthM: number | null): SiteFit {
@@ -48,7 +53,7 @@ export function getMinSiteLengthM(filters: CampgroundFilters, rv: RvSize | null)
 }
 
 function includesAny<Value>(values: Value[], choices: Value[]): boolean {
-  return choices.length === 0 || choices.some((choice) => values.includes(choice));
+  return choices.some((choice) => values.includes(choice));
 }
 
 /** Matches any of the types, any of the discounts, and all of the amenities. */
@@ -57,10 +62,20 @@ export function createFilterPredicate(filters: CampgroundFilters, rv: RvSize | n
   const minLengthM = getMinSiteLengthM(filters, rv);
   return (campground: Campground): boolean =>
     (minRating === null || (campground.avgRating ?? 0) >= minRating) &&
-    includesAny(campground.types, types) &&
-    includesAny(campground.discounts, discounts) &&
-    amenities.every((amenity) => campground.amenities.includes(amenity)) &&
+    (types.length === 0 || includesAny(campground.types, types)) &&
+    (discounts.length === 0 || includesAny(campground.discounts, discounts)) &&
+    (amenities.length === 0 || amenities.every((name) => campground.amenities.includes(name))) &&
     (!fitsRv || compareSiteLength(getSiteLimitM(campground, rv), minLengthM) !== 'tooShort');
+}
+
+export function filterCampgrounds(
+  campgrounds: readonly Campground[],
+  filters: CampgroundFilters,
+  rv: RvSize | null,
+): readonly Campground[] {
+  return countActiveFilters(filters) === 0
+    ? campgrounds
+    : campgrounds.filter(createFilterPredicate(filters, rv));
 }
 
 export function countActiveFilters(filters: CampgroundFilters): number {

@@ -1,12 +1,12 @@
 /** Fills for white text, the same in both themes. Each applies from its rating upwards. */
-export const RATING_COLORS = [
+const RATING_COLORS = [
   { minRating: 1, color: '#B3261E' },
   { minRating: 3, color: '#9A6700' },
   { minRating: 4, color: '#4B7B16' },
   { minRating: 4.5, color: '#087A4C' },
 ] as const;
 
-export const UNRATED_COLOR = '#69726C';
+const UNRATED_COLOR = '#69726C';
 export const STAR_COLOR = '#E9A21B';
 
 export function getRatingColor(rating: number | null): string {

@@ -19,6 +19,15 @@ test('facts without data read Unknown', async () => {
   expect(await screen.findAllByText('Unknown')).toHaveLength(4);
 });
 
+test('a fact that nobody has reported opens the form that supplies it', async () => {
+  const { getPathname } = renderApp(await createDirectoryApp(), PARK_URL);
+
+  fireEvent.press(await screen.findByText('Internet speed'));
+
+  await screen.findByText('How was your stay?');
+  expect(getPathname()).toBe(`${PARK_URL}/review`);
+});
+
 test('a live event shows another user’s review', async () => {
   const context = await createDirectoryApp();
   renderApp(context, PARK_URL);

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import type { FeatureCollection } from 'geojson';
 
 import { createDirectoryApp } from '../../support/directoryApp';
 import { pressLabel } from '../../support/pressLabel';
@@ -86,6 +87,28 @@ test('a pin opens its summary card, which leads to the detail screen', async () 
   await pressLabel('Details');
 
   expect(getPathname()).toBe('/campgrounds/blm');
+});
+
+test('clearing the search closes the card of its result', async () => {
+  await showMap(await createMapApp());
+  await pressLabel(/^Search/);
+  fireEvent.changeText(await screen.findByLabelText('Town, ZIP code or park'), 'dry wells');
+  fireEvent.press(await screen.findByText(/^Juniper Flats, NV · /));
+  await screen.findByTestId('summary-card');
+
+  await pressLabel('Clear search');
+
+  expect(screen.queryByTestId('summary-card')).toBeNull();
+});
+
+test('the map gets only the pins around the visible area', async () => {
+  await showMap(await createMapApp());
+  await screen.findByText('2 parks');
+
+  const { features } = screen.getByTestId('map-overlay-campgrounds').props
+    .data as FeatureCollection;
+
+  expect(features.map(({ properties }) => properties?.id).sort()).toEqual(['blm', 'park-1']);
 });
 
 test('a first launch without signal explains the empty list', async () => {

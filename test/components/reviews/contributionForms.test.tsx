@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createDirectoryApp } from '../../support/directoryApp';
+import { createSyncedDirectoryApp } from '../../support/directoryApp';
 import { pressLabel } from '../../support/pressLabel';
 import { renderApp } from '../../support/renderApp';
 
@@ -17,7 +17,7 @@ async function fillReview(text = TEXT) {
 }
 
 test('an unverified user asks for verification, and the request shows as pending', async () => {
-  renderApp(await createDirectoryApp({ verified: false }), PARK_URL);
+  renderApp(await createSyncedDirectoryApp({ verified: false }), PARK_URL);
   await pressLabel('Add tip');
   await pressLabel('Request verification');
 
@@ -28,7 +28,7 @@ test('an unverified user asks for verification, and the request shows as pending
 });
 
 test('text that is too short names the field and stays', async () => {
-  renderApp(await createDirectoryApp(), PARK_URL);
+  renderApp(await createSyncedDirectoryApp(), PARK_URL);
   await fillReview('Nice');
 
   await pressLabel('Post review');
@@ -38,7 +38,7 @@ test('text that is too short names the field and stays', async () => {
 });
 
 test('a draft survives a restart', async () => {
-  const context = await createDirectoryApp();
+  const context = await createSyncedDirectoryApp();
   const { unmount } = renderApp(context, PARK_URL);
   await fillReview();
   unmount();
@@ -49,7 +49,7 @@ test('a draft survives a restart', async () => {
 });
 
 test('a posted tip leaves no draft', async () => {
-  const context = await createDirectoryApp();
+  const context = await createSyncedDirectoryApp();
   renderApp(context, PARK_URL);
   await pressLabel('Add tip');
   await typeText('Your tip', 'Try the diner.');
@@ -62,7 +62,7 @@ test('a posted tip leaves no draft', async () => {
 });
 
 test('a review posted offline is Pending until the connection returns', async () => {
-  const context = await createDirectoryApp();
+  const context = await createSyncedDirectoryApp();
   renderApp(context, PARK_URL);
   await fillReview();
   act(() => context.setOnline(false));
@@ -75,8 +75,28 @@ test('a review posted offline is Pending until the connection returns', async ()
   await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
 });
 
+test('an accepted review is thanked for', async () => {
+  renderApp(await createSyncedDirectoryApp(), PARK_URL);
+  await fillReview();
+
+  await pressLabel('Post review');
+
+  expect(await screen.findByText('Thanks for your review')).toBeOnTheScreen();
+});
+
+test('a refused review is announced as refused', async () => {
+  const context = await createSyncedDirectoryApp();
+  renderApp(context, PARK_URL);
+  await fillReview();
+  context.server.addReview({ campgroundId: 'park-1', userId: 'user-1' });
+
+  await pressLabel('Post review');
+
+  expect(await screen.findByText('Review not posted')).toBeOnTheScreen();
+});
+
 test('a refused review keeps its text, and an edit sends it again', async () => {
-  const context = await createDirectoryApp();
+  const context = await createSyncedDirectoryApp();
   renderApp(context, PARK_URL);
   await fillReview();
   const earlierReview = context.server.addReview({ campgroundId: 'park-1', userId: 'user-1' });
@@ -91,7 +111,7 @@ test('a refused review keeps its text, and an edit sends it again', async () => 
 });
 
 test('a second review within 30 days gets a date instead of the form', async () => {
-  const context = await createDirectoryApp();
+  const context = await createSyncedDirectoryApp();
   context.server.addReview({ campgroundId: 'park-1', userId: 'user-1' });
   renderApp(context, PARK_URL);
   await screen.findByText('Internet speed');
@@ -102,7 +122,7 @@ test('a second review within 30 days gets a date instead of the form', async () 
 });
 
 test('a photo that is too large is refused with the limits', async () => {
-  const context = await createDirectoryApp();
+  const context = await createSyncedDirectoryApp();
   context.services.photos.state.nextSelection = { paths: [], refusals: ['tooLarge'] };
   renderApp(context, `${PARK_URL}/review`);
 
@@ -112,7 +132,7 @@ test('a photo that is too large is refused with the limits', async () => {
 });
 
 test('a correction sends the changed field', async () => {
-  const context = await createDirectoryApp();
+  const context = await createSyncedDirectoryApp();
   renderApp(context, `${PARK_URL}/correction`);
 
   await pressLabel('Good Sam');
@@ -126,7 +146,7 @@ test('a correction sends the changed field', async () => {
 });
 
 test('a suggestion sends the point that was tapped', async () => {
-  const context = await createDirectoryApp();
+  const context = await createSyncedDirectoryApp();
   renderApp(context, '/campgrounds/suggest');
 
   await typeText('Park name', 'Willow RV Park');

@@ -1,8 +1,10 @@
 import { createCampgroundIndex } from '@/lib/campgrounds/campgroundIndex';
-import { sortCampgrounds } from '@/lib/campgrounds/sorting';
+import { SORT_ORDERS, sortCampgrounds } from '@/lib/campgrounds/sorting';
 import type { Campground } from '@/lib/campgrounds/types';
+import type { BoundingBox } from '@/lib/geo/geometry';
 
 import { buildCampground } from '../../fakes/api/directoryBuilders';
+import { createRandom } from '../../support/random';
 
 const ORIGIN = { lat: 60, lng: 0 };
 const getIds = (campgrounds: Campground[]) => campgrounds.map(({ id }) => id);
@@ -21,6 +23,22 @@ describe('sorting', () => {
     ['reviewCount', ['popular', 'best', 'east', 'north']],
   ] as const)('by %s', (sortOrder, expectedIds) => {
     expect(getIds(sortCampgrounds(campgrounds, sortOrder, ORIGIN))).toEqual(expectedIds);
+  });
+
+  test.each(SORT_ORDERS)('a limit keeps the start of the order by %s', (sortOrder) => {
+    const random = createRandom(3);
+    const parks = Array.from({ length: 300 }, (_, number) =>
+      buildCampground({
+        id: `park-${number}`,
+        lat: 30 + random() * 15,
+        avgRating: Math.ceil(random() * 5),
+        reviewCount: Math.ceil(random() * 4),
+      }),
+    );
+
+    expect(sortCampgrounds(parks, sortOrder, ORIGIN, 10)).toEqual(
+      sortCampgrounds(parks, sortOrder, ORIGIN).slice(0, 10),
+    );
   });
 
   test('findNearest ranks by ground distance, not by degrees', () => {
@@ -46,6 +64,45 @@ describe('findInBbox', () => {
   test('finds nothing in an empty index', () => {
     expect(createCampgroundIndex([]).findInBbox([-180, -90, 180, 90])).toEqual([]);
   });
+});
+
+describe('applyChanges', () => {
+  const NEVADA_BBOX: BoundingBox = [-120, 35, -114, 42];
+  const park = buildCampground();
+  const index = createCampgroundIndex([park]);
+
+  test('a new rating shows in the new index only', () => {
+    const updatedIndex = index.applyChanges([{ ...park, avgRating: 4 }]);
+
+    expect(updatedIndex.findInBbox(NEVADA_BBOX)).toMatchObject([{ avgRating: 4 }]);
+    expect(index.findInBbox(NEVADA_BBOX)).toMatchObject([{ avgRating: null }]);
+  });
+
+  test('a moved park is found only at its new position', () => {
+    const updatedIndex = index.applyChanges([{ ...park, lng: -100 }]);
+
+    expect(updatedIndex.findInBbox(NEVADA_BBOX)).toEqual([]);
+    expect(getIds(updatedIndex.findInBbox([-101, 35, -99, 42]))).toEqual([park.id]);
+  });
+
+  test('adds and deletes parks', () => {
+    const updatedIndex = index.applyChanges([buildCampground({ id: 'new' })], [park.id]);
+
+    expect(getIds(updatedIndex.findInBbox(NEVADA_BBOX))).toEqual(['new']);
+    expect(updatedIndex.getById(park.id)).toBeUndefined();
+  });
+});
+
+test.each([
+  ['fort', 'Ft. Davis RV Park'],
+  ['mou', 'Mt Shasta KOA'],
+  ['ft davis', 'Fort Davis RV Park'],
+  ['joes', "Joe's Camp"],
+  ['vu', 'Lake-Vu Resort'],
+])('findByName(%p) finds %p', (query, name) => {
+  const index = createCampgroundIndex([buildCampground({ name, locality: '' })]);
+
+  expect(index.findByName(query, ORIGIN, 5)).toHaveLength(1);
 });
 
 test.each([

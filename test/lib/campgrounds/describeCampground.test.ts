@@ -1,4 +1,8 @@
-import { describeFreshness, describeHookups } from '@/lib/campgrounds/describeCampground';
+import {
+  describeFreshness,
+  describeHookups,
+  describeSiteFit,
+} from '@/lib/campgrounds/describeCampground';
 import { chooseTerrain, createLandscape } from '@/lib/campgrounds/landscape/landscape';
 import { createPinFeatures } from '@/lib/campgrounds/pins';
 import type { Amenity } from '@/lib/campgrounds/types';
@@ -14,6 +18,15 @@ test.each<[Amenity[], Amenity[], string | null]>([
   expect(describeHookups(amenities, absentAmenities)).toBe(expected);
 });
 
+test.each([
+  ['travelTrailer', 'Not for trailers'],
+  ['classC', 'Fits · up to 12 m'],
+] as const)('a park without trailer sites tells a %s "%s"', (type, expected) => {
+  const campground = buildCampground({ maxSiteLengthM: 12, maxTrailerLengthM: 0 });
+
+  expect(describeSiteFit(campground, { type, lengthM: 8 }, 'metric')).toBe(expected);
+});
+
 test('freshness keeps ageing in a stored summary', () => {
   const campground = buildCampground({ dataChangedAt: '2027-01-01T00:00:00Z', tabletWeeks: 0 });
 
@@ -25,7 +38,7 @@ test('freshness keeps ageing in a stored summary', () => {
 test('a pin shows the rating with one decimal, and no figure when unrated', () => {
   const { features } = createPinFeatures([buildCampground({ avgRating: 3 }), buildCampground()]);
 
-  expect(features.map(({ properties }) => properties.rating)).toEqual(['3.0', undefined]);
+  expect(features.map(({ properties }) => properties?.rating)).toEqual(['3.0', undefined]);
 });
 
 test('a park keeps its landscape when its rating changes', () => {

@@ -71,14 +71,14 @@ test('a sync that dies while storing a page resumes at that page', async () => {
   expect(getParkIds(restartedApp)).toHaveLength(5);
 });
 
-test('a sync without changes keeps the index, so the map is not redrawn', async () => {
+test('a sync without changes keeps the state, so no screen renders', async () => {
   const directory = getDirectory((await createDirectoryApp()).app);
   await directory.synchronize();
-  const { index } = directory.store.getState();
+  const state = directory.store.getState();
 
   await directory.synchronize();
 
-  expect(directory.store.getState().index).toBe(index);
+  expect(directory.store.getState()).toBe(state);
 });
 
 test('the visible area shows before the first sync has finished', async () => {

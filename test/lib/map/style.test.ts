@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import { type StyleSpecification, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 
+import { AREA_CLUSTER_LAYERS, createPinLayers } from '@/lib/campgrounds/pins';
 import { createSignLayers, DESTINATION_LAYERS, LOCATION_LAYERS } from '@/lib/map/markerLayers';
 import { ROUTE_LINE_LAYERS, STOP_LAYERS } from '@/lib/map/routeLayers';
 import { createArchiveTileSource, createMapStyle, createServerTileSource } from '@/lib/map/style';
@@ -22,6 +23,8 @@ test.each(['light', 'dark'] as const)('the %s style is valid with every overlay'
     ...LOCATION_LAYERS,
     ...DESTINATION_LAYERS,
     ...createSignLayers('limit'),
+    ...createPinLayers(scheme),
+    ...AREA_CLUSTER_LAYERS,
   ].map((layer) => ({ ...layer, source: 'outlines' }));
   const layers = [...style.layers, ...overlayLayers];
 
@@ -34,6 +37,20 @@ test("no source's land covers another source's roads", () => {
   );
 
   expect(sourceLayers.lastIndexOf('landuse')).toBeLessThan(sourceLayers.indexOf('roads'));
+});
+
+test('no zoom takes town names from both the outlines and the tiles', () => {
+  const findLayer = (id: string) => createStyle().layers.find((layer) => layer.id === id);
+
+  expect(findLayer('outline-cities')?.maxzoom).toBe(8);
+  expect(findLayer('places-town.server')?.minzoom).toBe(8);
+});
+
+test('a town name that a pack and the server both have cannot move aside', () => {
+  const placeLayers = createStyle().layers.filter(({ id }) => id.startsWith('places-'));
+
+  expect(JSON.stringify(placeLayers)).toContain('places-town.pack');
+  expect(JSON.stringify(placeLayers)).not.toContain('text-variable-anchor');
 });
 
 test('only the tiles of the server source need the network', () => {

@@ -1,23 +1,24 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/components/app/runtimeContext';
 import { SuggestParkPrompt } from '@/components/reviews/SuggestParkPrompt';
 import { Banner, ListGap, Sheet, SheetList } from '@/components/ui';
 import { useActiveRv } from '@/components/vehicles/useActiveRv';
+import { UnreachableError } from '@/lib/api/errors';
 import { VISIBLE_MAP_PADDING } from '@/lib/campgrounds/browseStore';
-import { queryCampgrounds } from '@/lib/campgrounds/campgroundIndex';
+import { LIST_PAGE_SIZE, queryCampgrounds } from '@/lib/campgrounds/campgroundIndex';
 import { getDirectory } from '@/lib/campgrounds/directory';
 import { countActiveFilters, EMPTY_FILTERS } from '@/lib/campgrounds/filters';
 import type { Campground } from '@/lib/campgrounds/types';
 import { getBoundingBox, type BoundingBox } from '@/lib/geo/geometry';
 
 import { CampgroundCard, CampgroundCardSkeletons } from '../CampgroundCard';
-import { LoadFailure } from '../LoadFailure';
 import { useBrowseState, useSetBrowseState } from '../useBrowseState';
-import { useDirectory } from '../useCampgroundIndex';
+import { useDirectory } from '../useDirectory';
 import { SheetHeader } from './SheetHeader';
 
 const NEAREST_PARK_COUNT = 5;
@@ -33,7 +34,7 @@ function useBboxPreview(bbox: BoundingBox | undefined, isEnabled: boolean) {
   });
 }
 
-/** An empty result is a banner, because that fits in the collapsed sheet. */
+/** Each state is a banner, because that fits in the collapsed sheet. */
 function EmptyList() {
   const { t } = useTranslation('campgrounds');
   const { index, status, syncError, synchronize } = useDirectory();
@@ -42,8 +43,17 @@ function EmptyList() {
   const setBrowseState = useSetBrowseState();
 
   if (status !== 'complete' && syncError) {
-    const offlineText = { title: t('list.offlineTitle'), message: t('list.offlineMessage') };
-    return <LoadFailure error={syncError} onRetry={synchronize} offlineText={offlineText} />;
+    const action = { label: t('retry'), onPress: () => void synchronize() };
+    return syncError instanceof UnreachableError ? (
+      <Banner
+        icon="cloud-offline-outline"
+        title={t('list.offlineTitle')}
+        message={t('list.offlineMessage')}
+        action={action}
+      />
+    ) : (
+      <Banner tone="error" title={t('list.failedTitle')} action={action} />
+    );
   }
   if (status !== 'complete' || region === null) return <CampgroundCardSkeletons />;
   if (hasFilters) {
@@ -76,40 +86,46 @@ function EmptyList() {
   );
 }
 
-/** The parks of the visible map area, filtered and sorted. */
-export function CampgroundSheet({ snapPoints }: { snapPoints: number[] }) {
-  const { t } = useTranslation('campgrounds');
-  const { index, status, syncError } = useDirectory();
+/** The parks of the visible map area, filtered and sorted as far as the user has scrolled. */
+function useVisibleCampgrounds() {
+  const { index, status } = useDirectory();
   const rv = useActiveRv();
   // Not deferred: FlashList mutates its layout while rendering, so a concurrent render corrupts it.
-  const region = useBrowseState((state) => state.region);
-  const filters = useBrowseState((state) => state.filters);
-  const sortOrder = useBrowseState((state) => state.sortOrder);
-  const position = useBrowseState((state) => state.position);
-  const listRef = useRef<FlashListRef<Campground>>(null);
-
-  useBboxPreview(region?.bbox, status === 'partial');
-  const campgrounds = useMemo(
-    () =>
-      region
-        ? queryCampgrounds(index, {
-            bbox: region.bbox,
-            filters,
-            rv,
-            sortOrder,
-            origin: position ?? region.center,
-          })
-        : [],
-    [index, region, filters, rv, sortOrder, position],
+  const search = useBrowseState(
+    useShallow(({ region, filters, sortOrder }) => ({ region, filters, sortOrder })),
   );
+  const position = useBrowseState((state) => state.position);
+  const [paging, setPaging] = useState({ search, limit: LIST_PAGE_SIZE });
+  const limit = paging.search === search ? paging.limit : LIST_PAGE_SIZE;
+
+  useBboxPreview(search.region?.bbox, status === 'partial');
+  const { campgrounds, matchCount } = useMemo(() => {
+    const { region, filters, sortOrder } = search;
+    if (region === null) return { campgrounds: [], matchCount: 0 };
+    const origin = position ?? region.center;
+    return queryCampgrounds(index, { bbox: region.bbox, filters, rv, sortOrder, origin, limit });
+  }, [index, search, rv, position, limit]);
+
+  function showMore() {
+    if (limit < matchCount) setPaging({ search, limit: limit + LIST_PAGE_SIZE });
+  }
+  return { search, position, campgrounds, matchCount, showMore };
+}
+
+export function CampgroundSheet({ snapPoints }: { snapPoints: number[] }) {
+  const { t } = useTranslation('campgrounds');
+  const { status, syncError } = useDirectory();
+  const { search, position, campgrounds, matchCount, showMore } = useVisibleCampgrounds();
+  const listRef = useRef<FlashListRef<Campground>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [region, filters, sortOrder]);
+  }, [search]);
 
-  const isCounted = campgrounds.length > 0 || (status === 'complete' && region !== null);
+  const isCounted = matchCount > 0 || (status === 'complete' && search.region !== null);
+  const isAtEnd = status === 'complete' && campgrounds.length === matchCount;
   const header = (
     <SheetHeader
-      title={isCounted ? t('list.count', { count: campgrounds.length }) : t('list.label')}
+      title={isCounted ? t('list.count', { count: matchCount }) : t('list.label')}
       subtitle={t(status === 'partial' && !syncError ? 'list.downloading' : 'list.inArea')}
     />
   );
@@ -123,7 +139,9 @@ export function CampgroundSheet({ snapPoints }: { snapPoints: number[] }) {
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={ListGap}
         ListEmptyComponent={EmptyList}
-        ListFooterComponent={status === 'complete' ? SuggestParkPrompt : null}
+        ListFooterComponent={isAtEnd ? SuggestParkPrompt : null}
+        onEndReached={showMore}
+        onEndReachedThreshold={2}
       />
     </Sheet>
   );

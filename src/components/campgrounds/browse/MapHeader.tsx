@@ -21,7 +21,7 @@ import { focusMap, showCampgroundOnMap } from '@/lib/campgrounds/browseStore';
 import { countActiveFilters } from '@/lib/campgrounds/filters';
 import { MAX_OVERLAY_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 
-import { useBrowseState } from '../useBrowseState';
+import { useBrowseState, useSetBrowseState } from '../useBrowseState';
 
 function useSearchFocus() {
   const app = useApp();
@@ -64,10 +64,15 @@ export function MapHeader() {
   const showsPermissionCard = useBrowseState(
     ({ isAwaitingFix, selection }) => isAwaitingFix || selection !== null,
   );
+  const setBrowseState = useSetBrowseState();
   useSearchFocus();
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
-      <SearchPill near={near} trailing={<FiltersButton />} />
+      <SearchPill
+        near={near}
+        trailing={<FiltersButton />}
+        onClear={() => setBrowseState({ selection: null })}
+      />
       <View style={styles.row}>
         <View style={styles.rvChip}>
           <ActiveRvChip />

@@ -3,14 +3,16 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useApp } from '@/components/app/runtimeContext';
 import { BaseMap } from '@/components/map/BaseMap';
 import { DestinationMarker } from '@/components/map/DestinationMarker';
 import { LimitsLayer } from '@/components/map/LimitsLayer';
 import { createStyles } from '@/components/ui';
+import { getBrowseStore } from '@/lib/campgrounds/browseStore';
 import { spacing } from '@/lib/theme';
 
 import { useBrowseState, useSetBrowseState } from '../useBrowseState';
-import { useCampgroundIndex } from '../useCampgroundIndex';
+import { useCampgroundIndex } from '../useDirectory';
 import { CampgroundPins } from './CampgroundPins';
 import { CampgroundSheet } from './CampgroundSheet';
 import { LocateButton, UserLocation } from './UserLocation';
@@ -19,18 +21,24 @@ import { SelectionCard } from './SelectionCard';
 
 const SHEET_HEIGHT_FRACTIONS = [0.31, 0.58, 0.92];
 
+/** Reads the region itself, so that a pan does not render the whole screen. */
+function VisibleLimits() {
+  return <LimitsLayer region={useBrowseState((state) => state.region)} />;
+}
+
 function HydratedMapScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const index = useCampgroundIndex();
-  const region = useBrowseState((state) => state.region);
+  const app = useApp();
   const camera = useBrowseState((state) => state.camera);
   const selection = useBrowseState((state) => state.selection);
   const setBrowseState = useSetBrowseState();
-  const [initialCamera] = useState(
-    region ? { center: region.center, zoom: region.zoom } : undefined,
-  );
+  const [initialCamera] = useState(() => {
+    const { region } = getBrowseStore(app).getState();
+    return region ? { center: region.center, zoom: region.zoom } : undefined;
+  });
   const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
   const [cardHeight, setCardHeight] = useState(0);
 
@@ -57,22 +65,22 @@ function HydratedMapScreen() {
         initialCamera={initialCamera}
         camera={camera}
         bottomInset={coveredHeight}
-        onRegionChange={(newRegion) => setBrowseState({ region: newRegion })}
+        onRegionChange={(region) => setBrowseState({ region })}
         onUserGesture={() => setBrowseState({ isAwaitingFix: false })}
         onPress={() => setBrowseState({ selection: null })}
         onLongPress={(position) =>
           setBrowseState({ selection: { type: 'destination', ...position } })
         }
       >
-        <LimitsLayer region={region} />
+        <VisibleLimits />
         <CampgroundPins selectedCampground={campground} />
         {destination && <DestinationMarker position={destination} />}
         {isFocused && <UserLocation />}
       </BaseMap>
-      <MapHeader />
       <View style={[styles.locateButton, { bottom: coveredHeight + spacing.md }]}>
         <LocateButton />
       </View>
+      <MapHeader />
       {hasCard ? (
         <SelectionCard
           campground={campground}

@@ -18,8 +18,7 @@ export function AmenitiesSection({
   const { t } = useTranslation('campgrounds');
   const styles = useStyles();
   const title = t('detail.amenities');
-  if (amenities.length + absentAmenities.length === 0)
-    return <TitledGroup title={title} hint={t('detail.noAmenities')} />;
+  if (amenities.length + absentAmenities.length === 0) return null;
 
   const absentNames = absentAmenities.map((amenity) => t(`amenities.${amenity}`)).join(', ');
   const notes = [
@@ -55,7 +54,7 @@ export function AmenitiesSection({
 export function DiscountsSection({ discounts }: { discounts: Discount[] }) {
   const { t } = useTranslation('campgrounds');
   const title = t('detail.discounts');
-  if (discounts.length === 0) return <TitledGroup title={title} hint={t('detail.noDiscounts')} />;
+  if (discounts.length === 0) return null;
   return (
     <TitledGroup title={title}>
       <ChipGroup label={title}>

@@ -1,31 +1,42 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLiveEvents } from '@/components/app/useLiveEvents';
-import { LocationPermissionCard } from '@/components/location/LocationPermissionCard';
-import { ReviewsTab } from '@/components/reviews/ReviewsTab';
-import { TipsTab } from '@/components/reviews/TipsTab';
 import { useApp } from '@/components/app/runtimeContext';
-import { Button, createStyles, OfflineBanner, SkeletonList, Tabs } from '@/components/ui';
+import { useLiveEvents } from '@/components/app/useLiveEvents';
+import {
+  ContributionPrompt,
+  LoadMoreButton,
+  type ContributionTab,
+} from '@/components/reviews/ContributionListParts';
+import { RatingSummary } from '@/components/reviews/RatingSummary';
+import { ReviewCard } from '@/components/reviews/ReviewCard';
+import { TipCard } from '@/components/reviews/TipCard';
+import { useContributionLists } from '@/components/reviews/useContributionLists';
+import { createStyles, SkeletonList } from '@/components/ui';
 import { getDetailQueryKey } from '@/lib/campgrounds/detailCache';
-import type { Campground } from '@/lib/campgrounds/types';
-import { radii, sizes, spacing } from '@/lib/theme';
+import type { OverlaidItem } from '@/lib/reviews/overlays';
+import type { Review, Tip } from '@/lib/reviews/types';
+import { spacing } from '@/lib/theme';
 
 import { LoadFailure } from '../LoadFailure';
 import { MissingCampgroundScreen } from '../MissingCampgroundScreen';
-import { NavigateButton } from '../NavigateButton';
-import { openAddToTrip, openCampgroundForm } from '../navigation';
+import { openCampgroundForm } from '../navigation';
 import { useCampground } from '../useCampground';
-import { DetailHero, HERO_OVERLAP, useHeroPictureHeight } from './DetailHero';
+import { DetailColumn } from './DetailColumn';
+import { DetailHeader, type DetailTab } from './DetailHeader';
+import { useHeroPictureHeight } from './DetailHero';
 import { DetailTopBar } from './DetailTopBar';
 import { OverviewTab } from './OverviewTab';
 
-type DetailTab = 'overview' | 'reviews' | 'tips';
+type Row = OverlaidItem<Review | Tip>;
 
 /** The top bar collapses when this much of the picture remains, as the title reaches it. */
 const COLLAPSE_MARGIN = 70;
+/** The first rows start below the fold, under the hero and the rating summary. */
+const DRAW_DISTANCE = 600;
 
 function useLiveRefresh(campgroundId: string) {
   const { queryClient } = useApp();
@@ -38,20 +49,16 @@ function useLiveRefresh(campgroundId: string) {
   });
 }
 
-function DetailActions({ campground }: { campground: Campground }) {
-  const { t } = useTranslation('campgrounds');
-  const styles = useStyles();
+/** The key keeps a recycled row from showing another item's expanded text or open sheet. */
+function renderRow({ item: { item, write } }: { item: Row }) {
   return (
-    <View style={styles.actions}>
-      <NavigateButton campground={campground} style={styles.action} />
-      <Button
-        label={t('actions.addToTrip')}
-        icon="add"
-        variant="secondary"
-        onPress={() => openAddToTrip(campground)}
-        style={styles.action}
-      />
-    </View>
+    <DetailColumn key={item.id}>
+      {'overall' in item ? (
+        <ReviewCard item={item} write={write} />
+      ) : (
+        <TipCard item={item} write={write} />
+      )}
+    </DetailColumn>
   );
 }
 
@@ -61,19 +68,20 @@ export function CampgroundDetailScreen({ campgroundId }: { campgroundId: string 
   const insets = useSafeAreaInsets();
   const pictureHeight = useHeroPictureHeight();
   const state = useCampground(campgroundId);
+  const { campground, detail, error, refetch } = state;
+  const lists = useContributionLists(campgroundId, detail);
   const [tab, setTab] = useState<DetailTab>('overview');
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const scrollRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlashListRef<Row>>(null);
   useLiveRefresh(campgroundId);
 
-  const { campground, detail, error, refetch } = state;
   if (!campground) return <MissingCampgroundScreen title={t('detail.title')} state={state} />;
 
-  const openForm = (form: 'review' | 'tip') => {
+  const openForm = (formTab: ContributionTab) => {
     // The new item is the first thing on screen after the form closes.
-    setTab(form === 'review' ? 'reviews' : 'tips');
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-    openCampgroundForm(campground, form);
+    setTab(formTab);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    openCampgroundForm(campground, formTab === 'reviews' ? 'review' : 'tip');
   };
   const offlineText = { title: t('detail.offlineTitle'), message: t('detail.offlineMessage') };
   const placeholder = error ? (
@@ -81,74 +89,59 @@ export function CampgroundDetailScreen({ campgroundId }: { campgroundId: string 
   ) : (
     <SkeletonList rowCount={2} />
   );
-  const tabProps = { campground, detail, placeholder };
+  const rows: Row[] = tab === 'overview' ? [] : lists[tab].items;
+
+  const header = (
+    <>
+      <DetailHeader campground={campground} detail={detail} tab={tab} onTabChange={setTab} />
+      <DetailColumn>
+        {tab === 'reviews' && detail && <RatingSummary detail={detail} />}
+        {tab === 'overview' ? (
+          <OverviewTab
+            campground={campground}
+            detail={detail}
+            placeholder={placeholder}
+            onOpenForm={openForm}
+          />
+        ) : (
+          <ContributionPrompt
+            tab={tab}
+            isListEmpty={detail !== undefined && rows.length === 0}
+            onAdd={() => openForm(tab)}
+          />
+        )}
+      </DetailColumn>
+    </>
+  );
+  const footer =
+    tab === 'overview' ? null : (
+      <DetailColumn>
+        {detail ? <LoadMoreButton tab={tab} paging={lists[tab].paging} /> : placeholder}
+      </DetailColumn>
+    );
 
   return (
     <View testID="campground-detail" style={styles.screen}>
       <DetailTopBar campground={campground} isCollapsed={isCollapsed} />
-      <ScrollView
-        ref={scrollRef}
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ item }) => item.id}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsCollapsed(nativeEvent.contentOffset.y > pictureHeight - COLLAPSE_MARGIN)
         }
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
-      >
-        <DetailHero
-          campground={campground}
-          coverPath={detail?.photos[0]?.path ?? campground.thumbnailPath}
-        />
-        <View style={styles.content}>
-          <DetailActions campground={campground} />
-          <OfflineBanner variant="floating" />
-          <LocationPermissionCard />
-          <Tabs
-            label={t('detail.tabsLabel')}
-            value={tab}
-            onChange={setTab}
-            options={[
-              { value: 'overview', label: t('detail.tabs.overview') },
-              {
-                value: 'reviews',
-                label: t('detail.tabs.reviews'),
-                count: campground.reviewCount || undefined,
-              },
-              {
-                value: 'tips',
-                label: t('detail.tabs.tips'),
-                count: detail?.tips.length || undefined,
-              },
-            ]}
-          />
-          {tab === 'overview' && <OverviewTab {...tabProps} onOpenForm={openForm} />}
-          {tab === 'reviews' && <ReviewsTab {...tabProps} />}
-          {tab === 'tips' && <TipsTab {...tabProps} />}
-        </View>
-      </ScrollView>
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: {
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    alignSelf: 'center',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-  },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 6,
-    padding: 6,
-    margin: -6,
-    marginTop: -HERO_OVERLAP,
-    marginBottom: -spacing.md,
-    borderRadius: radii.md + 6,
-    backgroundColor: colors.background,
-  },
-  action: { flexGrow: 1 },
 }));

@@ -2,6 +2,7 @@ import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { useQueuedWrites } from '@/components/app/useQueuedWrites';
+import { openQueuedWrite } from '@/components/reviews/openQueuedWrite';
 import { WriteStatusBadge } from '@/components/reviews/WriteStatus';
 import { ListRow, Section, useToast } from '@/components/ui';
 import { describeFreshness } from '@/lib/campgrounds/describeCampground';
@@ -9,7 +10,6 @@ import type { Campground, CampgroundDetail } from '@/lib/campgrounds/types';
 import { selectWrites } from '@/lib/reviews/contributions';
 
 import { openCampgroundForm } from '../navigation';
-import { openQueuedWrite } from '@/components/reviews/openQueuedWrite';
 
 function useOpenLink() {
   const { t } = useTranslation('campgrounds');

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui';
 import { formatDownloadSpeed } from '@/lib/campgrounds/describeCampground';
+import { hasSiteReports } from '@/lib/campgrounds/missingFacts';
 import { formatRating } from '@/lib/campgrounds/ratingColors';
 import type { CampgroundDetail } from '@/lib/campgrounds/types';
 import { DETAIL_SCORES, MAX_SCORE } from '@/lib/reviews/types';
@@ -16,8 +17,7 @@ const WORKABLE_MBPS = 5;
 
 export function SpeedSection({ detail: { carrierSpeeds } }: { detail: CampgroundDetail }) {
   const { t } = useTranslation(['campgrounds', 'reviews']);
-  if (carrierSpeeds.length === 0)
-    return <TitledGroup title={t('detail.speed')} hint={t('detail.noSpeeds')} />;
+  if (carrierSpeeds.length === 0) return null;
   const scaleMbps = Math.max(
     FULL_BAR_MBPS,
     ...carrierSpeeds.map(({ medianDownMbps }) => medianDownMbps),
@@ -40,12 +40,11 @@ export function SpeedSection({ detail: { carrierSpeeds } }: { detail: Campground
   );
 }
 
-export function ScoresSection({ detail: { scores, towParking } }: { detail: CampgroundDetail }) {
+export function ScoresSection({ detail }: { detail: CampgroundDetail }) {
   const { t } = useTranslation(['campgrounds', 'reviews']);
+  if (!hasSiteReports(detail)) return null;
+  const { scores, towParking } = detail;
   const towReportCount = towParking.yesCount + towParking.noCount;
-  if (towReportCount === 0 && DETAIL_SCORES.every((name) => scores[name].count === 0)) {
-    return <TitledGroup title={t('detail.reports')} hint={t('detail.noReports')} />;
-  }
   return (
     <TitledGroup title={t('detail.reports')}>
       <Card>

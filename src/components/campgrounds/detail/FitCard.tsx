@@ -14,19 +14,20 @@ import {
 import { RvSilhouette } from '@/components/vehicles/RvSilhouette';
 import { useActiveRv } from '@/components/vehicles/useActiveRv';
 import { describeHookups, formatDownloadSpeed } from '@/lib/campgrounds/describeCampground';
-import { getSiteFit, getSiteLimitM } from '@/lib/campgrounds/filters';
+import { getSiteFit, getSiteLimitM, isTrailerRefused } from '@/lib/campgrounds/filters';
 import { formatRating } from '@/lib/campgrounds/ratingColors';
+import type { Campground, CampgroundDetail } from '@/lib/campgrounds/types';
 import { getToneColors, spacing } from '@/lib/theme';
 import { formatDimension, formatDimensionLimit } from '@/lib/units';
 
 import { FIT_APPEARANCES } from '../CampgroundCard';
-import type { DetailTabProps } from './tabProps';
 
 function Fact({ icon, label, value }: { icon: IconName; label: string; value: string | null }) {
   const { t } = useTranslation('campgrounds');
   const styles = useStyles();
+  const isTextCrowded = useIsTextCrowded();
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={[styles.fact, isTextCrowded && styles.halfWidth]}>
       <Icon name={icon} size={22} color={value === null ? 'textMuted' : 'accentText'} />
       <Text
         variant="figure"
@@ -44,7 +45,13 @@ function Fact({ icon, label, value }: { icon: IconName; label: string; value: st
 }
 
 /** Whether the active RV fits, over the four facts that decide a stay. */
-export function FitCard({ campground, detail }: Omit<DetailTabProps, 'placeholder'>) {
+export function FitCard({
+  campground,
+  detail,
+}: {
+  campground: Campground;
+  detail?: CampgroundDetail;
+}) {
   const { t } = useTranslation('campgrounds');
   const styles = useStyles();
   const unitSystem = useUnitSystem();
@@ -52,7 +59,9 @@ export function FitCard({ campground, detail }: Omit<DetailTabProps, 'placeholde
   const rv = useActiveRv();
   const fit = getSiteFit(campground, rv);
   const { foreground, background } = getToneColors(useTheme().colors, FIT_APPEARANCES[fit].tone);
-  const limitM = getSiteLimitM(campground, rv);
+  const verdict = isTrailerRefused(campground, rv) ? 'noTrailers' : fit;
+  const limitM =
+    verdict === 'noTrailers' ? campground.maxSiteLengthM : getSiteLimitM(campground, rv);
   const limit = limitM === null ? null : formatDimensionLimit(limitM, unitSystem);
   const spacingScore = detail?.scores.spacing.average ?? null;
   const { amenities, avgDownMbps } = campground;
@@ -65,10 +74,10 @@ export function FitCard({ campground, detail }: Omit<DetailTabProps, 'placeholde
           {!isTextCrowded && <RvSilhouette type={rv.type} width={84} />}
           <View style={styles.verdictText}>
             <Text variant="card" style={{ color: foreground }}>
-              {t(`detail.fit.${fit}.title`, lengths)}
+              {t(`detail.fit.${verdict}.title`, lengths)}
             </Text>
             <Text variant="support" color="textSecondary">
-              {t(`detail.fit.${fit}.message`, lengths)}
+              {t(`detail.fit.${verdict}.message`, lengths)}
             </Text>
           </View>
         </View>
@@ -110,6 +119,7 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.xs,
   },
   fact: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xxs },
+  halfWidth: { minWidth: '50%' },
   unknownValue: { fontSize: 18 },
   factValue: { fontSize: 21, lineHeight: 26, marginTop: spacing.xxs },
 }));

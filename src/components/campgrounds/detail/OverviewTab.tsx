@@ -1,21 +1,26 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import {
+  CONTRIBUTION_ICONS,
+  type ContributionTab,
+} from '@/components/reviews/ContributionListParts';
 import { PhotoStrip } from '@/components/reviews/PhotoStrip';
 import { Button, createStyles } from '@/components/ui';
-import type { Campground } from '@/lib/campgrounds/types';
+import type { Campground, CampgroundDetail } from '@/lib/campgrounds/types';
 import { getDistanceM } from '@/lib/geo/geometry';
 import { spacing } from '@/lib/theme';
 
 import { CampgroundCard } from '../CampgroundCard';
 import { ExpandableText } from '../ExpandableText';
 import { TitledGroup } from '../TitledGroup';
-import { useCampgroundIndex } from '../useCampgroundIndex';
+import { useCampgroundIndex } from '../useDirectory';
 import { AmenitiesSection, DiscountsSection } from './AmenitySections';
 import { ContactSection, SourceSection } from './ContactSections';
 import { ScoresSection, SpeedSection } from './FeedbackSections';
 import { FitCard } from './FitCard';
-import type { DetailTabProps } from './tabProps';
+import { MissingFactsSection } from './MissingFactsSection';
 
 const NEARBY_PARK_COUNT = 3;
 const NEARBY_RADIUS_M = 80_000;
@@ -37,34 +42,33 @@ function NearbyParks({ campground }: { campground: Campground }) {
   );
 }
 
-export function OverviewTab({
-  campground,
-  detail,
-  placeholder,
-  onOpenForm,
-}: DetailTabProps & { onOpenForm: (form: 'review' | 'tip') => void }) {
-  const { t } = useTranslation('campgrounds');
+interface OverviewTabProps {
+  campground: Campground;
+  /** Undefined while loading, and without signal for a park that was never opened. */
+  detail: CampgroundDetail | undefined;
+  /** The loading, offline or error state to show in place of what needs `detail`. */
+  placeholder: ReactNode;
+  onOpenForm: (tab: ContributionTab) => void;
+}
+
+export function OverviewTab({ campground, detail, placeholder, onOpenForm }: OverviewTabProps) {
+  const { t } = useTranslation(['campgrounds', 'reviews']);
   const styles = useStyles();
   return (
     <>
       <FitCard campground={campground} detail={detail} />
       <View style={styles.actions}>
-        <Button
-          label={t('actions.writeReview')}
-          icon="star-outline"
-          variant="secondary"
-          size="small"
-          onPress={() => onOpenForm('review')}
-          style={styles.action}
-        />
-        <Button
-          label={t('actions.addTip')}
-          icon="bulb-outline"
-          variant="secondary"
-          size="small"
-          onPress={() => onOpenForm('tip')}
-          style={styles.action}
-        />
+        {(['reviews', 'tips'] as const).map((tab) => (
+          <Button
+            key={tab}
+            label={t(`reviews:list.${tab}.add`)}
+            icon={CONTRIBUTION_ICONS[tab]}
+            variant="secondary"
+            size="small"
+            onPress={() => onOpenForm(tab)}
+            style={styles.action}
+          />
+        ))}
       </View>
       {detail && (detail.description !== '' || detail.siteCount !== null) && (
         <TitledGroup
@@ -88,15 +92,14 @@ export function OverviewTab({
         absentAmenities={detail?.absentAmenities}
       />
       <DiscountsSection discounts={campground.discounts} />
-      {detail ? (
-        <>
-          <SpeedSection detail={detail} />
-          <ScoresSection detail={detail} />
-          <ContactSection detail={detail} />
-        </>
-      ) : (
-        placeholder
-      )}
+      {detail && <SpeedSection detail={detail} />}
+      {detail && <ScoresSection detail={detail} />}
+      {detail ? <ContactSection detail={detail} /> : placeholder}
+      <MissingFactsSection
+        campground={campground}
+        detail={detail}
+        onWriteReview={() => onOpenForm('reviews')}
+      />
       <SourceSection campground={campground} sources={detail?.sources} />
       <NearbyParks campground={campground} />
     </>

@@ -13,7 +13,6 @@ import {
   FieldError,
   Screen,
   SkeletonList,
-  useToast,
   useUnsavedChangesGuard,
 } from '@/components/ui';
 import {
@@ -24,6 +23,8 @@ import {
 import { deleteDraft, readDraft, saveDraft, type Draft } from '@/lib/reviews/drafts';
 import { describeWriteFailure } from '@/lib/reviews/overlays';
 
+import { useAnnounceOutcome } from '../useAnnounceOutcome';
+
 interface ContributionFormProps<Kind extends ContributionKind, Values extends FieldValues, Output> {
   kind: Kind;
   /** Keeps a separate draft for each campground. */
@@ -31,6 +32,7 @@ interface ContributionFormProps<Kind extends ContributionKind, Values extends Fi
   title: string;
   subtitle?: string;
   submitLabel: string;
+  /** Shown once the server has accepted the contribution. */
   successMessage: string;
   schema: z.ZodType<Output, Values>;
   /** The values of a new form, or those of the queued `write` that is being edited. */
@@ -56,7 +58,7 @@ function LoadedForm<Kind extends ContributionKind, Values extends FieldValues, O
   const { draftKey, draft, editedWrite, schema, getValues, onSubmit, children } = props;
   const { t } = useTranslation('reviews', { keyPrefix: 'form' });
   const app = useApp();
-  const toast = useToast();
+  const announceOutcome = useAnnounceOutcome(props.kind);
   const [id] = useState(() => editedWrite?.id ?? app.services.createUuid());
   const [isQueued, setIsQueued] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
@@ -80,20 +82,18 @@ function LoadedForm<Kind extends ContributionKind, Values extends FieldValues, O
   }, [app, form, draftKey, id, editedWrite, isQueued]);
 
   async function submitForm(output: Output) {
+    // A restored draft may have been queued just before the app was killed. Unchanged, it keeps
+    // its id and is written once; changed, it needs a new id, or the server would ignore it.
+    const writeId = draft && !isDirty ? draft.id : id;
     try {
-      // A restored draft may have been queued just before the app was killed. Unchanged, it keeps
-      // its id and is written once; changed, it needs a new id, or the server would ignore it.
-      await onSubmit(draft && !isDirty ? draft.id : id, output);
+      await onSubmit(writeId, output);
     } catch {
       setHasSaveFailed(true);
       return;
     }
     setIsQueued(true);
     leaveScreen();
-    toast.show({
-      message: app.connectivity.isOnline() ? props.successMessage : t('queued'),
-      tone: 'success',
-    });
+    void announceOutcome(writeId, props.successMessage);
     if (!editedWrite) await deleteDraft(app, draftKey);
   }
 

@@ -3,11 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/components/app/runtimeContext';
-import { Button, FieldError, ModalSheet, useConfirmDiscard, useToast } from '@/components/ui';
+import { Button, FieldError, ModalSheet, useConfirmDiscard } from '@/components/ui';
 import type { Schemas } from '@/lib/api/types';
 import { submitFlag } from '@/lib/reviews/contributions';
 import { FLAG_REASONS, flagSchema } from '@/lib/reviews/forms';
 
+import { useAnnounceOutcome } from '../useAnnounceOutcome';
 import { CountedTextField } from './CountedTextField';
 import { SingleChoiceField } from './SingleChoiceField';
 
@@ -18,7 +19,7 @@ interface FlagSheetProps extends Pick<Schemas['FlagRequest'], 'targetType' | 'ta
 export function FlagSheet({ targetType, targetId, onClose }: FlagSheetProps) {
   const { t } = useTranslation('reviews');
   const app = useApp();
-  const toast = useToast();
+  const announceOutcome = useAnnounceOutcome('flag');
   const confirmDiscard = useConfirmDiscard();
   const { control, handleSubmit, getValues, setError, formState } = useForm({
     resolver: zodResolver(flagSchema),
@@ -27,18 +28,11 @@ export function FlagSheet({ targetType, targetId, onClose }: FlagSheetProps) {
 
   const sendFlag = handleSubmit(async ({ reason, details }) => {
     const reasonText = [t(`flag.reasons.${reason}`), details].filter(Boolean).join(': ');
+    const id = app.services.createUuid();
     try {
-      await submitFlag(app, {
-        id: app.services.createUuid(),
-        targetType,
-        targetId,
-        reason: reasonText,
-      });
+      await submitFlag(app, { id, targetType, targetId, reason: reasonText });
       onClose();
-      toast.show({
-        message: t(app.connectivity.isOnline() ? 'flag.success' : 'form.queued'),
-        tone: 'success',
-      });
+      void announceOutcome(id, t('flag.success'));
     } catch {
       setError('root', { message: t('form.saveFailed') });
     }

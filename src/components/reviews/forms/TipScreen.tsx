@@ -6,7 +6,7 @@ import { submitTip } from '@/lib/reviews/contributions';
 import { getTipValues, tipSchema, type TipValues } from '@/lib/reviews/forms';
 import { TIP_CATEGORIES } from '@/lib/reviews/types';
 
-import { TIP_APPEARANCES } from '../TipsTab';
+import { TIP_APPEARANCES } from '../TipCard';
 import { CampgroundFormGuard } from './CampgroundFormGuard';
 import { ContributionForm } from './ContributionForm';
 import { CountedTextField } from './CountedTextField';

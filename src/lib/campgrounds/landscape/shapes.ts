@@ -7,8 +7,13 @@ export const LANDSCAPE_HEIGHT = 244;
 export type RandomRange = (min: number, max: number) => number;
 type Vertex = readonly [x: number, y: number];
 
+/** Paths cross to the native renderer as text, so their numbers are kept short. */
+function round(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
 function formatPolygon(vertices: readonly Vertex[]): string {
-  return `M${vertices.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
+  return `M${vertices.map(([x, y]) => `${round(x)} ${round(y)}`).join('L')}Z`;
 }
 
 function formatTerrain(skyline: readonly Vertex[]): string {
@@ -121,18 +126,19 @@ export function drawPine(x: number, groundY: number, height: number): string {
   return formatPolygon([[x, topY], ...getSide(1), ...getSide(-1).reverse()]);
 }
 
-export function drawDisc(x: number, y: number, radius: number): string {
+export function drawDisc(x: number, y: number, exactRadius: number): string {
+  const radius = round(exactRadius);
   const arc = `a${radius} ${radius} 0 1 1`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+  return `M${round(x - radius)} ${round(y)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
 /** A rectangle with semicircular ends on its shorter sides. */
 export function drawCapsule(x: number, y: number, width: number, height: number): string {
-  const radius = Math.min(width, height) / 2;
+  const radius = round(Math.min(width, height) / 2);
   const arc = `a${radius} ${radius} 0 0 1`;
-  const [run, rise] = [width - 2 * radius, height - 2 * radius];
+  const [run, rise] = [round(width - 2 * radius), round(height - 2 * radius)];
   return (
-    `M${x + radius} ${y}h${run}${arc} ${radius} ${radius}v${rise}${arc} ${-radius} ${radius}` +
+    `M${round(x + radius)} ${round(y)}h${run}${arc} ${radius} ${radius}v${rise}${arc} ${-radius} ${radius}` +
     `h${-run}${arc} ${-radius} ${-radius}v${-rise}${arc} ${radius} ${-radius}Z`
   );
 }

@@ -5,7 +5,7 @@ import { useApp } from '@/components/app/runtimeContext';
 import type { CampgroundIndex } from '@/lib/campgrounds/campgroundIndex';
 import { getDirectory } from '@/lib/campgrounds/directory';
 
-export const DIRECTORY_SYNC_QUERY_KEY = ['campgroundDirectory', 'sync'];
+const DIRECTORY_SYNC_QUERY_KEY = ['campgroundDirectory', 'sync'];
 const SYNC_INTERVAL_MS = 5 * 60_000;
 
 /** The phone's directory. It syncs on first use, on reconnect and foreground, and periodically. */
