@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,11 +5,10 @@ import {
   type Action,
   Button,
   createStyles,
-  ListGap,
   Screen,
+  ScreenList,
   SegmentedControl,
   StatusView,
-  useListContentStyle,
 } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
@@ -42,7 +40,6 @@ export function QueueScreen<Item extends { id: string }, State extends string>({
 }: QueueScreenProps<Item, State>) {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
-  const contentStyle = useListContentStyle();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = queue.data;
 
@@ -65,11 +62,25 @@ export function QueueScreen<Item extends { id: string }, State extends string>({
   const filter = stateFilter && <SegmentedControl label={t('stateFilter')} {...stateFilter} />;
   const hasItems = items !== undefined && items.length > 0;
 
+  const list = hasItems && (
+    <ScreenList
+      data={items}
+      keyExtractor={(item) => item.id}
+      // The key keeps a recycled cell from inheriting another item's pending decision.
+      renderItem={({ item }) => <Fragment key={item.id}>{renderItem(item)}</Fragment>}
+      ListHeaderComponent={filter}
+      ListHeaderComponentStyle={filter && styles.filter}
+      ListFooterComponent={queue.hasNextPage ? loadMoreButton : null}
+      refreshing={isRefreshing}
+      onRefresh={refreshQueue}
+    />
+  );
+
   return (
     <Screen
       title={title}
       footer={addAction && <Button icon="add" size="large" {...addAction} />}
-      isScrollable={!hasItems}
+      list={list}
       showsOfflineBanner={items !== undefined}
       onRefresh={refreshQueue}
       isRefreshing={isRefreshing}
@@ -78,22 +89,6 @@ export function QueueScreen<Item extends { id: string }, State extends string>({
       {items === undefined && <QueueStatus query={queue} />}
       {items?.length === 0 && (
         <StatusView icon="checkmark-done-outline" title={emptyTitle} message={emptyMessage} />
-      )}
-      {hasItems && (
-        <FlashList
-          data={items}
-          keyExtractor={(item) => item.id}
-          // The key keeps a recycled cell from inheriting another item's pending decision.
-          renderItem={({ item }) => <Fragment key={item.id}>{renderItem(item)}</Fragment>}
-          ItemSeparatorComponent={ListGap}
-          ListHeaderComponent={filter}
-          ListHeaderComponentStyle={filter && styles.filter}
-          ListFooterComponent={queue.hasNextPage ? loadMoreButton : null}
-          contentContainerStyle={contentStyle}
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshing={isRefreshing}
-          onRefresh={refreshQueue}
-        />
       )}
     </Screen>
   );
