@@ -21,6 +21,7 @@ EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "4"))
 RECORD_KINDS = {
     "campgrounds": "campground",
     "cases": "case",
+    "closed-parks": "campground",
     "maintenance-tasks": "task",
     "packs": "pack",
     "photos": "photo",
