@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
@@ -13,16 +12,15 @@ import {
   Banner,
   describeRequestError,
   Icon,
-  ListGap,
   ListRow,
   QueryStatus,
   Screen,
+  ScreenList,
   Section,
   SectionHeader,
   StatusView,
   useGoBack,
   useIsTextCrowded,
-  useListContentStyle,
   useTheme,
   useToast,
   useUnitSystem,
@@ -48,7 +46,6 @@ function TripChooser({ candidate }: { candidate: StopCandidate }) {
   const unitSystem = useUnitSystem();
   const { colors } = useTheme();
   const isTextCrowded = useIsTextCrowded();
-  const listContentStyle = useListContentStyle();
   const query = useTrips();
   const [stop] = useState(() => createStop(app.services.createUuid(), candidate));
   const [isCreating, setIsCreating] = useState(false);
@@ -117,20 +114,18 @@ function TripChooser({ candidate }: { candidate: StopCandidate }) {
     <Screen
       title={t('addStop.title')}
       subtitle={stop.label}
-      isScrollable={false}
       footer={
         addition.error && <Banner tone="error" message={describeRequestError(addition.error)} />
       }
+      list={
+        <ScreenList
+          data={query.data}
+          keyExtractor={(trip) => trip.id}
+          ListHeaderComponent={header}
+          renderItem={renderTrip}
+        />
+      }
     >
-      <FlashList
-        data={query.data}
-        keyExtractor={(trip) => trip.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={listContentStyle}
-        ItemSeparatorComponent={ListGap}
-        ListHeaderComponent={header}
-        renderItem={renderTrip}
-      />
       {isCreating && (
         <NewTripSheet
           initialName={normalizeText(t('defaultName', { label: stop.label }), MAX_NAME_LENGTH)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,22 +5,48 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsPro, useServices, useUser } from '@/components/app/runtimeContext';
 import { UpgradeScreen } from '@/components/billing/UpgradeScreen';
-import {
-  Banner,
-  Button,
-  ListGap,
-  QueryStatus,
-  Screen,
-  StatusView,
-  useListContentStyle,
-} from '@/components/ui';
+import { Banner, Button, QueryStatus, Screen, ScreenList, StatusView } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 import { formatPlannerAddress } from '@/lib/trips/tripLink';
+import type { Trip } from '@/lib/trips/types';
 
 import { ExpiredBanner } from './ExpiredBanner';
 import { NewTripSheet } from './NewTripSheet';
 import { TripCard } from './TripCard';
 import { useTrips } from './useTrips';
+
+function TripList({ trips }: { trips: Trip[] }) {
+  const { t } = useTranslation('trips');
+  const router = useRouter();
+  const isPro = useIsPro();
+  const address = formatPlannerAddress(useServices().apiBaseUrl);
+  return (
+    <ScreenList
+      data={trips}
+      keyExtractor={(trip) => trip.id}
+      renderItem={({ item }) => (
+        <TripCard trip={item} onPress={() => router.push(`/trips/${item.id}`)} />
+      )}
+      ListHeaderComponent={
+        isPro ? null : (
+          <View style={styles.header}>
+            <ExpiredBanner />
+          </View>
+        )
+      }
+      ListFooterComponent={
+        isPro ? (
+          <Banner
+            icon="laptop-outline"
+            title={t('list.plannerTitle')}
+            message={t('list.plannerMessage', { address })}
+            style={styles.footer}
+          />
+        ) : null
+      }
+    />
+  );
+}
 
 export function TripsScreen() {
   const { t } = useTranslation('trips');
@@ -29,7 +54,6 @@ export function TripsScreen() {
   const isPro = useIsPro();
   const hasBeenPro = useUser().proExpiresAt !== null;
   const address = formatPlannerAddress(useServices().apiBaseUrl);
-  const listContentStyle = useListContentStyle();
   const query = useTrips();
   const [isCreating, setIsCreating] = useState(false);
   const trips = query.data;
@@ -43,11 +67,11 @@ export function TripsScreen() {
     <Screen
       variant="tab"
       title={t('title')}
-      isScrollable={!hasTrips}
       headerRight={
         isPro &&
         hasTrips && <Button {...createAction} icon="add" variant="secondary" size="small" />
       }
+      list={hasTrips && <TripList trips={trips} />}
     >
       {trips === undefined && <QueryStatus query={query} skeletonRowCount={3} />}
       {trips?.length === 0 && (
@@ -56,35 +80,6 @@ export function TripsScreen() {
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage', { address })}
           action={createAction}
-        />
-      )}
-      {hasTrips && (
-        <FlashList
-          data={trips}
-          keyExtractor={(trip) => trip.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={listContentStyle}
-          ItemSeparatorComponent={ListGap}
-          renderItem={({ item }) => (
-            <TripCard trip={item} onPress={() => router.push(`/trips/${item.id}`)} />
-          )}
-          ListHeaderComponent={
-            isPro ? null : (
-              <View style={styles.header}>
-                <ExpiredBanner />
-              </View>
-            )
-          }
-          ListFooterComponent={
-            isPro ? (
-              <Banner
-                icon="laptop-outline"
-                title={t('list.plannerTitle')}
-                message={t('list.plannerMessage', { address })}
-                style={styles.footer}
-              />
-            ) : null
-          }
         />
       )}
       {isCreating && (
