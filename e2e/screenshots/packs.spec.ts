@@ -43,6 +43,10 @@ test('offline maps', async ({ page }) => {
   await expect.poll(() => heldRequests.length).toBe(1);
   await capturePackCard(page, 'downloading', /^Downloading/);
 
+  await page.goto('/trips');
+  await page.getByText('Partly downloaded').waitFor();
+  await captureScreenshot(page, 'packs/trip-list');
+
   await account.api.patch('/rvs/{id}', {
     path: { id: account.user.activeRvId! },
     body: { heightM: 3 },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PackBadge } from '@/components/packs/PackBadge';
 import { Card, Icon, Text, useIsTextCrowded, useUnitSystem } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 import { describeTripDates, describeTripEnds, describeTripSize } from '@/lib/trips/describeTrip';
@@ -31,6 +32,7 @@ export function TripCard({ trip, onPress }: { trip: Trip; onPress: () => void })
             {describeTripSize(trip, unitSystem)}
           </Text>
         )}
+        <PackBadge tripId={trip.id} />
       </View>
       <Icon name="chevron-forward" size={18} color="textMuted" />
     </Card>

@@ -91,11 +91,22 @@ test('a route that the active RV does not fit is computed again instead of drive
   );
 });
 
-test('deleting a trip deletes its offline maps', async () => {
+async function createAppWithPack() {
   const context = await createTripsApp();
   addPackEndpoints(context.fakeApi);
   const request = { tripId: trip.id, tripName: trip.name, allowsCellular: true };
   await getPackDownloads(context.app).startDownload(request);
+  return context;
+}
+
+test('the list marks a downloaded trip', async () => {
+  renderApp(await createAppWithPack(), '/trips');
+
+  expect(await screen.findByText('Downloaded')).toBeTruthy();
+});
+
+test('deleting a trip deletes its offline maps', async () => {
+  const context = await createAppWithPack();
   renderApp(context, `/trips/${trip.id}`);
   await screen.findByText(/^Ready offline/);
 
