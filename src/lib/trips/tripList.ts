@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/client';
 import type { LiveEvent } from '../live/liveClient';
+import { refreshQuery } from '../live/refreshQuery';
 import type { ResponseCache } from '../storage/responseCache';
 import { fetchTrip, sortTrips, TRIPS_QUERY_KEY } from './api';
 import type { Trip } from './types';
@@ -32,7 +33,7 @@ function mergeTrip(trips: Trip[], trip: Trip): Trip[] {
 /** Keeps the cached list of trips current one trip at a time, because every edit changes it. */
 export function createTripList({ api, queryClient, cache }: TripListOptions) {
   const getTrips = () => queryClient.getQueryData<Trip[]>(TRIPS_QUERY_KEY);
-  const refreshTrips = () => queryClient.invalidateQueries(FILTERS);
+  const refreshTrips = () => refreshQuery(queryClient, TRIPS_QUERY_KEY);
 
   async function updateTrips(update: (trips: Trip[]) => Trip[]): Promise<void> {
     const storedTrips = getTrips() ?? (await cache?.read<Trip[]>(TRIPS_QUERY_KEY));
