@@ -120,9 +120,11 @@ def _summarize_route(route: Route) -> dict[str, Any]:
     line = LineString(decode_polyline(route.body["polyline"]))
     west, south, east, north = line.bounds
     tolerance = max(east - west, north - south) * OUTLINE_TOLERANCE_RATIO
+    # Preserving topology would keep nearly every vertex of a road that the trip drives twice.
+    outline = line.simplify(tolerance, preserve_topology=False)
     return {
         "routeId": str(route.id),
         "distanceM": route.body["distanceM"],
         "durationS": route.body["durationS"],
-        "outline": [{"lat": lat, "lng": lng} for lng, lat in line.simplify(tolerance).coords],
+        "outline": [{"lat": lat, "lng": lng} for lng, lat in outline.coords],
     }

@@ -155,6 +155,16 @@ def test_routing_needs_an_rv(client, user, trip):
     assert client.post(f"/trips/{trip['id']}/route").json()["code"] == "rv_required"
 
 
+def test_the_outline_of_a_trip_that_retraces_its_roads_is_small(client):
+    location_keys = islice(cycle(["juniperFlats", "parkPastPass"]), 4)
+    trip = create_trip(client, stops=build_stops(*location_keys))
+    route_trip(client, trip)
+
+    outline = client.get(f"/trips/{trip['id']}").json()["routeSummary"]["outline"]
+
+    assert 10 < len(outline) < 100
+
+
 def create_override(position, north_m=0, **values):
     lat = position["lat"] + north_m / METERS_PER_DEGREE
     return RestrictionOverride.objects.create(
