@@ -31,9 +31,10 @@ import { StopRow } from './StopRow';
 function RoadDataNote() {
   const { t } = useTranslation('trips');
   const unitSystem = useUnitSystem();
-  const { rv, tripRoute } = useWorkspace();
+  const { rv, tripRoute, legs } = useWorkspace();
   const section = tripRoute?.sections[0];
-  if (!rv || !section) return null;
+  const isChecked = legs.length > 0 && legs.every((leg) => leg.status !== 'pending');
+  if (!rv || !section || !isChecked) return null;
   return (
     <p className={styles.note}>
       <IoShieldCheckmarkOutline size={16} aria-hidden />

@@ -13,6 +13,22 @@
   padding: var(--space-xxxl) var(--space-xl);
 }
 
+.welcome {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 400px), 1fr));
+  margin: auto 0;
+  overflow: hidden;
+  border: 1px solid var(--color-border);
+  border-radius: var(--radius-xl);
+  background: var(--color-surface);
+}
+
+.welcomeScene {
+  width: 100%;
+  height: min(440px, 45dvh);
+  min-height: 100%;
+}
+
 .heading {
   display: flex;
   flex-wrap: wrap;

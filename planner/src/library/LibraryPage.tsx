@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoLockClosedOutline, IoTrailSignOutline } from 'react-icons/io5';
 
@@ -7,6 +8,7 @@ import { useIsPro, useTrips } from '../app/account';
 import { TopBar } from '../app/TopBar';
 import { Button } from '../ui/Button';
 import { ExpiredNotice } from '../ui/ExpiredNotice';
+import { Landscape, WELCOME_SCENE } from '../ui/Landscape';
 import { LoadFailure } from '../ui/LoadFailure';
 import { EmptyState } from '../ui/Notice';
 import { Wordmark } from '../ui/Wordmark';
@@ -34,6 +36,15 @@ function CreationActions() {
   );
 }
 
+function WelcomeCard({ children }: { children: ReactNode }) {
+  return (
+    <div className={styles.welcome}>
+      <Landscape subject={WELCOME_SCENE} className={styles.welcomeScene} />
+      {children}
+    </div>
+  );
+}
+
 function LibraryContent() {
   const { t } = useTranslation('planner', { keyPrefix: 'library' });
   const isPro = useIsPro();
@@ -42,14 +53,18 @@ function LibraryContent() {
   if (!trips && error) return <LoadFailure onRetry={refetch} />;
   if (trips?.length === 0 && !isPro) {
     return (
-      <EmptyState icon={IoLockClosedOutline} title={t('proTitle')} message={t('proMessage')} />
+      <WelcomeCard>
+        <EmptyState icon={IoLockClosedOutline} title={t('proTitle')} message={t('proMessage')} />
+      </WelcomeCard>
     );
   }
   if (trips?.length === 0) {
     return (
-      <EmptyState icon={IoTrailSignOutline} title={t('emptyTitle')} message={t('emptyMessage')}>
-        <CreationActions />
-      </EmptyState>
+      <WelcomeCard>
+        <EmptyState icon={IoTrailSignOutline} title={t('emptyTitle')} message={t('emptyMessage')}>
+          <CreationActions />
+        </EmptyState>
+      </WelcomeCard>
     );
   }
   return (

@@ -1,20 +1,18 @@
 import { useState, type FormEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LandscapeSubject } from '@/lib/campgrounds/landscape/landscape';
 import { describeSignInError } from '@/lib/auth/signInErrors';
 
 import { connection } from '../app/browser';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Landscape } from '../ui/Landscape';
+import { Landscape, WELCOME_SCENE } from '../ui/Landscape';
 import { Notice } from '../ui/Notice';
 import { showToast } from '../ui/Toast';
 import { Wordmark } from '../ui/Wordmark';
 import styles from './SignInPage.module.css';
 
 const CODE_LENGTH = 6;
-const SCENE: LandscapeSubject = { name: 'Red Rock Mesa', lat: 34.8, lng: -111.8, types: [] };
 
 export function SignInPage() {
   const { t } = useTranslation(['auth', 'planner']);
@@ -111,7 +109,7 @@ export function SignInPage() {
         </form>
         <small>{t('planner:signIn.hint')}</small>
       </div>
-      <Landscape subject={SCENE} className={styles.scene} />
+      <Landscape subject={WELCOME_SCENE} className={styles.scene} />
     </main>
   );
 }

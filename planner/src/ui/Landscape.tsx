@@ -3,6 +3,13 @@ import { useId, useMemo } from 'react';
 import { createLandscape, type LandscapeSubject } from '@/lib/campgrounds/landscape/landscape';
 import { LANDSCAPE_HEIGHT, LANDSCAPE_WIDTH } from '@/lib/campgrounds/landscape/shapes';
 
+export const WELCOME_SCENE: LandscapeSubject = {
+  name: 'Red Rock Mesa',
+  lat: 34.8,
+  lng: -111.8,
+  types: [],
+};
+
 /** The drawing that the app shows for a park. It covers the box that `className` gives it. */
 export function Landscape({
   subject,
