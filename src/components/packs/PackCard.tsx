@@ -15,10 +15,15 @@ import {
   Text,
   useIsTextCrowded,
 } from '@/components/ui';
-import { describeFailure } from '@/lib/packs/packStatus';
+import { describeFailure, type PackStatus } from '@/lib/packs/packStatus';
 import { spacing } from '@/lib/theme';
 
 import type { Pack } from './usePack';
+
+const STATUS_COLORS: Partial<Record<PackStatus, 'successText' | 'warningText'>> = {
+  ready: 'successText',
+  outdated: 'warningText',
+};
 
 function usePackButtons({ status, canDownload, start, pause, cancel }: Pack): ButtonProps[] {
   const { t } = useTranslation('packs');
@@ -83,7 +88,7 @@ export function PackCard({ pack, title, leading, trailing }: PackCardProps) {
         {!isTextCrowded && leading}
         <View style={styles.body}>
           <Text variant="card">{title}</Text>
-          <Text variant="support" color={status === 'ready' ? 'successText' : 'textSecondary'}>
+          <Text variant="support" color={STATUS_COLORS[status] ?? 'textSecondary'}>
             {description}
           </Text>
         </View>

@@ -30,6 +30,7 @@ import { RouteLayers } from './RouteLayers';
 import { RoutePreviewAction } from './RoutePreviewAction';
 import { RoutePreviewDetails } from './RoutePreviewDetails';
 import { useRoutePreview } from './useRoutePreview';
+import { WarningBadge } from './WarningBadge';
 
 const COLLAPSED_SHEET_HEIGHT = 104;
 const SHEET_HEIGHT_RATIO = 0.36;
@@ -115,15 +116,19 @@ export function RoutePreviewScreen({ destination }: { destination: Destination }
           onIndexChange={setSheetIndex}
         >
           <SheetScrollView contentContainerStyle={styles.sheetContent}>
-            <Text
-              variant="card"
-              role="heading"
-              color="textSecondary"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-            >
-              {t('preview.to', { label: destination.label })}
-            </Text>
+            <View style={styles.heading}>
+              <Text
+                style={styles.title}
+                variant="card"
+                role="heading"
+                color="textSecondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+              >
+                {t('preview.to', { label: destination.label })}
+              </Text>
+              {route && <WarningBadge routes={[route]} />}
+            </View>
             <RoutePreviewDetails preview={preview} onSelect={showPosition} />
           </SheetScrollView>
         </Sheet>
@@ -151,5 +156,13 @@ const useStyles = createStyles(() => ({
     pointerEvents: 'box-none',
   },
   chip: { flex: 1, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   sheetContent: { gap: spacing.sm },
 }));

@@ -9,8 +9,8 @@ import { BaseMap } from '@/components/map/BaseMap';
 import { PackRow } from '@/components/packs/PackRow';
 import { RestrictionSigns } from '@/components/routes/RestrictionSigns';
 import { RouteLayers } from '@/components/routes/RouteLayers';
+import { WarningBadge } from '@/components/routes/WarningBadge';
 import {
-  Badge,
   Button,
   createStyles,
   IconButton,
@@ -61,7 +61,6 @@ function TripOverview({ trip }: { trip: Trip }) {
   const routeState = useTripRoute(trip);
   const { legs, sections, route, isLoading } = routeState;
   const hasLegs = legs.length > 0;
-  const warningCount = sections.flatMap((section) => section.warningDetails).length;
 
   const topInset = insets.top + sizes.button + 2 * spacing.sm;
   const footerHeight = FOOTER_HEIGHT + insets.bottom;
@@ -103,13 +102,7 @@ function TripOverview({ trip }: { trip: Trip }) {
           >
             {describeTripDates(trip) ?? describeTripEnds(trip)}
           </Text>
-          {warningCount > 0 && (
-            <Badge
-              tone="warning"
-              icon="warning-outline"
-              label={t('overview.warningCount', { count: warningCount })}
-            />
-          )}
+          <WarningBadge routes={sections} />
         </View>
       </View>
       {isPro && (

@@ -28,6 +28,13 @@ test('an avoided restriction is information, not a warning', async () => {
   expect(screen.queryByTestId('route-warning')).toBeNull();
 });
 
+test('warnings are counted beside the destination', async () => {
+  const route = buildRoute({ warningDetails: [buildWarning(), buildWarning()] });
+  renderApp(await createPreviewApp(() => route), PREVIEW_URL);
+
+  expect(await screen.findByText('2 warnings')).toBeTruthy();
+});
+
 test('pressing a warning shows its position', async () => {
   const warning = buildWarning({ lat: 38.63 });
   const context = await createPreviewApp(() => buildRoute({ warningDetails: [warning] }));
