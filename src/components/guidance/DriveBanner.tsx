@@ -52,6 +52,8 @@ export function DriveBanner({
 
 const useStyles = createStyles(({ colors }) => ({
   banner: {
+    // In a low window, a warning covers the map controls and not the reverse.
+    zIndex: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,

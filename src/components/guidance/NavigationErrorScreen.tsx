@@ -53,14 +53,25 @@ export function NavigationErrorScreen({ retry }: ErrorBoundaryProps) {
   return (
     <SafeAreaView style={styles.screen}>
       <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.column, styles.content]}>
           {isDriveActive && <PlainInstruction />}
           <StatusView kind="error" title={t('crash.title')} message={t('crash.message')} />
-          <View style={styles.actions}>
-            <Button label={t('crash.action')} size="large" onPress={() => void retry()} />
-            <Button label={t('controls.end')} variant="plain" size="large" onPress={endDrive} />
-          </View>
         </ScrollView>
+        <View style={[styles.column, styles.actions]}>
+          <Button
+            label={t('crash.action')}
+            size="large"
+            style={styles.action}
+            onPress={() => void retry()}
+          />
+          <Button
+            label={t('controls.end')}
+            variant="plain"
+            size="large"
+            style={styles.action}
+            onPress={endDrive}
+          />
+        </View>
       </MaxFontScaleContext>
     </SafeAreaView>
   );
@@ -68,12 +79,13 @@ export function NavigationErrorScreen({ retry }: ErrorBoundaryProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: {
-    flexGrow: 1,
+  content: { flexGrow: 1 },
+  column: {
     width: '100%',
     maxWidth: sizes.contentMaxWidth,
     alignSelf: 'center',
     padding: spacing.md,
   },
-  actions: { gap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  action: { flexGrow: 1, flexBasis: 260 },
 }));

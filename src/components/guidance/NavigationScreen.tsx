@@ -26,6 +26,8 @@ import { useReporting } from './useReporting';
 
 const MARGIN = spacing.md;
 const LANDSCAPE_COLUMN_WIDTH = 360;
+/** The speed panel and the report buttons, side by side. */
+const MAP_CONTROLS_WIDTH = 296;
 /** Leaves the map's attribution visible below the speed panel. */
 const ATTRIBUTION_HEIGHT = 28;
 /** The instruction panel at its tallest, which the route overview stays below. */
@@ -66,7 +68,11 @@ function DrivingScreen() {
   const leaveFollowMode = useCallback(() => setCameraMode('free'), []);
 
   const isLandscape = width > height;
-  const columnWidth = Math.min(LANDSCAPE_COLUMN_WIDTH, width / 2);
+  const landscapeWidth = width - insets.left - insets.right - 3 * MARGIN;
+  const columnWidth = Math.min(
+    LANDSCAPE_COLUMN_WIDTH,
+    Math.max(landscapeWidth / 2, landscapeWidth - MAP_CONTROLS_WIDTH),
+  );
   const mapWindow = useMemo(
     () => ({
       width,
@@ -198,7 +204,7 @@ const useStyles = createStyles(({ colors, scheme }) => ({
   fill: { flex: 1, pointerEvents: 'box-none' },
   column: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   stack: { gap: spacing.sm, pointerEvents: 'box-none' },
-  instructions: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  instructions: { zIndex: 1, width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   pills: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, pointerEvents: 'none' },
   bar: {
     paddingHorizontal: spacing.lg,

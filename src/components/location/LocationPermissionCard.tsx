@@ -29,14 +29,21 @@ export function LocationPermissionCard() {
             </Text>
           </View>
         </View>
-        <Button label={t('enable')} size="small" onPress={() => void requestPermission()} />
+        <Button
+          label={t('enable')}
+          size="small"
+          style={styles.button}
+          onPress={() => void requestPermission()}
+        />
       </Card>
     </View>
   );
 }
 
 const useStyles = createStyles(() => ({
-  card: { gap: spacing.md },
-  header: { flexDirection: 'row', gap: spacing.md },
+  // Where the card is wide, as in landscape, the button sits beside the text and clears the sheet.
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  header: { flexGrow: 100, flexShrink: 1, flexBasis: 380, flexDirection: 'row', gap: spacing.md },
+  button: { flexGrow: 1 },
   text: { flex: 1, gap: spacing.xxs },
 }));
