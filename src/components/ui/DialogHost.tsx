@@ -29,7 +29,7 @@ export function DialogHost() {
     <ModalLayer label={request.title} placement="center" onClose={cancel}>
       <View style={styles.dialog}>
         <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
             <Text variant="sheet" role="heading">
               {request.title}
             </Text>
@@ -60,6 +60,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.xl,
     backgroundColor: colors.surfaceRaised,
   },
+  // On a phone, a scroll view's default flexGrow would stretch its parent to the maximum height.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 }));

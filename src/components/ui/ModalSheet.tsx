@@ -55,6 +55,7 @@ export function ModalSheet({
           <IconButton icon="close" variant="filled" label={t('close')} onPress={requestClose} />
         </View>
         <ScrollView
+          style={styles.scrollView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -96,5 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
+  // On a phone, a scroll view's default flexGrow would stretch its parent to the maximum height.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.sheetGutter, paddingTop: spacing.xs },
 }));
