@@ -23,7 +23,9 @@ async function createTripsApp(user: Partial<User> = PRO_STANDING, initialTrips: 
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  // A mutation reports that it is pending in a microtask after the press.
+  await act(async () => void fireEvent.press(button));
 }
 
 test('the list follows a change from another device', async () => {
