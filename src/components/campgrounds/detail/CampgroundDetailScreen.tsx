@@ -17,6 +17,7 @@ import { TipCard } from '@/components/reviews/TipCard';
 import { useContributionLists } from '@/components/reviews/useContributionLists';
 import { createStyles, SkeletonList } from '@/components/ui';
 import { getDetailQueryKey } from '@/lib/campgrounds/detailCache';
+import { refreshQuery } from '@/lib/live/refreshQuery';
 import type { OverlaidItem } from '@/lib/reviews/overlays';
 import type { Review, Tip } from '@/lib/reviews/types';
 import { spacing } from '@/lib/theme';
@@ -40,8 +41,7 @@ const DRAW_DISTANCE = 600;
 
 function useLiveRefresh(campgroundId: string) {
   const { queryClient } = useApp();
-  const refresh = () =>
-    void queryClient.invalidateQueries({ queryKey: getDetailQueryKey(campgroundId) });
+  const refresh = () => void refreshQuery(queryClient, getDetailQueryKey(campgroundId));
   useLiveEvents({
     topics: [`campground.${campgroundId}`],
     onEvent: (event) => event.campgroundId === campgroundId && refresh(),
