@@ -63,6 +63,9 @@ test('map, list and filters', async ({ page }) => {
   await captureMap(page, 'map-filtered');
   await resizeSheet(page);
   await captureMap(page, 'list-filtered');
+  await resizeSheet(page);
+  await captureMap(page, 'list-expanded');
+  await resizeSheet(page);
   await applyFilters(page, ['BLM', 'Pool']);
   await captureMap(page, 'list-no-matches');
   // On a small phone the button is below the collapsed sheet's edge, where a click cannot scroll.
