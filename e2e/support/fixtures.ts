@@ -2,9 +2,11 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 
 import { API_URL } from './addresses';
 import { interceptWebSockets } from './connection';
+import { reportTextScale } from './textScale';
 
 async function prepareContext(context: BrowserContext): Promise<void> {
   await interceptWebSockets(context);
+  await reportTextScale(context);
   await context.addInitScript((apiUrl) => {
     if (location.protocol !== 'http:') return;
     localStorage.setItem('dev.apiBaseUrl', apiUrl);
