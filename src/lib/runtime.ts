@@ -5,7 +5,7 @@ import { createConnection, type Connection } from './api/connection';
 import { openApp, type App } from './app';
 import type { Services } from './services';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
-import { createUserKeyValueStore, getUserDatabaseName } from './storage/userStorage';
+import { eraseDeletedUserData, markUserDeleted, verifyDeletion } from './storage/userDeletion';
 import { startSynchronization } from './synchronization';
 
 export type RuntimeState =
@@ -23,23 +23,6 @@ export interface Runtime extends Connection {
   applySession(): Promise<void>;
   /** Deletes the account on the server, signs out, and erases the user's data on this device. */
   deleteAccount(): Promise<void>;
-}
-
-/** Holds the id of a user who asked for deletion, until their data on this device is erased. */
-const DELETED_USER_KEY = 'session.deletedUserId';
-
-async function eraseUserData(services: Services, userId: string): Promise<void> {
-  const keyValueStore = createUserKeyValueStore(services.keyValueStore, userId);
-  for (const key of await keyValueStore.getAllKeys()) await keyValueStore.removeItem(key);
-  await services.files.deleteDirectory(`users/${userId}`);
-  await services.sqlite.deleteDatabase(getUserDatabaseName(userId));
-}
-
-async function eraseDeletedUserData(services: Services): Promise<void> {
-  const userId = await services.keyValueStore.getItem(DELETED_USER_KEY);
-  if (userId === null) return;
-  await eraseUserData(services, userId);
-  await services.keyValueStore.removeItem(DELETED_USER_KEY);
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -74,9 +57,11 @@ export function createRuntime(services: Services): Runtime {
     await settings.persist.rehydrate();
     await session.restore();
     void session.revokePendingToken();
+    void verifyDeletion(services, api);
   }
 
   session.store.subscribe(applySession);
+  connectivity.onReconnect(() => void verifyDeletion(services, api));
   services.network.onChange(connectivity.probeServer);
 
   return {
@@ -90,8 +75,10 @@ export function createRuntime(services: Services): Runtime {
       const userId = session.store.getState().user?.id;
       if (userId === undefined) return;
       // Stored first: after a lost response, the server's next refusal signs out, which erases.
-      await services.keyValueStore.setItem(DELETED_USER_KEY, userId);
+      await markUserDeleted(services, userId);
       await api.delete('/me');
+      // A concurrent `verifyDeletion` may have removed the mark.
+      await markUserDeleted(services, userId);
       await session.signOut();
       await applySession();
     },

@@ -115,6 +115,9 @@ test('account deletion erases the phone even when its response is lost', async (
   await app.queue.enqueue(TIP);
   fakeApi.handle('delete', '/me', () => Promise.reject(new Error('timeout')));
   await expect(runtime.deleteAccount()).rejects.toThrow(UnreachableError);
+  fakeApi.handle('get', '/me', () => {
+    throw createApiError(401, 'authentication_failed');
+  });
   refuseNextRequests(context, 1);
   fakeApi.handle('post', '/auth/refresh', () => {
     throw createApiError(401, 'invalid_refresh_token');
@@ -125,6 +128,19 @@ test('account deletion erases the phone even when its response is lost', async (
 
   expect(services.sqlite.databases.size).toBe(0);
   expect(await services.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test('a deletion that never reached the server erases nothing at a later sign-out', async () => {
+  const { runtime, services, fakeApi } = await createTestApp();
+  fakeApi.handle('delete', '/me', () => Promise.reject(new Error('timeout')));
+  await expect(runtime.deleteAccount()).rejects.toThrow(UnreachableError);
+  await runtime.connectivity.probeServer();
+  await new Promise(setImmediate);
+
+  await runtime.session.signOut();
+  await runtime.applySession();
+
+  expect(services.sqlite.databases.size).toBe(1);
 });
 
 test('a user that arrives during a sign-out is not stored again', async () => {
