@@ -47,6 +47,19 @@ def is_valid_topic_list(topics: object) -> bool:
 
 
 class LiveConsumer(AsyncJsonWebsocketConsumer):
+    authentication_timeout: asyncio.Task[None] | None = None
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        # A failure of the channel layer ends the consumer without a call to `disconnect`.
+        try:
+            await super().__call__(scope, receive, send)
+        finally:
+            self.cancel_timeout()
+
+    def cancel_timeout(self) -> None:
+        if self.authentication_timeout is not None:
+            self.authentication_timeout.cancel()
+
     async def connect(self) -> None:
         self.user_topic: str | None = None
         self.topics: set[str] = set()
@@ -75,7 +88,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             await self.close(CLOSE_CODE_BAD_MESSAGE)
 
     async def authenticate_user(self, access_token: str) -> None:
-        self.authentication_timeout.cancel()
+        self.cancel_timeout()
         session = await find_token_session(access_token)
         if session is None:
             await self.close(CLOSE_CODE_UNAUTHENTICATED)
@@ -93,7 +106,6 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         self.topics = topics
 
     async def disconnect(self, code: int) -> None:
-        self.authentication_timeout.cancel()
         await self.replace_topics(set())
 
     async def forward_event(self, message: dict[str, Any]) -> None:

@@ -104,3 +104,15 @@ async def test_silent_client_is_closed(socket, monkeypatch):
     await connect_socket(socket)
 
     assert (await socket.receive_output(5))["code"] == 4401
+
+
+async def test_failed_consumer_leaves_no_timeout_running():
+    consumer = consumers.LiveConsumer()
+    communicator = ApplicationCommunicator(consumer, {"type": "websocket"})
+    await connect_socket(communicator)
+
+    await communicator.send_input({"type": "unknown.event"})
+    with pytest.raises(ValueError, match="No handler"):
+        await communicator.wait(5)
+
+    assert consumer.authentication_timeout.cancelling()
