@@ -16,6 +16,7 @@ import {
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { MaxFontScaleContext } from './textScale';
 import { createStyles, ThemeContext, themes } from './theme';
 import type { Toast } from './toastStore';
 import { TONE_ICONS } from './toneIcons';
@@ -74,17 +75,14 @@ export function ToastOutlet() {
       <View role="status" style={[styles.toast, !action && styles.passive]}>
         <ThemeContext value={themes.dark}>
           <Icon name={TONE_ICONS[tone]} tint={getToneColors(palettes.dark, tone).foreground} />
-          <Text
-            variant="support"
-            color="onInverse"
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-            style={styles.message}
-          >
-            {message}
-          </Text>
-          {action && (
-            <Button label={action.label} variant="plain" size="small" onPress={runAction} />
-          )}
+          <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+            <Text variant="support" color="onInverse" style={styles.message}>
+              {message}
+            </Text>
+            {action && (
+              <Button label={action.label} variant="plain" size="small" onPress={runAction} />
+            )}
+          </MaxFontScaleContext>
         </ThemeContext>
       </View>
     </View>
