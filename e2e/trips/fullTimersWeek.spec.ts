@@ -92,7 +92,7 @@ test('a full-timer plans, drives offline, reviews and asks for help', async ({
     await page.goto(`/campgrounds/${park.id}`);
     await fillReview(page, 5);
     await locateButton(page, 'Post review').click();
-    await expect(page.getByTestId('review-card').first()).toContainText('Pending');
+    await expect(page.getByTestId('review-card').filter({ hasText: 'Pending' })).toBeInViewport();
     await captureScreenshot(page, 'week/review');
 
     await page.goto('/garage');
