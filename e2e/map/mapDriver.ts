@@ -29,6 +29,16 @@ export async function getOverlayFeatures(page: Page, overlayId: string): Promise
   return data?.type === 'Feature' ? [data] : [];
 }
 
+export function hideOverlay(page: Page, overlayId: string): Promise<void> {
+  return locateMap(page).evaluate(({ glMap }: MapContainer, id) => {
+    for (const layerId of glMap.getLayersOrder()) {
+      if (glMap.getLayer(layerId)?.source === id) {
+        glMap.setLayoutProperty(layerId, 'visibility', 'none');
+      }
+    }
+  }, overlayId);
+}
+
 /** Returns the names and route numbers that the map currently draws. */
 export function getRenderedLabels(page: Page): Promise<string[]> {
   return locateMap(page).evaluate(({ glMap }: MapContainer) =>

@@ -1,6 +1,6 @@
 import locations from '../../dev/demo-locations.json';
 import { setLocation } from '../guidance/simulator';
-import { getRenderedLabels, jumpMapTo } from '../map/mapDriver';
+import { getOverlayFeatures, getRenderedLabels, hideOverlay, jumpMapTo } from '../map/mapDriver';
 import { getRoutePreviewPath } from '../routes/routePreview';
 import { createAccount, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
@@ -22,9 +22,11 @@ test('two packs give labelled maps, place search and park details offline', asyn
   await downloadPack(page);
   await goOffline(page);
   await page.goto('/');
+  // Park pins take priority over the labels, and their clusters differ from one database to another.
+  await expect.poll(() => getOverlayFeatures(page, 'campgrounds')).not.toEqual([]);
+  await hideOverlay(page, 'campgrounds');
 
   for (const [center, zoom, label] of [
-    // Park pins take priority over shields, so the shield is read away from the towns.
     [restArea, 11, /^\d+$/],
     [juniperFlats, 8, /^(Juniper Flats|Silver Ford)$/],
     [juniperFlats, 15, /^Main St$/],

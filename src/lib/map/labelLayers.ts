@@ -13,10 +13,16 @@ export const LARGEST_FIRST: ExpressionSpecification = ['-', 0, ['get', 'populati
 /** Towns are named by the bundled outlines below this zoom, and by the tiles from it. */
 export const TOWN_LABEL_MIN_ZOOM = 8;
 
+const TOWN_NAME_OFFSET_EM = 2.4;
 /** A town's name moves aside for a pin or the location arrow instead of disappearing. */
 const MOVABLE_PLACEMENT: SymbolLayerSpecification['layout'] = {
   'text-variable-anchor': ['center', 'bottom', 'top', 'right', 'left', 'top-left', 'top-right'],
-  'text-radial-offset': 2.4,
+  'text-radial-offset': TOWN_NAME_OFFSET_EM,
+};
+/** Below the town's centre, where a cluster or the location arrow most often is. */
+const FIXED_PLACEMENT: SymbolLayerSpecification['layout'] = {
+  'text-anchor': 'top',
+  'text-offset': [0, TOWN_NAME_OFFSET_EM],
 };
 
 export function createTextPaint(color: string | ExpressionSpecification, palette: MapPalette) {
@@ -157,7 +163,7 @@ function createRoadsideLayers(palette: MapPalette): TileLayer[] {
 
 function createPlaceLayers(palette: MapPalette, sourceCount: number): TileLayer[] {
   // With several sources, a second copy of a name would move aside instead of colliding.
-  const placement = sourceCount === 1 ? MOVABLE_PLACEMENT : {};
+  const placement = sourceCount === 1 ? MOVABLE_PLACEMENT : FIXED_PLACEMENT;
   return [
     {
       id: 'places-village',
