@@ -8,6 +8,7 @@ import osmium
 import shapely
 from osmium.osm import Area, Node, Way
 
+from core.osm_tags import read_tags
 from maps import classification
 from maps.classification import TileFeature
 
@@ -38,7 +39,7 @@ class OsmFeatureReader:
                         self.invalid_geometry_count += 1
 
     def _convert_object(self, osm_object: Node | Way | Area) -> list[ClassifiedGeometry]:
-        tags = dict(osm_object.tags)
+        tags = read_tags(osm_object)
         if isinstance(osm_object, Area):
             return self._convert_area(osm_object, tags)
         if isinstance(osm_object, Node):

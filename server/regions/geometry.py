@@ -80,7 +80,10 @@ def interpolate_point(coordinates: Sequence[Coordinate], offset_m: float) -> Coo
 
 
 def compute_midpoint(coordinates: Sequence[Coordinate]) -> Coordinate:
-    return interpolate_point(coordinates, compute_length(coordinates) / 2)
+    points = np.asarray(coordinates, dtype=np.float64)
+    offsets = compute_offsets(points)
+    lng, lat = (float(np.interp(offsets[-1] / 2, offsets, axis)) for axis in points.T)
+    return lng, lat
 
 
 def compute_bearing_at(coordinates: Sequence[Coordinate], offset_m: float) -> float:

@@ -1,18 +1,18 @@
 """Parses an extract into `roads.sqlite`, and into `roads.osm.pbf` for Valhalla."""
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import closing
 from dataclasses import replace
-from itertools import groupby
 from pathlib import Path
 
 import osmium
 from tqdm import tqdm
 
+from core.osm_tags import read_tags
 from regions.approaches import build_approach_polylines, find_structure_name
 from regions.engine_tags import build_node_tags, build_way_tags
-from regions.geometry import Coordinate, compute_offsets
+from regions.geometry import compute_offsets
 from regions.hazardous_passes import find_hazardous_passes, get_pass_group_keys
 from regions.report import ImportReport
 from regions.restrictions import (
@@ -23,28 +23,27 @@ from regions.restrictions import (
     create_restriction,
 )
 from regions.road_store import RoadStoreWriter
-from regions.road_tags import get_drivable_directions
 from regions.roads import Road, Tags
 from regions.segment_index import SegmentIndexWriter
 from regions.tag_parser import has_node_rules, parse_node_rules, parse_way_rules
+from regions.way_reader import CarWay, NodeRun, open_way_reader
 
 ENGINE_EXTRACT_FILENAME = "roads.osm.pbf"
 # Far above every OpenStreetMap way id. For the later parts of a way that has gaps.
 FIRST_GENERATED_ROAD_ID = 10**11
-
-type NodeRun = list[tuple[int, Coordinate]]
 
 
 def import_roads(
     extract_path: Path, region_directory: Path, report: ImportReport, shows_progress: bool
 ) -> None:
     with (
+        open_way_reader(extract_path) as ways,
         closing(RoadStoreWriter(region_directory)) as store,
         osmium.SimpleWriter(region_directory / ENGINE_EXTRACT_FILENAME) as writer,
     ):
         importer = RoadImporter(extract_path, store, writer, report)
         importer.copy_nodes()
-        importer.copy_ways(shows_progress)
+        importer.copy_ways(ways, shows_progress)
         importer.copy_relations()
         importer.add_posted_restrictions()
         importer.add_hazardous_passes()
@@ -76,29 +75,18 @@ class RoadImporter:
         nodes.with_filter(osmium.filter.EmptyTagFilter()).handler_for_filtered(self.writer)
         for node in nodes:
             assert isinstance(node, osmium.osm.Node)
-            tags = dict(node.tags)
+            tags = read_tags(node)
             if has_node_rules(tags):
                 self.restricted_node_tags[node.id] = tags
             self.writer.add_node(node.replace(tags=build_node_tags(tags)))
 
-    def copy_ways(self, shows_progress: bool) -> None:
-        ways = (
-            osmium.FileProcessor(self.extract_path, osmium.osm.NODE | osmium.osm.WAY)
-            .with_locations()
-            .with_filter(osmium.filter.EntityFilter(osmium.osm.WAY))
-            .with_filter(osmium.filter.KeyFilter("highway", "route"))
-        )
+    def copy_ways(self, ways: Iterable[CarWay], shows_progress: bool) -> None:
         later_parts: list[tuple[NodeRun, Tags]] = []
         for way in tqdm(ways, desc="Parsing roads", unit=" ways", disable=not shows_progress):
-            assert isinstance(way, osmium.osm.Way)
-            tags = dict(way.tags)
-            if not any(get_drivable_directions(tags)):
-                continue
-            runs, is_complete = read_node_runs(way)
-            self.report.incomplete_way_count += not is_complete
-            if runs:
-                self.add_road(way.id, runs[0], tags)
-                later_parts += [(run, tags) for run in runs[1:]]
+            self.report.incomplete_way_count += not way.is_complete
+            if way.runs:
+                self.add_road(way.id, way.runs[0], way.tags)
+                later_parts += [(run, way.tags) for run in way.runs[1:]]
         for road_id, (run, part_tags) in enumerate(later_parts, FIRST_GENERATED_ROAD_ID):
             self.add_road(road_id, run, part_tags)
 
@@ -113,7 +101,8 @@ class RoadImporter:
     def add_road(self, road_id: int, run: NodeRun, tags: Tags) -> None:
         rules = parse_way_rules(tags)
         engine_tags = build_way_tags(tags, rules)
-        road = Road(road_id, [node[0] for node in run], [node[1] for node in run], engine_tags)
+        node_ids, coordinates = zip(*run, strict=True)
+        road = Road(road_id, list(node_ids), list(coordinates), engine_tags)
         self.writer.add_way(
             osmium.osm.mutable.Way(id=road_id, nodes=road.node_ids, tags=engine_tags)
         )
@@ -132,6 +121,8 @@ class RoadImporter:
                 self.add_restriction(restriction, [])
 
     def parse_node_restrictions(self, road: Road, way_tags: Tags) -> Iterator[Restriction]:
+        if self.restricted_node_tags.keys().isdisjoint(road.node_ids):
+            return
         for index, node_id in enumerate(road.node_ids):
             if node_tags := self.restricted_node_tags.get(node_id):
                 rules = parse_node_rules(node_tags, way_tags)
@@ -162,17 +153,3 @@ class RoadImporter:
                 self.add_restriction(restriction, [])
             if restrictions:
                 self.report.hazardous_pass_names.append(key)
-
-
-def read_node_runs(way: osmium.osm.Way) -> tuple[list[NodeRun], bool]:
-    """Return the way's runs of present nodes, longest first, and whether none is missing.
-
-    Joining the runs would invent a straight road across each gap.
-    """
-    nodes: list[tuple[int, Coordinate] | None] = []
-    for node in way.nodes:
-        location = node.location
-        nodes.append((node.ref, (location.lon, location.lat)) if location.valid() else None)
-    runs = [[node for node in group if node] for _, group in groupby(nodes, key=bool)]
-    lines = [run for run in runs if any(node[1] != run[0][1] for node in run)]
-    return sorted(lines, key=len, reverse=True), all(nodes)

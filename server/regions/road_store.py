@@ -17,7 +17,10 @@ from regions.roads import Road, Structure, Tags
 ROAD_STORE_FILENAME = "roads.sqlite"
 PAGE_SIZE = 5000
 
+# A failed import is discarded, so it needs no journal. The R-tree outgrows the default cache.
 SCHEMA = """
+PRAGMA journal_mode = OFF;
+PRAGMA cache_size = -64000;
 CREATE TABLE roads (id INTEGER PRIMARY KEY, node_ids BLOB, coordinates BLOB, tags BLOB);
 CREATE VIRTUAL TABLE road_bounds USING rtree(id, west, east, south, north);
 CREATE TABLE restrictions (

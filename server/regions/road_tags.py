@@ -44,7 +44,9 @@ class Access(Enum):
 def find_car_access(tags: Tags, suffix: str = "") -> Access | None:
     """Return the access that the most specific recognised key gives, or None without one."""
     for key in CAR_ACCESS_KEYS:
-        values = {value.strip() for value in tags.get(key + suffix, "").split(";")}
+        if key + suffix not in tags:
+            continue
+        values = {value.strip() for value in tags[key + suffix].split(";")}
         if values & OPEN_VALUES:
             return Access.OPEN
         if values & LOCAL_VALUES:

@@ -83,6 +83,8 @@ def is_height_restrictor(tags: Tags) -> bool:
 
 def parse_tag_rules(tags: Tags, way_tags: Tags) -> list[Rule]:
     clauses = list(parse_clauses(tags))
+    if not clauses and not is_height_restrictor(tags):
+        return []
     rules: list[Rule] = []
     for clause in clauses:
         is_limit = clause.key in LIMIT_KINDS_BY_KEY
@@ -103,9 +105,9 @@ def parse_tag_rules(tags: Tags, way_tags: Tags) -> list[Rule]:
 
 def parse_clauses(tags: Tags) -> Iterator[Clause]:
     for full_key, text in [*tags.items(), *convert_size_conditions(tags)]:
-        key, *qualifier_list = full_key.split(":")
-        if key not in RULE_KEYS:
+        if full_key.partition(":")[0] not in RULE_KEYS:
             continue
+        key, *qualifier_list = full_key.split(":")
         qualifiers = frozenset(qualifier_list)
         if not qualifiers <= (ACCESS_QUALIFIERS if key in ACCESS_KEYS else LIMIT_QUALIFIERS):
             continue

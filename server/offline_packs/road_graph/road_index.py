@@ -6,6 +6,7 @@ from collections import Counter
 from collections.abc import Iterator, Sequence
 from contextlib import closing
 from dataclasses import dataclass
+from itertools import chain
 from pathlib import Path
 
 import numpy as np
@@ -128,7 +129,7 @@ def read_road_table(store: RoadStore, nodes: NodeAttributes) -> RoadTable:
             )
         )
         node_ids.extend(road.node_ids)
-        coordinates.extend(value for coordinate in road.coordinates for value in coordinate)
+        coordinates.extend(chain.from_iterable(road.coordinates))
 
     ids, flags, speeds_kph, signs_column, counts, vertex_counts = np.reshape(rows, (-1, 6)).T
     vertices = RoadVertices(

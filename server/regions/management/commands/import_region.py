@@ -18,6 +18,8 @@ MAX_PRINTED_LIMIT_COUNT = 50
 
 class Command(BaseCommand):
     help = "Builds road data, restrictions and the basemap from OpenStreetMap files."
+    # The checks load every view, and the import uses none.
+    requires_system_checks = []
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         parser.add_argument("files", nargs="+", type=Path, help=".osm.pbf or .osm files")
